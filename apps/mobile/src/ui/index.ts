@@ -13,6 +13,7 @@ export * from './screen';
 export * from './search-field';
 export * from './section-heading';
 export * from './segmented-control';
+export * from './skia';
 export * from './snackbar';
 export * from './states';
 export * from './text';

@@ -1,0 +1,23 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { createElement, type ReactElement } from 'react';
+import { Notice } from './notice';
+import type { ComponentModule } from './skia-loader';
+
+function LoadFailureNotice(): ReactElement {
+  return createElement(Notice, {
+    tone: 'offline',
+    message: 'This drawing could not be loaded. Reconnect, then reload the page.',
+  });
+}
+
+export async function importAfterSkiaLoads<Props>(
+  importComponent: () => Promise<ComponentModule<Props>>,
+): Promise<ComponentModule<Props>> {
+  try {
+    await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
+    return await importComponent();
+  } catch (error) {
+    console.warn('Failed to load CanvasKit or a Skia component:', error);
+    return { default: LoadFailureNotice };
+  }
+}
