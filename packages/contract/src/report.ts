@@ -102,6 +102,10 @@ export const repEditSchema = z.object({
 });
 export type RepEdit = z.infer<typeof repEditSchema>;
 
+export function isEditOfRep({ turnMs }: RepEdit, rep: Pick<Rep, 'startMs' | 'endMs'>): boolean {
+  return rep.startMs <= turnMs && turnMs < rep.endMs;
+}
+
 export const reportItemSchema = z.object({
   priority: z.int().min(1),
   title: z.string().min(1),

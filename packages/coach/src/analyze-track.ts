@@ -1,0 +1,52 @@
+import {
+  AnalysisError,
+  type Analysis,
+  type Exercise,
+  type PoseTrack,
+  type Rep,
+  type TimedPoint,
+} from '@formcoach/contract';
+import type { CueWriter } from './feedback/cue-writer';
+import { summarizeReps } from './feedback/summarize-reps';
+import { judgeReps } from './judging/judge-reps';
+import { createViewContext, detectView } from './motion/context';
+import { createBodies } from './motion/create-bodies';
+import { getSampleTimeMs } from './motion/resample';
+import { resolveMovement } from './resolve-movement';
+import { findSegments } from './segmentation/find-segments';
+import { getProgress } from './segmentation/signal';
+
+/** Increment whenever the same video and exercise can yield a different report. */
+export const ANALYZER_VERSION = 1;
+
+export interface AnalyzeTrackOptions {
+  plateTrack?: TimedPoint[];
+  cueWriter?: CueWriter;
+}
+
+export function analyzeTrack(
+  track: PoseTrack,
+  exercise: Exercise,
+  options: AnalyzeTrackOptions = {},
+): Analysis {
+  const movement = resolveMovement(exercise);
+  const bodies = createBodies(track, options.plateTrack);
+  const segments = findSegments(bodies, movement);
+  if (segments.length === 0) throw new AnalysisError('no_reps');
+
+  const reps = judgeReps({ segments, aspectRatio: track.aspectRatio }, movement);
+  return {
+    analyzerVersion: ANALYZER_VERSION,
+    exerciseId: exercise.id,
+    view: detectView(segments.flatMap(({ positions }) => bodies.slice(positions.start, positions.end + 1))),
+    ...summarizeReps({ exercise: exercise.name, movement, reps }, options.cueWriter),
+  };
+}
+
+/** The signal in which reps are searched, over the whole clip. */
+export function getRepSignal(track: PoseTrack, exercise: Exercise): Rep['signal'] {
+  const bodies = createBodies(track);
+  return getProgress(bodies, resolveMovement(exercise), 'both', createViewContext(bodies)).map(
+    (value, index) => ({ ms: getSampleTimeMs(index), value }),
+  );
+}

@@ -1,0 +1,30 @@
+import { isEditOfRep, type Analysis, type Exercise, type Rep, type RepEdit } from '@formcoach/contract';
+import { summarizeReps } from './feedback/summarize-reps';
+import { calculateScore } from './judging/score';
+import { resolveMovement } from './resolve-movement';
+
+function applyEdit(rep: Rep, edit: RepEdit | undefined): Rep {
+  if (!edit) return rep;
+  const verdict = edit.verdict === 'struck' ? rep.verdict : edit.verdict;
+  return {
+    ...rep,
+    verdict,
+    score: calculateScore(rep.parts, verdict),
+    edit: { struck: edit.verdict === 'struck', machineVerdict: rep.verdict, machineScore: rep.score },
+  };
+}
+
+/** `analysis` must be unedited. Where several edits fall in one rep, the last applies. */
+export function applyRepEdits(analysis: Analysis, repEdits: RepEdit[], exercise: Exercise): Analysis {
+  if (repEdits.length === 0) return analysis;
+  const reps = analysis.reps.map((rep) =>
+    applyEdit(
+      rep,
+      repEdits.findLast((edit) => isEditOfRep(edit, rep)),
+    ),
+  );
+  return {
+    ...analysis,
+    ...summarizeReps({ exercise: exercise.name, movement: resolveMovement(exercise), reps }),
+  };
+}

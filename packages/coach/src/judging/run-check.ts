@@ -1,0 +1,134 @@
+import type { CameraView, CheckResult, Measurement, ProofShape } from '@formcoach/contract';
+import { formatFinding } from '../feedback/format';
+import { getItem } from '../math/series';
+import { getMeasureShapes, type Shape } from '../measures/measure';
+import { convertToPoint } from '../motion/body';
+import { getSampleTimeMs } from '../motion/resample';
+import type { Check, Criterion } from '../movement';
+import { readMetric, type Reading } from '../segmentation/metric';
+import type { RepSegment } from '../segmentation/segment';
+
+/** The set around the rep being judged. */
+export interface SetContext {
+  segments: RepSegment[];
+  aspectRatio: number;
+}
+
+const VIEW_ADVICE: Record<CameraView, string> = {
+  side: 'Film from the side',
+  oblique: 'Film from about 45° to the front',
+  front: 'Film from the front',
+};
+
+function isViewSupported({ views }: Criterion, segment: RepSegment): boolean {
+  return !views || views.includes(segment.context.view);
+}
+
+/** Positive when the requirement is met. */
+export function getMargin({
+  comparison,
+  measured,
+  required,
+}: Pick<Measurement, 'comparison' | 'measured' | 'required'>): number {
+  if (measured === null) return 0;
+  return comparison === 'at_least' ? measured - required : required - measured;
+}
+
+function classifyMargin(margin: number, tolerance: number): CheckResult {
+  if (margin < -tolerance) return 'missed';
+  return margin < tolerance / 3 ? 'close' : 'met';
+}
+
+function convertShape(shape: Shape, aspectRatio: number): ProofShape {
+  const endpoints = {
+    from: convertToPoint(shape.from, aspectRatio),
+    to: convertToPoint(shape.to, aspectRatio),
+  };
+  return shape.kind === 'line'
+    ? { ...shape, ...endpoints }
+    : { ...shape, ...endpoints, vertex: convertToPoint(shape.vertex, aspectRatio) };
+}
+
+function createUnseenMeasurement(check: Check, segment: RepSegment): Measurement {
+  const [criterion] = check.criteria;
+  const { joints, unit } = criterion.metric.measure;
+  const jointList = joints
+    .map((name) => (name === 'nose' || name === 'ear' ? 'head' : `${name}s`))
+    .join(', ')
+    .replace(/, (?=\w+$)/, ' and ');
+  const advice = isViewSupported(criterion, segment)
+    ? `Keep your ${jointList} in clear view`
+    : VIEW_ADVICE[criterion.views?.[0] ?? 'side'];
+  return {
+    label: check.label,
+    result: 'unseen',
+    measured: null,
+    comparison: criterion.comparison,
+    required: criterion.limit,
+    unit,
+    atMs: getSampleTimeMs(segment.positions.turn),
+    summary: `${check.label} was not checked. ${advice} to show it.`,
+    proof: [],
+  };
+}
+
+function getSummaryTemplate(check: Check, result: CheckResult): string {
+  if (result === 'missed') return `You ${check.missed.finding}.`;
+  if (result === 'close')
+    return 'Close call: too near the limit for the video to settle, so it goes your way.';
+  return check.met ? `You ${check.met.finding}.` : 'Nothing to correct here.';
+}
+
+function createMeasurement(
+  check: Check,
+  criterion: Criterion,
+  reading: Reading,
+  segment: RepSegment,
+  aspectRatio: number,
+): Measurement {
+  const { measure } = criterion.metric;
+  const decimalCount = measure.unit === 'sec' ? 2 : 0;
+  const measured = Number(reading.value.toFixed(decimalCount)) || 0;
+  const required = Number(criterion.limit.toFixed(decimalCount));
+  const { comparison } = criterion;
+  const result = classifyMargin(getMargin({ comparison, measured, required }), criterion.tolerance);
+  const body = getItem(segment.bodies, reading.index);
+  return {
+    label: check.label,
+    result,
+    measured,
+    comparison,
+    required,
+    unit: measure.unit,
+    atMs: body.timeMs,
+    summary: formatFinding(getSummaryTemplate(check, result), measured, required, measure.unit),
+    proof: getMeasureShapes(measure, body, segment.side).map((shape) => convertShape(shape, aspectRatio)),
+  };
+}
+
+function readCriterion(
+  criterion: Criterion,
+  segments: RepSegment[],
+): { criterion: Criterion; readings: (Reading | undefined)[] } {
+  const readings = segments.map((segment) =>
+    isViewSupported(criterion, segment) ? readMetric(criterion.metric, segment) : undefined,
+  );
+  if (criterion.allowanceFromBest === undefined) return { criterion, readings };
+  const bestValue = Math.max(...readings.map((reading) => reading?.value ?? -Infinity));
+  return {
+    criterion: { ...criterion, limit: Math.max(criterion.limit, bestValue - criterion.allowanceFromBest) },
+    readings,
+  };
+}
+
+/** One measurement per segment. */
+export function runCheck(check: Check, { segments, aspectRatio }: SetContext): Measurement[] {
+  const alternatives = check.criteria.map((criterion) => readCriterion(criterion, segments));
+  return segments.map((segment, order) => {
+    for (const { criterion, readings } of alternatives) {
+      const reading = readings[order];
+      if (reading) return createMeasurement(check, criterion, reading, segment, aspectRatio);
+    }
+    return createUnseenMeasurement(check, segment);
+  });
+}

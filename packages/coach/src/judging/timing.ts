@@ -1,0 +1,69 @@
+import type { Rep } from '@formcoach/contract';
+import { sum } from 'simple-statistics';
+import { getItem } from '../math/series';
+import { SAMPLE_RATE_HZ, getSampleTimeMs } from '../motion/resample';
+import type { Movement, PhaseRule } from '../movement';
+import { getWindowRange, type RepSegment } from '../segmentation/segment';
+
+export type RepTiming = Pick<
+  Rep,
+  'startMs' | 'endMs' | 'turnMs' | 'phases' | 'eccentricSec' | 'concentricSec'
+>;
+
+/** A shorter stay is the turnaround of a continuous rep, and is split between the adjacent phases. */
+const MIN_PAUSE_MS = 600;
+
+interface TimedPhase extends Pick<PhaseRule, 'name' | 'action'> {
+  startMs: number;
+  endMs: number;
+}
+
+function mergeTurnarounds(phases: TimedPhase[]): TimedPhase[] {
+  const isTurnaround = (phase: TimedPhase): boolean =>
+    phase.action === 'isometric' && phase.endMs - phase.startMs < MIN_PAUSE_MS;
+  const getBoundaryMs = (neighbor: TimedPhase | undefined, ownMs: number): number =>
+    neighbor && isTurnaround(neighbor) ? Math.round((neighbor.startMs + neighbor.endMs) / 2) : ownMs;
+  return phases
+    .map((phase, index) => ({
+      ...phase,
+      startMs: getBoundaryMs(phases[index - 1], phase.startMs),
+      endMs: getBoundaryMs(phases[index + 1], phase.endMs),
+    }))
+    .filter((phase) => !isTurnaround(phase) && phase.endMs > phase.startMs);
+}
+
+export function getRepTiming(segment: RepSegment, movement: Movement): RepTiming {
+  const phases = mergeTurnarounds(
+    movement.phases.map(({ name, action, window }) => {
+      const { first, last } = getWindowRange(segment, window);
+      return { name, action, startMs: getSampleTimeMs(first), endMs: getSampleTimeMs(last) };
+    }),
+  );
+  const getActionSec = (action: PhaseRule['action']): number =>
+    Math.round(
+      sum(phases.filter((phase) => phase.action === action).map(({ startMs, endMs }) => endMs - startMs)) /
+        10,
+    ) / 100;
+  const { positions } = segment;
+  return {
+    startMs: getSampleTimeMs(positions.start),
+    endMs: getSampleTimeMs(positions.end),
+    turnMs: getSampleTimeMs(positions.catch ?? positions.turn),
+    phases: phases.map(({ name, startMs, endMs }) => ({ name, startMs, endMs })),
+    eccentricSec: getActionSec('eccentric'),
+    concentricSec: getActionSec('concentric'),
+  };
+}
+
+/** Mean speed of the concentric phases, in progress per second. */
+export function getConcentricSpeed(segment: RepSegment, movement: Movement): number {
+  const ranges = movement.phases
+    .filter(({ action }) => action === 'concentric')
+    .map(({ window }) => getWindowRange(segment, window));
+  const distance = sum(
+    ranges.map(({ first, last }) =>
+      Math.abs(getItem(segment.progress, last) - getItem(segment.progress, first)),
+    ),
+  );
+  return (distance * SAMPLE_RATE_HZ) / Math.max(1, sum(ranges.map(({ first, last }) => last - first)));
+}

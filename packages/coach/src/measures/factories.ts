@@ -1,0 +1,132 @@
+import {
+  getAngleDeg,
+  getDistance,
+  getInclinationFromHeightDeg,
+  getSignedAngleDeg,
+  type Vector,
+} from '../math/geometry';
+import type { Body, JointName } from '../motion/body';
+import { SEGMENTS, type SegmentName } from '../motion/scale';
+import type { Measure, Shape } from './measure';
+
+export function getTrunkPercent(distance: number, body: Body): number {
+  return (100 * distance) / body.trunkLength;
+}
+
+export function createMeasuredLine(from: Vector, to: Vector): Shape {
+  return { kind: 'line', role: 'measured', from, to };
+}
+
+export function createHorizontalLine({ x, y }: Vector, { trunkLength }: Body): Shape {
+  return { kind: 'line', role: 'reference', from: { x: x - trunkLength, y }, to: { x: x + trunkLength, y } };
+}
+
+export function createVerticalLine(from: Vector, toY: number): Shape {
+  return { kind: 'line', role: 'reference', from, to: { x: from.x, y: toY } };
+}
+
+/** The angle in the picture; 180° is straight. */
+export function createAngleMeasure(from: JointName, vertex: JointName, to: JointName): Measure {
+  return {
+    unit: 'deg',
+    joints: [from, vertex, to],
+    getValue: (joints) => getAngleDeg(joints[from], joints[vertex], joints[to]),
+    getShapes: (joints) => [{ kind: 'angle', from: joints[from], vertex: joints[vertex], to: joints[to] }],
+  };
+}
+
+/** The angle on the front of the body, from the joint nearer the head: above 180° is hyperextension. */
+export function createAnteriorAngleMeasure(from: JointName, vertex: JointName, to: JointName): Measure {
+  return {
+    ...createAngleMeasure(from, vertex, to),
+    getValue: (joints, _, { facing }) => {
+      const angleDeg = -facing * getSignedAngleDeg(joints[from], joints[vertex], joints[to]);
+      // No joint hyperextends by 70°, so a larger backward bend is flexion with a misjudged facing.
+      return angleDeg < -110 ? angleDeg + 360 : Math.abs(angleDeg);
+    },
+  };
+}
+
+/** A segment's angle from its standing direction, recovered from heights, so valid from any azimuth. */
+export function createElevationMeasure(segmentName: SegmentName): Measure {
+  const { from, to } = SEGMENTS[segmentName];
+  return {
+    unit: 'deg',
+    joints: [from, to],
+    getValue: (joints, body, { view, segmentLengths }) => {
+      const apparentLength = getDistance(joints[from], joints[to]);
+      const fullLength = segmentLengths[segmentName] * body.trunkLength;
+      // Side-on, a change in apparent length is noise rather than foreshortening.
+      const length = Math.max(apparentLength, (view === 'side' ? 0.7 : 0.95) * fullLength);
+      return getInclinationFromHeightDeg(joints[to].y - joints[from].y, length);
+    },
+    getShapes: (joints, body) => [
+      createHorizontalLine(joints[from], body),
+      createMeasuredLine(joints[from], joints[to]),
+    ],
+  };
+}
+
+export function createHeightMeasure(joint: JointName, reference: JointName): Measure {
+  return {
+    unit: 'percent',
+    joints: [joint, reference],
+    getValue: (joints, body) => getTrunkPercent(joints[joint].y - joints[reference].y, body),
+    getShapes: (joints, body) => [
+      createHorizontalLine(joints[reference], body),
+      createMeasuredLine({ x: joints[joint].x, y: joints[reference].y }, joints[joint]),
+    ],
+  };
+}
+
+/** Height as a percentage of the limb that the segments form, which removes differences in build. */
+export function createLimbHeightMeasure(
+  joint: JointName,
+  reference: JointName,
+  segments: [SegmentName, SegmentName],
+): Measure {
+  const height = createHeightMeasure(joint, reference);
+  return {
+    ...height,
+    getValue: (joints, body, context) =>
+      height.getValue(joints, body, context) /
+      (context.segmentLengths[segments[0]] + context.segmentLengths[segments[1]]),
+  };
+}
+
+/** Horizontal distance by which `joint` is in front of `reference`, between the two sides' midpoints. */
+export function createForwardOffsetMeasure(joint: JointName, reference: JointName): Measure {
+  return {
+    unit: 'percent',
+    joints: [joint, reference],
+    getValue: (_, body, { facing }) =>
+      getTrunkPercent(facing * (body.center[joint].x - body.center[reference].x), body),
+    getShapes: (_, { center }) => [
+      createVerticalLine(center[reference], center[joint].y),
+      createMeasuredLine({ x: center[reference].x, y: center[joint].y }, center[joint]),
+    ],
+  };
+}
+
+export function createDistanceMeasure(from: JointName, to: JointName): Measure {
+  return {
+    unit: 'percent',
+    joints: [from, to],
+    getValue: (joints, body) => getTrunkPercent(getDistance(joints[from], joints[to]), body),
+    getShapes: (joints) => [createMeasuredLine(joints[from], joints[to])],
+  };
+}
+
+/** A quantity of the left and the right instance of one joint. */
+export function createPairMeasure(
+  joint: JointName,
+  getLength: (left: Vector, right: Vector) => number,
+): Measure {
+  return {
+    unit: 'percent',
+    joints: [joint],
+    needsBothSides: true,
+    getValue: (_, body) => getTrunkPercent(getLength(body.left[joint], body.right[joint]), body),
+    getShapes: (_, { left, right }) => [createMeasuredLine(left[joint], right[joint])],
+  };
+}

@@ -1,0 +1,4 @@
+export * from './arms';
+export * from './legs';
+export * from './trunk';
+export * from './travel';

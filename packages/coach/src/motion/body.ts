@@ -1,0 +1,80 @@
+import { KEYPOINT_INDEX, type KeypointName, type Point, type PoseFrame } from '@formcoach/contract';
+import { interpolateVector, type Vector } from '../math/geometry';
+import { getItem } from '../math/series';
+
+export const JOINT_NAMES = ['nose', 'ear', 'shoulder', 'elbow', 'wrist', 'hip', 'knee', 'ankle'] as const;
+export type JointName = (typeof JOINT_NAMES)[number];
+
+export const SIDES = ['left', 'right'] as const;
+export type Side = (typeof SIDES)[number];
+
+/** Below this confidence the model's position is a guess. */
+export const MIN_CONFIDENCE = 0.2;
+
+/** In frame heights on both axes, with y up. */
+export interface Joint extends Vector {
+  confidence: number;
+}
+
+/** The joints of one side of the body. Both sides share the nose. */
+export type JointSet = Record<JointName, Joint>;
+
+export interface Skeleton extends Record<Side, JointSet> {
+  timeMs: number;
+}
+
+export interface Body extends Skeleton {
+  /** Midpoints of left and right. */
+  center: JointSet;
+  /** The trunk's length without foreshortening; the unit of all body-relative distances. */
+  trunkLength: number;
+  /** Centre of the barbell's plate, where it was tracked. */
+  plate: Vector | null;
+}
+
+export function createJointSet(getJoint: (name: JointName) => Joint): JointSet {
+  return {
+    nose: getJoint('nose'),
+    ear: getJoint('ear'),
+    shoulder: getJoint('shoulder'),
+    elbow: getJoint('elbow'),
+    wrist: getJoint('wrist'),
+    hip: getJoint('hip'),
+    knee: getJoint('knee'),
+    ankle: getJoint('ankle'),
+  };
+}
+
+export function convertToVector(point: Point, aspectRatio: number): Vector {
+  return { x: point.x * aspectRatio, y: 1 - point.y };
+}
+
+export function convertToPoint(vector: Vector, aspectRatio: number): Point {
+  return { x: Number((vector.x / aspectRatio).toFixed(4)), y: Number((1 - vector.y).toFixed(4)) };
+}
+
+function getKeypointName(side: Side, name: JointName): KeypointName {
+  return name === 'nose' ? name : (`${side}${name.charAt(0).toUpperCase()}${name.slice(1)}` as KeypointName);
+}
+
+export function createSkeleton({ timeMs, keypoints }: PoseFrame, aspectRatio: number): Skeleton {
+  const createSide = (side: Side): JointSet =>
+    createJointSet((name) => {
+      const keypoint = getItem(keypoints, KEYPOINT_INDEX[getKeypointName(side, name)]);
+      return { ...convertToVector(keypoint, aspectRatio), confidence: keypoint.confidence };
+    });
+  return { timeMs, left: createSide('left'), right: createSide('right') };
+}
+
+/** Weight of the right side in a two-sided average. Cubing lets a clearly seen limb outweigh an occluded one. */
+export function getRightWeight(leftConfidence: number, rightConfidence: number): number {
+  const weightSum = leftConfidence ** 3 + rightConfidence ** 3;
+  return weightSum === 0 ? 0.5 : rightConfidence ** 3 / weightSum;
+}
+
+export function getCenterJoints({ left, right }: Skeleton): JointSet {
+  return createJointSet((name) => ({
+    ...interpolateVector(left[name], right[name], 0.5),
+    confidence: Math.max(left[name].confidence, right[name].confidence),
+  }));
+}
