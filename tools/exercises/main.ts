@@ -1,7 +1,7 @@
 import { EXERCISES } from '@formcoach/catalog';
 import { createExerciseSearch } from '@formcoach/catalog/search';
 import { Command } from 'commander';
-import { formatTable } from '../format-table';
+import { formatTable } from '../support/format-table';
 
 function printExercises(queryWords: string[], options: { json?: boolean }): void {
   const query = queryWords.join(' ');
