@@ -5,5 +5,5 @@ export { FfmpegError } from './ffmpeg-error';
 export { buildPictureFilters, fitFrameSize } from './filters';
 export { writePlaybackCopy } from './playback-copy';
 export { probeVideo } from './probe-video';
-export { buildSeekArgs, findFrameIndex } from './seek';
+export { findFrameIndex } from './find-frame-index';
 export type { FrameSize, VideoInfo } from './video-info';

@@ -1,5 +1,6 @@
 import type { VideoStream } from './read-video-stream';
 import type { Timeline } from './timeline';
+import type { HdrTransfer } from './video-info';
 
 export const MAX_PLAYBACK_SHORT_SIDE_PX = 720;
 /** 60 fps, with tolerance for timestamp jitter. */
@@ -8,10 +9,10 @@ export const MAX_PLAYBACK_FRAME_RATE = 70;
 const MAX_KEYFRAME_INTERVAL_MS = 3100;
 /** The 8-bit 4:2:0 profiles, which every phone decodes in hardware. */
 const PLAYABLE_H264_PROFILES = ['Constrained Baseline', 'Baseline', 'Main', 'High'];
-const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
+const HDR_TRANSFERS: Record<string, HdrTransfer> = { 'arib-std-b67': 'hlg', smpte2084: 'pq' };
 
-export function isHdrStream(stream: VideoStream): boolean {
-  return HDR_TRANSFERS.includes(stream.color_transfer ?? '');
+export function getHdrTransfer(stream: VideoStream): HdrTransfer | null {
+  return HDR_TRANSFERS[stream.color_transfer ?? ''] ?? null;
 }
 
 /** Whether the stream can be copied into the playback file without re-encoding. */
@@ -23,7 +24,7 @@ export function canRemuxStream(stream: VideoStream, timeline: Timeline): boolean
     stream.pix_fmt === 'yuv420p' &&
     stream.field_order === 'progressive' &&
     stream.sample_aspect_ratio === '1:1' &&
-    !isHdrStream(stream) &&
+    getHdrTransfer(stream) === null &&
     !hasDisplayMatrix &&
     Math.min(stream.width, stream.height) <= MAX_PLAYBACK_SHORT_SIDE_PX &&
     timeline.frameRate <= MAX_PLAYBACK_FRAME_RATE &&

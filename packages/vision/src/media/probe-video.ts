@@ -10,7 +10,7 @@ import {
 import { fileTypeFromBuffer } from 'file-type';
 import { MAX_PIXEL_COUNT } from './ffmpeg';
 import { FfmpegError } from './ffmpeg-error';
-import { canRemuxStream, isHdrStream } from './playback-format';
+import { canRemuxStream, getHdrTransfer } from './playback-format';
 import {
   hasAudioStream,
   MAX_PACKET_COUNT,
@@ -56,7 +56,7 @@ export async function probeVideo(
     frameRate: timeline.frameRate,
     frameTimesMs: timeline.frameTimesMs,
     startOffsetMs: (timeline.firstFrameSec - containerStartSec) * 1000,
-    isHdr: isHdrStream(stream),
+    hdrTransfer: getHdrTransfer(stream),
     canRemux: canRemuxStream(stream, timeline),
   };
 }

@@ -3,6 +3,8 @@ export interface FrameSize {
   heightPx: number;
 }
 
+export type HdrTransfer = 'hlg' | 'pq';
+
 /** An accepted video. `widthPx` and `heightPx` are its display size: upright, with square pixels. */
 export interface VideoInfo extends FrameSize {
   path: string;
@@ -13,7 +15,8 @@ export interface VideoInfo extends FrameSize {
   frameTimesMs: number[];
   /** Time of the first frame relative to the container's start, which is the origin of FFmpeg's `-ss`. */
   startOffsetMs: number;
-  isHdr: boolean;
+  /** Null for SDR video. */
+  hdrTransfer: HdrTransfer | null;
   /** Whether the video stream already meets the requirements of the playback copy. */
   canRemux: boolean;
 }
