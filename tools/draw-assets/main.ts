@@ -35,7 +35,14 @@ const ASSETS: Asset[] = [
   { ...ILLUSTRATION, name: 'illustration-logbook', draw: drawLogbook },
 ];
 
-function renderPng({ draw, widthPx, heightPx, fillFraction, color, backgroundColor }: Asset): Promise<Buffer> {
+function renderPng({
+  draw,
+  widthPx,
+  heightPx,
+  fillFraction,
+  color,
+  backgroundColor,
+}: Asset): Promise<Buffer> {
   const canvas = createCanvas(widthPx, heightPx);
   const context = canvas.getContext('2d');
   if (backgroundColor) {

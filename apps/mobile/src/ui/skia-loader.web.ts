@@ -1,4 +1,5 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { Asset } from 'expo-asset';
 import { createElement, type ReactElement } from 'react';
 import { Notice } from './notice';
 import type { ComponentModule } from './skia-loader';
@@ -14,7 +15,8 @@ export async function importAfterSkiaLoads<Props>(
   importComponent: () => Promise<ComponentModule<Props>>,
 ): Promise<ComponentModule<Props>> {
   try {
-    await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
+    const canvasKit = Asset.fromModule(require('canvaskit-wasm/bin/full/canvaskit.wasm'));
+    await LoadSkiaWeb({ locateFile: () => canvasKit.uri });
     return await importComponent();
   } catch (error) {
     console.warn('Failed to load CanvasKit or a Skia component:', error);

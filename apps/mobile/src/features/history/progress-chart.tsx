@@ -1,0 +1,55 @@
+import type { Units } from '@formcoach/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatShortDate, lazySkiaComponent, SPACING, Text, usePalette } from '../../ui';
+import { describeChartSeries, type ChartSeries } from './progress-series';
+
+const PLOT_HEIGHT = 170;
+
+const ProgressPlot = lazySkiaComponent(() => import('./progress-plot'));
+
+export function ProgressChart({ series, units }: { series: ChartSeries; units: Units }): ReactElement {
+  const palette = usePalette();
+  const { points, resolution } = series;
+  const endPoints = points.filter((_, index) => index === 0 || index === points.length - 1);
+  return (
+    <>
+      <View style={styles.legend}>
+        <View style={styles.legendItem}>
+          <View style={[styles.lineSwatch, { backgroundColor: palette.accent }]} />
+          <Text variant="caption" color="accent">
+            Average score
+          </Text>
+        </View>
+        {points.some(({ load }) => load !== null) && (
+          <View style={styles.legendItem}>
+            <View style={[styles.barSwatch, { backgroundColor: palette.rule }]} />
+            <Text variant="caption">{`${resolution === 'set' ? 'Load' : 'Heaviest load'} (${units})`}</Text>
+          </View>
+        )}
+      </View>
+      <View accessible role="img" aria-label={`Progress chart. ${describeChartSeries(series, units)}`}>
+        <View style={styles.plot}>
+          <ProgressPlot points={points} />
+        </View>
+      </View>
+      <View style={styles.dates}>
+        {endPoints.map(({ index, timeMs }) => (
+          <Text key={index} variant="caption">
+            {formatShortDate(timeMs)}
+          </Text>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingTop: SPACING.md },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  lineSwatch: { width: 18, height: 3 },
+  barSwatch: { width: 12, height: 12 },
+  // The chart's gesture detector must not capture the list's scroll gesture.
+  plot: { height: PLOT_HEIGHT, pointerEvents: 'none' },
+  dates: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACING.xl },
+});

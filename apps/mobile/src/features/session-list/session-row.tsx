@@ -1,0 +1,79 @@
+import {
+  formatLoad,
+  type ReportSummary,
+  type Session,
+  type SessionStatus,
+  type Units,
+} from '@formcoach/contract';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useExerciseName } from '../../data';
+import { Icon, joinDetails, Row, ScoreNumeral, SPACING, Text, VerdictBadge, type IconName } from '../../ui';
+import { openSession } from './open-session';
+
+const STATUS_STYLES: Record<Exclude<SessionStatus, 'done'>, { label: string; icon: IconName }> = {
+  pending_upload: { label: 'Waiting to upload', icon: 'cloud-clock-outline' },
+  uploading: { label: 'Uploading', icon: 'cloud-upload-outline' },
+  queued: { label: 'Queued', icon: 'timer-sand' },
+  analyzing: { label: 'Analyzing', icon: 'line-scan' },
+  failed: { label: 'Analysis failed', icon: 'alert-circle-outline' },
+};
+
+function VerdictCounts({ summary }: { summary: ReportSummary }): ReactElement {
+  const { validCount, noRepCount, attemptCount } = summary;
+  return (
+    <View style={styles.counts}>
+      {validCount > 0 && <VerdictBadge verdict="valid" count={validCount} />}
+      {noRepCount > 0 && <VerdictBadge verdict="no_rep" count={noRepCount} />}
+      {attemptCount > 0 && <VerdictBadge verdict="attempt" count={attemptCount} />}
+    </View>
+  );
+}
+
+interface SessionRowProps {
+  session: Session;
+  units: Units;
+  formatRecordedAt: (recordedAt: string) => string;
+}
+
+export const SessionRow = memo(function SessionRow({ session, units, formatRecordedAt }: SessionRowProps) {
+  const { status, summary, loadKg } = session;
+  const rowProps = {
+    title: useExerciseName(session.exerciseId),
+    subtitle: joinDetails(
+      formatRecordedAt(session.recordedAt),
+      loadKg !== null && formatLoad(loadKg, units),
+      summary?.holdSec ? `${Math.round(summary.holdSec)} s` : null,
+      session.athleteLabel,
+    ),
+    onPress: () => openSession(session.id),
+    testID: 'session-row',
+  };
+
+  if (status === 'done') {
+    return (
+      <Row {...rowProps} trailing={summary && <ScoreNumeral score={summary.avgScore} />}>
+        {summary && <VerdictCounts summary={summary} />}
+      </Row>
+    );
+  }
+
+  const { label, icon } = STATUS_STYLES[status];
+  const color = status === 'failed' ? 'noRep' : 'accent';
+  return (
+    <Row {...rowProps} trailing={<Icon name={icon} color={color} />}>
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
+      {session.errorMessage ? (
+        <Text variant="secondary" numberOfLines={2}>
+          {session.errorMessage}
+        </Text>
+      ) : null}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+});
