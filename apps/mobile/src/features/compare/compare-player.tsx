@@ -1,0 +1,108 @@
+import type { Rep, Report, Session } from '@formcoach/contract';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button, EmptyState, PAGE_MARGIN } from '../../ui';
+import type { TimelineClips } from '../playback/loop-controller';
+import { PlaybackControls } from '../playback/playback-controls';
+import { usePlayback } from '../playback/use-playback';
+import { useSessionVideo } from '../playback/use-session-video';
+import { findRep } from '../report/reps';
+import { ComparePanes } from './compare-panes';
+import type { ComparedRep } from './compare-pane';
+import { getAlignedRange } from './comparison';
+
+const SIDE_PANEL_WIDTH = 340;
+
+/** The set that one side shows. The user can replace `defaultRep` with any of its reps. */
+interface CompareSource {
+  session: Session;
+  report: Report;
+  defaultRep: Rep | undefined;
+  /** Describes `defaultRep` only. */
+  defaultLabel?: string;
+  setLabel?: string;
+}
+
+interface ComparePlayerProps<Side> {
+  first: Side;
+  second: Side;
+  setPicker?: ReactElement;
+}
+
+export function ComparePlayer({ first, second, setPicker }: ComparePlayerProps<CompareSource>): ReactElement {
+  const firstRep = useComparedRep(first, 'ink');
+  const secondRep = useComparedRep(second, 'attempt');
+  if (firstRep && secondRep)
+    return <AlignedPlayer first={firstRep} second={secondRep} setPicker={setPicker} />;
+  return (
+    <>
+      <EmptyState icon="compare" title="It takes two reps" message="Choose an earlier set to compare with." />
+      {setPicker}
+    </>
+  );
+}
+
+function useComparedRep(source: CompareSource, color: ComparedRep['color']): ComparedRep | undefined {
+  const { session, report, defaultRep, defaultLabel, setLabel } = source;
+  const [repIndex, setRepIndex] = useState<number>();
+  const rep = findRep(report.reps, repIndex) ?? defaultRep;
+  const label = setLabel ?? (rep === defaultRep ? defaultLabel : undefined);
+  return rep && { session, report, rep, label, color, onSelectRep: setRepIndex };
+}
+
+/** Plays two reps on one timeline, on which both turn at 0. */
+function AlignedPlayer({ first, second, setPicker }: ComparePlayerProps<ComparedRep>): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const firstVideo = useSessionVideo(first.session.id);
+  const secondVideo = useSessionVideo(second.session.id);
+  const isLoaded = firstVideo.loadState.status === 'ready' && secondVideo.loadState.status === 'ready';
+
+  const clips = useMemo<TimelineClips>(
+    () => [
+      { player: firstVideo.player, offsetMs: first.rep.turnMs },
+      { player: secondVideo.player, offsetMs: second.rep.turnMs },
+    ],
+    [firstVideo.player, first.rep.turnMs, secondVideo.player, second.rep.turnMs],
+  );
+  const range = getAlignedRange(
+    [first, second].map(({ rep, session }) => ({ rep, videoDurationMs: session.durationSec * 1000 })),
+  );
+  const playback = usePlayback(isLoaded ? clips : null, range);
+  const series = [first, second].map(({ rep, color }) => ({
+    color,
+    signal: rep.signal.map(({ ms, value }) => ({ ms: ms - rep.turnMs, value })),
+  }));
+
+  return (
+    <View style={[styles.player, isLandscape && styles.landscapePlayer]}>
+      <ComparePanes
+        first={{ ...first, video: firstVideo }}
+        second={{ ...second, video: secondVideo }}
+        playback={playback}
+      />
+      <View style={isLandscape && styles.sidePanel}>
+        {setPicker}
+        <PlaybackControls
+          playback={playback}
+          series={series}
+          phases={[{ name: 'Turning point', startMs: 0, endMs: range.endMs }]}
+        />
+        <Button
+          variant="text"
+          label="Freeze at the turning point"
+          disabled={!isLoaded}
+          onPress={() => playback.pauseAt(0)}
+          style={styles.freezeButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { flex: 1 },
+  landscapePlayer: { flexDirection: 'row' },
+  sidePanel: { width: SIDE_PANEL_WIDTH, justifyContent: 'flex-end' },
+  freezeButton: { marginHorizontal: PAGE_MARGIN },
+});

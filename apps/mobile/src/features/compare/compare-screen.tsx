@@ -1,0 +1,124 @@
+import type { Report, Session } from '@formcoach/contract';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReport, useSession, useSessions } from '../../data';
+import { EmptyState, Screen, SegmentedControl, SPACING } from '../../ui';
+import { VideoScreen } from '../playback/video-screen';
+import { ResourceStatus } from '../report/resource-status';
+import { ComparePlayer } from './compare-player';
+import { findBestRep, findEarlierSessions, findWorstRep } from './comparison';
+import { EarlierSetPicker } from './earlier-set-picker';
+
+const MODE_OPTIONS = [
+  { value: 'same_set', label: 'Best and worst' },
+  { value: 'earlier_set', label: 'Earlier set' },
+] as const;
+type Mode = (typeof MODE_OPTIONS)[number]['value'];
+
+interface CompareScreenProps {
+  sessionId: string;
+  /** Defaults to the latest. */
+  version: number | undefined;
+}
+
+interface CurrentSetProps {
+  session: Session;
+  report: Report;
+}
+
+export function CompareScreen({ sessionId, version }: CompareScreenProps): ReactElement {
+  const session = useSession(sessionId).data;
+  const report = useReport(sessionId, version);
+  const [selectedMode, setSelectedMode] = useState<Mode>();
+  const mode = selectedMode ?? (report.data && !findWorstRep(report.data) ? 'earlier_set' : 'same_set');
+  const Comparison = mode === 'same_set' ? SameSetComparison : EarlierSetComparison;
+
+  const modeControl = (
+    <SegmentedControl
+      label="Compare"
+      options={MODE_OPTIONS}
+      value={mode}
+      onChange={setSelectedMode}
+      style={styles.mode}
+    />
+  );
+  return (
+    <VideoScreen>
+      <Screen kind="modal" layout="full" headerActions={modeControl}>
+        {session && report.data ? (
+          <Comparison session={session} report={report.data} />
+        ) : (
+          <ResourceStatus subject="report" resources={[report]} />
+        )}
+      </Screen>
+    </VideoScreen>
+  );
+}
+
+function SameSetComparison({ session, report }: CurrentSetProps): ReactElement {
+  return (
+    <ComparePlayer
+      first={{ session, report, defaultRep: findBestRep(report), defaultLabel: 'Best' }}
+      second={{ session, report, defaultRep: findWorstRep(report), defaultLabel: 'Worst' }}
+    />
+  );
+}
+
+function EarlierSetComparison({ session, report }: CurrentSetProps): ReactElement {
+  const sessions = useSessions();
+  const earlierSessions = useMemo(() => findEarlierSessions(sessions, session), [sessions, session]);
+  const [selectedId, setSelectedId] = useState(session.previousSessionId);
+  const earlierSession = earlierSessions.find(({ id }) => id === selectedId) ?? earlierSessions[0];
+
+  if (!earlierSession) {
+    return (
+      <EmptyState
+        icon="history"
+        title="No earlier set"
+        message="This is the first set of this exercise. Film the next one, and compare them from its report."
+      />
+    );
+  }
+  return (
+    <TwoSetPlayer
+      key={earlierSession.id}
+      session={session}
+      report={report}
+      earlierSession={earlierSession}
+      setPicker={
+        <EarlierSetPicker sessions={earlierSessions} selected={earlierSession} onSelect={setSelectedId} />
+      }
+    />
+  );
+}
+
+function TwoSetPlayer({
+  session,
+  report,
+  earlierSession,
+  setPicker,
+}: CurrentSetProps & { earlierSession: Session; setPicker: ReactElement }): ReactElement {
+  const earlierReport = useReport(earlierSession.id);
+  if (!earlierReport.data) {
+    return (
+      <>
+        <ResourceStatus subject="earlier set" resources={[earlierReport]} />
+        {setPicker}
+      </>
+    );
+  }
+  return (
+    <ComparePlayer
+      first={{ session, report, defaultRep: findBestRep(report), setLabel: 'This set' }}
+      second={{
+        session: earlierSession,
+        report: earlierReport.data,
+        defaultRep: findBestRep(earlierReport.data),
+        setLabel: 'Earlier',
+      }}
+      setPicker={setPicker}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ mode: { width: 272, marginRight: SPACING.lg } });

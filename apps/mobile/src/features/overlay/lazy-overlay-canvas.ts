@@ -1,0 +1,3 @@
+import { lazySkiaComponent } from '../../ui';
+
+export const OverlayCanvas = lazySkiaComponent(() => import('./overlay-canvas'));

@@ -1,0 +1,66 @@
+import type { Measurement, PoseTrack, Rep } from '@formcoach/contract';
+import { VideoView, type VideoPlayer } from 'expo-video';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { DerivedValue } from 'react-native-reanimated';
+import { FramedView } from '../overlay/framed-view';
+import type { TimeRange } from '../overlay/joint-tracks';
+import { OverlayCanvas } from '../overlay/lazy-overlay-canvas';
+import { ProofLabel } from '../overlay/proof-label';
+import { useAthleteFraming } from '../overlay/use-athlete-framing';
+
+interface RepVideoProps {
+  player: VideoPlayer;
+  poseTrack: PoseTrack;
+  barPath: Rep['barPath'];
+  /** The part of the video that is played. Like `timeMs`, it is in the video's own time. */
+  range: TimeRange;
+  timeMs: DerivedValue<number>;
+  isSkeletonVisible: boolean;
+  /** The check whose proof replaces the skeleton and bar path. */
+  check?: Measurement;
+}
+
+/** A video zoomed to the athlete, under the analysis overlay. */
+export function RepVideo({
+  player,
+  poseTrack,
+  barPath,
+  range,
+  timeMs,
+  isSkeletonVisible,
+  check,
+}: RepVideoProps): ReactElement {
+  const { jointTracks, framing } = useAthleteFraming(poseTrack, range, barPath);
+  const hasProof = check !== undefined && check.proof.length > 0;
+  const motion = isSkeletonVisible && !hasProof ? { jointTracks, barPath, timeMs } : undefined;
+
+  return (
+    <FramedView
+      framing={framing}
+      style={styles.fill}
+      renderOverlay={(frame, viewport) => (
+        <>
+          <OverlayCanvas frame={frame} motion={motion} check={check} />
+          {check && <ProofLabel check={check} frame={frame} viewport={viewport} />}
+        </>
+      )}
+    >
+      <VideoView
+        player={player}
+        contentFit="fill"
+        nativeControls={false}
+        allowsVideoFrameAnalysis={false}
+        playsInline
+        // Android's default SurfaceView ignores its parent's clipping and transforms.
+        surfaceType="textureView"
+        style={styles.video}
+      />
+    </FramedView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  video: { width: '100%', height: '100%' },
+});

@@ -1,0 +1,105 @@
+import type { Phase } from '@formcoach/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { capitalize, DARK_PALETTE, lazySkiaComponent, SPACING, Text } from '../../ui';
+import { useLayoutSize } from '../overlay/use-layout-size';
+import type { SignalSeries } from './signal-chart';
+import type { Playback } from './use-playback';
+
+const SignalChart = lazySkiaComponent(() => import('./signal-chart'));
+
+const LABEL_HEIGHT = 18;
+const CHART_HEIGHT = 40;
+const PLAYHEAD_WIDTH = 3;
+/** A narrower phase has no room for a readable name. */
+const MIN_LABELED_PHASE_WIDTH = 40;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_STEP_FRAME_COUNT = 3;
+
+interface ScrubberProps {
+  playback: Playback;
+  series: SignalSeries[];
+  phases: Phase[];
+}
+
+export function Scrubber({ playback, series, phases }: ScrubberProps): ReactElement {
+  const { timeMs, range, pausedAtMs, isReady } = playback;
+  const { startMs, endMs } = range;
+  const [size, handleLayout] = useLayoutSize();
+  const width = size?.width ?? 0;
+  const getX = (ms: number): number => interpolate(ms, [startMs, endMs], [0, width], 'clamp');
+  const getTimeMs = (x: number): number => interpolate(x, [0, width], [startMs, endMs], 'clamp');
+
+  const pan = Gesture.Pan()
+    .enabled(isReady)
+    .minDistance(0)
+    .runOnJS(true)
+    .onBegin(({ x }) => playback.beginScrub(getTimeMs(x)))
+    .onUpdate(({ x }) => playback.scrubTo(getTimeMs(x)))
+    .onFinalize(() => playback.endScrub());
+
+  const playheadStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: interpolate(timeMs.get(), [startMs, endMs], [0, width - PLAYHEAD_WIDTH], 'clamp') },
+    ],
+  }));
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+    playback.stepFrames(direction * ACCESSIBILITY_STEP_FRAME_COUNT);
+  }
+
+  return (
+    <GestureDetector gesture={pan}>
+      <View
+        accessible
+        role="slider"
+        aria-label="Position in the rep"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(interpolate(pausedAtMs ?? startMs, [startMs, endMs], [0, 100], 'clamp'))}
+        aria-disabled={!isReady}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        onLayout={handleLayout}
+      >
+        {phases.map((phase) => {
+          const left = getX(phase.startMs);
+          const phaseWidth = getX(phase.endMs) - left;
+          return (
+            <View key={`${phase.name}-${phase.startMs}`} style={[styles.phase, { left, width: phaseWidth }]}>
+              {phaseWidth >= MIN_LABELED_PHASE_WIDTH && (
+                <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                  {capitalize(phase.name)}
+                </Text>
+              )}
+            </View>
+          );
+        })}
+        <View style={styles.chart}>
+          {size && <SignalChart series={series} range={range} size={{ width, height: CHART_HEIGHT }} />}
+        </View>
+        {isReady && <Animated.View style={[styles.playhead, playheadStyle]} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  phase: {
+    position: 'absolute',
+    height: '100%',
+    paddingLeft: SPACING.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: DARK_PALETTE.rule,
+  },
+  chart: { height: CHART_HEIGHT, marginTop: LABEL_HEIGHT },
+  playhead: {
+    position: 'absolute',
+    width: PLAYHEAD_WIDTH,
+    height: '100%',
+    backgroundColor: DARK_PALETTE.accent,
+  },
+});

@@ -1,0 +1,48 @@
+import type { Rep } from '@formcoach/contract';
+import { Canvas, Path } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { interpolate } from 'react-native-reanimated';
+import { DARK_PALETTE, type ColorToken } from '../../ui';
+import { buildPath } from '../overlay/build-path';
+import type { Size } from '../overlay/framing';
+import type { TimeRange } from '../overlay/joint-tracks';
+
+const VERTICAL_PADDING = 5;
+
+export interface SignalSeries {
+  signal: Rep['signal'];
+  color: ColorToken;
+}
+
+interface SignalChartProps {
+  series: SignalSeries[];
+  range: TimeRange;
+  size: Size;
+}
+
+/** Plots signals on a scale that always holds the start position (0) and the standard (1), which is ruled. */
+export default function SignalChart({ series, range, size }: SignalChartProps): ReactElement {
+  const values = series.flatMap(({ signal }) => signal.map(({ value }) => value));
+  const valueDomain = [Math.min(0, ...values), Math.max(1, ...values)];
+  const getX = (ms: number): number => interpolate(ms, [range.startMs, range.endMs], [0, size.width]);
+  const getY = (value: number): number =>
+    interpolate(value, valueDomain, [size.height - VERTICAL_PADDING, VERTICAL_PADDING]);
+  const standardLine = [0, size.width].map((x) => ({ x, y: getY(1) }));
+
+  return (
+    <Canvas style={StyleSheet.absoluteFill}>
+      <Path path={buildPath([standardLine], [])} color={DARK_PALETTE.rule} style="stroke" strokeWidth={1} />
+      {series.map(({ signal, color }) => (
+        <Path
+          key={color}
+          path={buildPath([signal.map(({ ms, value }) => ({ x: getX(ms), y: getY(value) }))], [])}
+          color={DARK_PALETTE[color]}
+          style="stroke"
+          strokeWidth={2}
+          strokeJoin="round"
+        />
+      ))}
+    </Canvas>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { isAwaitingAnalysis, useAccount, useReport, type SessionView } from '../../data';
+import { Icon, ProgressBar, Row, SPACING, Text } from '../../ui';
+import { useReanalysis } from './use-reanalysis';
+
+/** The one-tap re-analysis, with its cost, progress and failure. */
+export function ReanalyzeRow({ session }: { session: SessionView }): ReactElement {
+  const { analyzerVersion } = useAccount();
+  const latestReport = useReport(session.id).data;
+  const reanalysis = useReanalysis(session);
+  const errorMessage = reanalysis.errorMessage ?? (session.errorMessage && 'The last re-analysis failed.');
+  const icon = <Icon name="refresh" />;
+
+  if (reanalysis.isPending || isAwaitingAnalysis(session)) {
+    return (
+      <Row title="Re-analyzing…" leading={icon}>
+        <ProgressBar
+          label="Re-analysis"
+          fraction={session.status === 'analyzing' ? session.progress : 0}
+          style={styles.progress}
+        />
+      </Row>
+    );
+  }
+  return (
+    <Row
+      title="Re-analyze"
+      subtitle={reanalysis.costText}
+      leading={icon}
+      onPress={() => reanalysis.start({})}
+    >
+      {latestReport?.analyzerVersion === analyzerVersion && (
+        <Text variant="secondary">The analyzer hasn’t changed, so expect the same result.</Text>
+      )}
+      {errorMessage ? (
+        <Text variant="label" color="noRep" role="alert">
+          {errorMessage}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { marginVertical: SPACING.sm } });
