@@ -1,0 +1,56 @@
+import { isDeepStrictEqual } from 'node:util';
+import { ANALYZER_VERSION } from '@formcoach/coach';
+import { decodePoseTrack, type EncodedPoseTrack, type Exercise, type TimedPoint } from '@formcoach/contract';
+import { type PoseEstimator, TRACKER_VERSION } from '@formcoach/vision';
+
+export const STORED_TRACKS_FORMAT_VERSION = 1;
+
+/** Everything that an analysis read from the video, and the inputs that it depended on. Plain JSON. */
+export interface StoredTracks {
+  formatVersion: typeof STORED_TRACKS_FORMAT_VERSION;
+  trackerVersion: number;
+  analyzerVersion: number;
+  exerciseId: string;
+  athletePoint: TimedPoint | null;
+  /** The sparse track of each person in the video. */
+  people: EncodedPoseTrack[];
+  /** Index in `people` of the person whom `poseTrack` follows. */
+  athleteIndex: number;
+  poseTrack: EncodedPoseTrack;
+  plateTrack: TimedPoint[];
+}
+
+/** Whether extracting the tracks again would reproduce `tracks`. */
+export function areTracksCurrent(
+  tracks: StoredTracks,
+  exercise: Exercise,
+  athletePoint?: TimedPoint,
+): boolean {
+  return (
+    tracks.trackerVersion === TRACKER_VERSION &&
+    tracks.analyzerVersion === ANALYZER_VERSION &&
+    tracks.exerciseId === exercise.id &&
+    isDeepStrictEqual(tracks.athletePoint, athletePoint ?? null)
+  );
+}
+
+/** Returns an estimator that answers from `tracks`, and runs `estimator` only for poses that they lack. */
+export function reuseStoredPoses(estimator: PoseEstimator, tracks?: StoredTracks): PoseEstimator {
+  if (tracks?.trackerVersion !== TRACKER_VERSION) return estimator;
+  const people = tracks.people.map(decodePoseTrack);
+  const storedFrames = new Map(
+    decodePoseTrack(tracks.poseTrack).frames.map((frame) => [frame.timeMs, frame]),
+  );
+  return {
+    ...estimator,
+    findPeople: async () => people,
+    async estimatePoses(video, person, timesMs, options) {
+      if (person !== people[tracks.athleteIndex])
+        return estimator.estimatePoses(video, person, timesMs, options);
+      const missingTimesMs = timesMs.filter((timeMs) => !storedFrames.has(timeMs));
+      const newFrames = await estimator.estimatePoses(video, person, missingTimesMs, options);
+      const reusedFrames = timesMs.flatMap((timeMs) => storedFrames.get(timeMs) ?? []);
+      return [...reusedFrames, ...newFrames].sort((a, b) => a.timeMs - b.timeMs);
+    },
+  };
+}

@@ -1,0 +1,12 @@
+export { decodeFrames, type VideoFrame } from './frames/decode-frames';
+export { findFrameIndexes, getSampleTimes, snapToFrameTimes } from './frames/frame-times';
+export type { PassOptions } from './frames/map-frames';
+export * from './media';
+export { trackPlate } from './plate';
+export {
+  createPoseEstimator,
+  type PoseEstimator,
+  type PoseEstimatorOptions,
+  TRACKER_VERSION,
+} from './pose-estimator';
+export { roundPoseTrack } from './round-pose-track';

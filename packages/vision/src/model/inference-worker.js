@@ -1,0 +1,18 @@
+// JavaScript, because a worker thread loads this file directly: no TypeScript loader or bundler applies.
+import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { workerData } from 'piscina';
+
+// Single-threaded sessions scale better than one multi-threaded session, and their output does not
+// depend on the core count.
+const SESSION_OPTIONS = { intraOpNumThreads: 1, interOpNumThreads: 1 };
+
+const sessions = {};
+for (const [modelName, onnxModel] of Object.entries(workerData.onnxModels)) {
+  sessions[modelName] = await InferenceSession.create(onnxModel, SESSION_OPTIONS);
+}
+
+export default async function runModel({ modelName, image }) {
+  const input = new Tensor('float32', image.data, [1, 3, image.height, image.width]);
+  const outputs = await sessions[modelName].run({ image: input });
+  return Object.fromEntries(Object.entries(outputs).map(([name, tensor]) => [name, tensor.data]));
+}

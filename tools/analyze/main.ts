@@ -1,0 +1,3 @@
+import { runAnalyzeCommand } from './command';
+
+process.exitCode = await runAnalyzeCommand(process.argv.slice(2));
