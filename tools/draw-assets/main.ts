@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../../apps/mobile/src/ui/palette';
 import { drawFilmingScene, DRAWING_HEIGHT, drawLogbook, drawMark } from './drawings';
+import { FRAMING_FIGURES } from './framing-figures';
 
 interface Asset {
   name: string;
@@ -33,6 +34,7 @@ const ASSETS: Asset[] = [
   { ...SMALL_MARK, name: 'favicon', backgroundColor: accent },
   { ...ILLUSTRATION, name: 'illustration-filming', draw: drawFilmingScene },
   { ...ILLUSTRATION, name: 'illustration-logbook', draw: drawLogbook },
+  ...FRAMING_FIGURES.map((figure) => ({ ...MARK, ...figure, fillFraction: 1 })),
 ];
 
 function renderPng({

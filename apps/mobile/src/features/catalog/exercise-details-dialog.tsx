@@ -1,7 +1,7 @@
 import type { Exercise } from '@formcoach/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ConfirmDialog, Notice, Row, SectionHeading, SPACING, Text } from '../../ui';
+import { Button, Dialog, Notice, Row, SectionHeading, SPACING, Text } from '../../ui';
 import { CAMERA_VIEW_TEXT } from './camera-view-text';
 
 const NO_STANDARD_TEXT = 'There is no standard to miss: every full rep is valid.';
@@ -22,7 +22,8 @@ function DetailsSection({ title, lines }: { title: string; lines: string[] }): R
 
 interface ExerciseDetailsDialogProps {
   exercise: Exercise;
-  onSelect: () => void;
+  /** Adds a Choose button. */
+  onSelect?: () => void;
   onDismiss: () => void;
 }
 
@@ -32,15 +33,14 @@ export function ExerciseDetailsDialog({
   onDismiss,
 }: ExerciseDetailsDialogProps): ReactElement {
   const { name, aliases, bestView, checkedStandards, checkedFaults, testedOnRealFootage } = exercise;
+  const actions = (
+    <>
+      <Button variant="neutral" label="Close" onPress={onDismiss} />
+      {onSelect && <Button variant="text" label="Choose" onPress={onSelect} />}
+    </>
+  );
   return (
-    <ConfirmDialog
-      visible
-      title={name}
-      cancelLabel="Close"
-      confirmLabel="Choose"
-      onConfirm={onSelect}
-      onDismiss={onDismiss}
-    >
+    <Dialog visible title={name} actions={actions} onDismiss={onDismiss}>
       {aliases.length > 0 && <Text variant="secondary">Also called {aliases.join(', ')}</Text>}
       {testedOnRealFootage ? (
         <Notice tone="success" message="This movement has been tested on real gym footage." />
@@ -53,7 +53,7 @@ export function ExerciseDetailsDialog({
         lines={checkedStandards.length > 0 ? checkedStandards : [NO_STANDARD_TEXT]}
       />
       <DetailsSection title="Also checked for the score" lines={checkedFaults} />
-    </ConfirmDialog>
+    </Dialog>
   );
 }
 

@@ -1,0 +1,3 @@
+import { createServices, start } from './src';
+
+start(createServices());

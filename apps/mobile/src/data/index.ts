@@ -1,0 +1,13 @@
+export { getErrorMessage, isQuotaExhausted } from '../api/errors';
+export type { PurchaseOutcome, StorePlan } from '../services/services';
+export { useIsAppActive, useIsOnline } from './device-state';
+export type { Resource } from './resource';
+export { isAwaitingAnalysis, type SessionView } from './session-list';
+export { useAccount, useAccountActions, useEntitlement } from './use-account';
+export { useBillingActions, usePlans } from './use-billing';
+export { useCatalog, useExercise, useExerciseName } from './use-catalog';
+export { useFrameUrl, usePlaybackUrl } from './use-media-url';
+export { usePoseTrack, useReport } from './use-report';
+export { useSessionActions } from './use-session-actions';
+export { useAthleteLabels, useCachedSession, useSession, useSessions } from './use-sessions';
+export { useSessionSync } from './use-sync';

@@ -1,0 +1,46 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useAccount, useCachedSession, useCatalog, useExercise } from '../../data';
+import { videoStorage } from '../../platform/video-storage';
+import { DarkThemeProvider, ErrorState, ResourceStatus, Screen } from '../../ui';
+import { CameraStep } from './camera-step';
+import type { CaptureContext, CapturedVideo } from './captured-video';
+import { PreviewStep } from './preview-step';
+
+export function CaptureScreen(): ReactElement {
+  const params = useLocalSearchParams<{ exerciseId: string; previousSessionId?: string }>();
+  const userId = useAccount().user.id;
+  const exercise = useExercise(params.exerciseId);
+  const previousSession = useCachedSession(params.previousSessionId);
+  return (
+    <DarkThemeProvider>
+      {exercise ? <CaptureSteps context={{ userId, exercise, previousSession }} /> : <MissingExercise />}
+    </DarkThemeProvider>
+  );
+}
+
+function CaptureSteps({ context }: { context: CaptureContext }): ReactElement {
+  const [video, setVideo] = useState<CapturedVideo | null>(null);
+  useEffect(() => {
+    if (video) return () => videoStorage.releaseTemporaryCopy(video.uri);
+  }, [video]);
+
+  return video ? (
+    <PreviewStep video={video} onRetake={() => setVideo(null)} />
+  ) : (
+    <CameraStep context={context} onCaptured={setVideo} />
+  );
+}
+
+function MissingExercise(): ReactElement {
+  const catalog = useCatalog();
+  return (
+    <Screen>
+      {catalog.status === 'ready' ? (
+        <ErrorState title="Exercise not found" message="Go back and choose one from the catalog." />
+      ) : (
+        <ResourceStatus subject="exercise" resources={[catalog]} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { isAwaitingAnalysis, useSessions } from '../../data';
+import { useAuthStore } from '../../data/auth-context';
+import { useSnackbar } from '../../ui';
+import { dismissSystemNotifications, useSystemNotifications } from './system-notifications';
+import { useFinishedSetListener } from './use-finished-set-listener';
+
+/** Announces a finished set: by a snackbar on another screen, and by a notification outside the app. */
+export function useNotifications(): void {
+  const pathname = usePathname();
+  const showSnackbar = useSnackbar();
+  useFinishedSetListener(({ url, message }) => {
+    if (!pathname.startsWith(url)) showSnackbar(message, { label: 'Open', onPress: () => router.push(url) });
+  });
+
+  // Permission is requested when its purpose is evident: while the user first waits for a report.
+  const hasRunningAnalysis = useSessions().some(isAwaitingAnalysis);
+  const [shouldAskPermission, setShouldAskPermission] = useState(false);
+  if (hasRunningAnalysis && !shouldAskPermission) setShouldAskPermission(true);
+  useSystemNotifications(shouldAskPermission);
+
+  // The next account on this device must not see this account's notifications.
+  const { state: authState } = useAuthStore();
+  useEffect(() => authState.subscribe(dismissSystemNotifications), [authState]);
+}

@@ -1,0 +1,40 @@
+import type { Session } from '@formcoach/contract';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { getErrorMessage, isQuotaExhausted, useSessionActions } from '../../data';
+import { Button, useSnackbar } from '../../ui';
+import type { SetStage } from './set-stage';
+
+const RETRY_LABELS: Partial<Record<SetStage, string>> = {
+  draft: 'Analyze',
+  uploaded: 'Analyze',
+  paused: 'Retry',
+  rejected: 'Retry',
+  failed: 'Retry',
+};
+
+export function ProgressActions({ session, stage }: { session: Session; stage: SetStage }): ReactElement {
+  const { retrySession } = useSessionActions();
+  const showSnackbar = useSnackbar();
+  const retry = useMutation({
+    mutationFn: () => retrySession(session.id),
+    onError: (error) =>
+      isQuotaExhausted(error) ? router.push('/paywall') : showSnackbar(getErrorMessage(error)),
+  });
+  const retryLabel = RETRY_LABELS[stage];
+  const needsPlan = stage === 'quota_exhausted';
+
+  return (
+    <>
+      <Button
+        variant={retryLabel || needsPlan ? 'secondary' : 'primary'}
+        icon="video-outline"
+        label="Film another set"
+        onPress={() => router.push(`/capture/${session.exerciseId}`)}
+      />
+      {retryLabel && <Button label={retryLabel} loading={retry.isPending} onPress={retry.mutate} />}
+      {needsPlan && <Button label="See plans" onPress={() => router.push('/paywall')} />}
+    </>
+  );
+}

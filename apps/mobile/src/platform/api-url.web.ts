@@ -1,0 +1,4 @@
+/** The API serves the web app, so the page's origin is the default. */
+export function getApiUrl(): string {
+  return process.env.EXPO_PUBLIC_API_URL || window.location.origin;
+}

@@ -1,0 +1,15 @@
+import { storeBillingProvider } from '../features/billing/store-billing-provider';
+import { galleryVideoSource } from '../features/capture/gallery-video-source';
+import { createEmailAuthProvider } from '../features/sign-in/email-auth-provider';
+import { getApiUrl } from '../platform/api-url';
+import type { Services } from './services';
+
+export function createServices(): Services {
+  const apiUrl = getApiUrl().replace(/\/+$/, '');
+  return {
+    apiUrl,
+    auth: createEmailAuthProvider(apiUrl),
+    billing: storeBillingProvider,
+    videoSources: [galleryVideoSource],
+  };
+}

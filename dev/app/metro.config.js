@@ -1,0 +1,1 @@
+module.exports = { ...require('@formcoach/mobile/metro.config'), projectRoot: __dirname };
