@@ -1,0 +1,58 @@
+import type { ApiErrorBody } from '@formcoach/contract';
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { FastifyBaseLogger, FastifyError } from 'fastify';
+import { hasErrorCode } from '../error-code';
+import { RateLimitError } from '../rate-limits/rate-limit';
+import { ApiError, NotFoundError } from './api-error';
+import type { Api } from './api-type';
+
+/** Socket errors, and the SQLSTATEs of a server that is stopping, starting or out of connections. */
+const DATABASE_UNAVAILABLE_CODES = [
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  '57P01',
+  '57P02',
+  '57P03',
+  '53300',
+];
+
+/** Maps any error to a response that reveals no internals, and logs it if the fault is the server's. */
+export function convertToApiError(error: unknown, logger: FastifyBaseLogger): ApiError {
+  if (error instanceof ApiError) {
+    if (error.cause) logger.warn({ err: error }, 'Request refused');
+    return error;
+  }
+
+  const { statusCode = 500, message } = error as FastifyError;
+  if (statusCode < 500) return new ApiError(statusCode, 'invalid_request', message);
+
+  logger.error({ err: error }, 'Request failed');
+  if (hasErrorCode(error, 'ENOSPC', 'EDQUOT')) {
+    return new ApiError(507, 'storage_full', 'We can’t store your video right now. Try again later.');
+  }
+  if (hasErrorCode(error instanceof DrizzleQueryError ? error.cause : error, ...DATABASE_UNAVAILABLE_CODES)) {
+    return new ApiError(503, 'unavailable', 'The server is not available right now. Try again in a moment.');
+  }
+  return new ApiError(500, 'internal_error', 'Something went wrong on our side. Try again.');
+}
+
+export function serializeApiError({ code, message }: ApiError): ApiErrorBody {
+  return { error: { code, message } };
+}
+
+export function registerErrorHandlers(api: Api): void {
+  api.setSchemaErrorFormatter(([issue], requestPart) => {
+    const { instancePath = '', message = 'Invalid input' } = issue ?? {};
+    // The contract's own messages are whole sentences for users. Zod's defaults need the field's name.
+    return new Error(message.endsWith('.') ? message : `${instancePath.slice(1) || requestPart}: ${message}`);
+  });
+  api.setNotFoundHandler((_request, reply) => {
+    reply.status(404).send(serializeApiError(new NotFoundError('There is nothing at this address.')));
+  });
+  api.setErrorHandler((error, request, reply) => {
+    const apiError = convertToApiError(error, request.log);
+    if (apiError instanceof RateLimitError) reply.header('retry-after', apiError.retryAfterSec);
+    reply.status(apiError.statusCode).send(serializeApiError(apiError));
+  });
+}

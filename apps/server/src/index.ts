@@ -1,0 +1,15 @@
+export { getAccount } from './accounts/account';
+export { authTokens, users } from './accounts/schema';
+export { signIn } from './accounts/sign-in';
+export { buildApi } from './api';
+export { saveSubscription } from './billing/sync-subscription';
+export { systemClock, type Clock } from './clock';
+export type { Api } from './http/api-type';
+export { NO_BEARER_TOKEN } from './http/schemas';
+export { jobs } from './jobs/schema';
+export type { MediaStore } from './media/media-store';
+export { quotaUsage } from './quota/schema';
+export { reports } from './reports/schema';
+export { createServices, type Services } from './services';
+export { sessions } from './sessions/schema';
+export { parseSettings, SettingsError, type Settings } from './settings';
