@@ -1,4 +1,4 @@
-import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryKey, useQuery, useQueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from '../api/errors';
 import { useAccountScope } from './auth-context';
 import { type Resource, toResource } from './resource';
@@ -10,11 +10,12 @@ const MIN_RENEWAL_INTERVAL_MS = 30_000;
 const UNUSED_URL_LIFETIME_MS = 2 * 60_000;
 const PROCESSING_POLL_INTERVAL_MS = 1000;
 
-/** `renew` requests a new signature, for use after the media failed to load. */
+/** `renew` discards the URL and requests a new one, for use after the media failed to load. */
 export type MediaUrl = Resource<string> & { renew: () => void };
 
-function useSignedUrlQuery(queryKey: QueryKey, createUrl: () => Promise<string>): UseQueryResult<string> {
-  return useQuery({
+function useSignedUrl(queryKey: QueryKey, createUrl: () => Promise<string>): MediaUrl {
+  const queryClient = useQueryClient();
+  const query = useQuery({
     queryKey,
     queryFn: createUrl,
     retry: (_failureCount, error) => hasErrorCode(error, 'video_processing'),
@@ -26,18 +27,17 @@ function useSignedUrlQuery(queryKey: QueryKey, createUrl: () => Promise<string>)
         ? state.dataUpdatedAt + RENEWAL_AGE_MS - Date.now()
         : MIN_RENEWAL_INTERVAL_MS,
   });
+  return { ...toResource(query.data, query), renew: () => void queryClient.resetQueries({ queryKey }) };
 }
 
 export function usePlaybackUrl(sessionId: string): MediaUrl {
   const { api } = useAccountScope();
-  const query = useSignedUrlQuery(['playback-url', sessionId], () => api.createPlaybackUrl(sessionId));
-  return { ...toResource(query.data, query), renew: () => void query.refetch() };
+  return useSignedUrl(['playback-url', sessionId], () => api.createPlaybackUrl(sessionId));
 }
 
 /** URL of the frame at `timeMs` as a JPEG. All frames of a session share one signature. */
 export function useFrameUrl(sessionId: string, timeMs: number): MediaUrl {
   const { api } = useAccountScope();
-  const query = useSignedUrlQuery(['frame-url', sessionId], () => api.createFrameUrl(sessionId));
-  const url = query.data && `${query.data}&ms=${Math.round(timeMs)}`;
-  return { ...toResource(url, query), renew: () => void query.refetch() };
+  const url = useSignedUrl(['frame-url', sessionId], () => api.createFrameUrl(sessionId));
+  return url.status === 'ready' ? { ...url, data: `${url.data}&ms=${Math.round(timeMs)}` } : url;
 }

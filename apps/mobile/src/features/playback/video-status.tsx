@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Resource } from '../../data';
-import { DARK_PALETTE } from '../../ui';
-import { ResourceStatus } from '../report/resource-status';
+import { DARK_PALETTE, ResourceStatus } from '../../ui';
 
 /** Covers a video until all its `resources` are ready. The video must stay mounted beneath it to load. */
 export function VideoStatus({ resources }: { resources: Resource<unknown>[] }): ReactElement | null {

@@ -3,10 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
-import { BORDER_RADIUS, Icon, SegmentedControl, SPACING, Text, usePalette } from '../../ui';
+import { BORDER_RADIUS, Icon, ResourceStatus, SegmentedControl, SPACING, Text, usePalette } from '../../ui';
 import { useFrameImage } from '../overlay/use-frame-image';
 import { useLayoutSize } from '../overlay/use-layout-size';
-import { ResourceStatus } from '../report/resource-status';
 
 /** Values are fractions of the video's duration. */
 const MOMENT_OPTIONS = [

@@ -2,9 +2,8 @@ import type { Exercise, Session, TimedPoint } from '@formcoach/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExerciseName, useSession } from '../../data';
-import { Button, goBack, Notice, Row, Screen, SectionHeading, Text } from '../../ui';
+import { Button, goBack, Notice, ResourceStatus, Row, Screen, SectionHeading, Text } from '../../ui';
 import { ExercisePicker } from '../catalog/exercise-picker';
-import { ResourceStatus } from '../report/resource-status';
 import { AthletePicker } from './athlete-picker';
 import { useReanalysis } from './use-reanalysis';
 

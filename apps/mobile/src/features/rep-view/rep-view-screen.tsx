@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useReport, useSession } from '../../data';
-import { EmptyState, Screen } from '../../ui';
+import { EmptyState, ResourceStatus, Screen } from '../../ui';
 import { VideoScreen } from '../playback/video-screen';
 import { findRep } from '../report/reps';
-import { ResourceStatus } from '../report/resource-status';
 import { RepViewer } from './rep-viewer';
 
 interface RepViewScreenProps {

@@ -12,7 +12,7 @@ import { SkeletonToggle } from '../playback/skeleton-toggle';
 import { usePlayback } from '../playback/use-playback';
 import { useSessionVideo } from '../playback/use-session-video';
 import { VideoStatus } from '../playback/video-status';
-import { findCheck } from '../report/reps';
+import { findCheck, getRepCues } from '../report/reps';
 import { RepDetails } from './rep-details';
 import { RepEditor } from './rep-editor';
 import { RepHeader } from './rep-header';
@@ -95,7 +95,12 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
         />
         {isExpanded ? (
           <ScrollView style={styles.details} contentContainerStyle={styles.detailsContent}>
-            <RepDetails rep={rep} selectedCheck={visibleCheck} onSelectCheck={showProof} />
+            <RepDetails
+              rep={rep}
+              cues={getRepCues(rep, report.strengths)}
+              selectedCheck={visibleCheck}
+              onSelectCheck={showProof}
+            />
             <RepEditor key={rep.index} session={session} rep={rep} />
           </ScrollView>
         ) : (

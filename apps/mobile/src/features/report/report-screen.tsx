@@ -1,24 +1,15 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useExerciseName, useReport, useSession, type SessionView } from '../../data';
-import { Button, IconButton, Screen } from '../../ui';
+import { useExerciseName, useReport, type SessionView } from '../../data';
+import { Button, IconButton, ResourceStatus, Screen } from '../../ui';
 import { openShareCard } from './navigation';
 import { ReportContent } from './report-content';
 import { ReportStatus } from './report-status';
-import { ResourceStatus } from './resource-status';
 import { SetActions } from './set-actions';
 
-export function ReportScreen({ sessionId }: { sessionId: string }): ReactElement {
-  const session = useSession(sessionId);
-  if (session.status !== 'ready') {
-    return (
-      <Screen title="Report">
-        <ResourceStatus subject="report" resources={[session]} />
-      </Screen>
-    );
-  }
+export function ReportScreen({ session }: { session: SessionView }): ReactElement {
   // The key opens a new version as soon as it exists.
-  return <SessionReport key={session.data.analysisVersion} session={session.data} />;
+  return <SessionReport key={session.analysisVersion} session={session} />;
 }
 
 function SessionReport({ session }: { session: SessionView }): ReactElement {

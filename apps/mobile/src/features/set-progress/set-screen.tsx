@@ -16,7 +16,7 @@ export function SetScreen(): ReactElement {
     );
   }
   return session.data.analysisVersion > 0 ? (
-    <ReportScreen sessionId={id} />
+    <ReportScreen session={session.data} />
   ) : (
     <ProgressScreen session={session.data} />
   );
