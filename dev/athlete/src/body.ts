@@ -1,6 +1,6 @@
 import { getDirectionDeg, getReach, movePoint, solveJoint, type Vector } from './geometry';
 
-/** Segment lengths of a person 1.76 m tall. `grip` runs from the wrist to the centre of a held bar. */
+/** Segment lengths of a person 1.77 m tall. `grip` runs from the wrist to the centre of a held bar. */
 export const LENGTHS_M = { shin: 0.43, thigh: 0.43, trunk: 0.5, upperArm: 0.3, forearm: 0.26, grip: 0.07 };
 const ELBOW_TO_BAR_M = LENGTHS_M.forearm + LENGTHS_M.grip;
 
@@ -59,7 +59,7 @@ export function getBarReach(elbowDeg: number): number {
 }
 
 export function getHeadCenter({ hip, shoulder, headDeg }: Pose): Vector {
-  const neck = movePoint(shoulder, 0.07, getDirectionDeg(hip, shoulder) + 8);
+  const neck = movePoint(shoulder, 0.08, getDirectionDeg(hip, shoulder) + 8);
   return movePoint(neck, 0.13, headDeg + 10);
 }
 

@@ -59,7 +59,7 @@ function drawHead(context: Context, pose: Pose, { skin, hair }: Appearance): voi
     fillEllipse(context, [6.9, 1, 1.4, 0.75], '#fff'); // Eye
     fillEllipse(context, [7.5, 1, 0.75], shadeColor(hair, 0.8));
     fillEllipse(context, [7.1, 2.9, 2.1, 0.45], shadeColor(hair, 1)); // Eyebrow
-    fillEllipse(context, [8.3, -6.7, 1.7, 0.5], '#94493f'); // Lips
+    fillOutline(context, OUTLINES.lips, '#94493f');
   });
 }
 

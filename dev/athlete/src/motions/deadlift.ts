@@ -23,7 +23,7 @@ function getDeadliftPose(hipDeg: number): Pose & { bar: Vector } {
 /** The key angle is the hip's inner angle. Each rep starts with the plate on the floor. */
 export const DEADLIFT: Motion = {
   startDeg: findRoot((hipDeg) => getDeadliftPose(hipDeg).bar.y - FULL_PLATE_RADIUS_M, 20, 90),
-  turnDeg: { valid: 180, no_rep: 141, attempt: 99 },
+  turnDeg: { valid: 180, no_rep: 139, attempt: 102 },
   getPose: getDeadliftPose,
   equipment: { kind: 'barbell', plateRadiusM: FULL_PLATE_RADIUS_M },
   bounds: { minX: -0.45, maxX: 0.55, maxY: 1.8 },

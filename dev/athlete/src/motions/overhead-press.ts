@@ -19,7 +19,7 @@ function getOverheadPressPose(elbowDeg: number): Pose {
 /** The key angle is the elbow's inner angle. */
 export const OVERHEAD_PRESS: Motion = {
   startDeg: RACK_ELBOW_DEG,
-  turnDeg: { valid: LOCKOUT_ELBOW_DEG, no_rep: 134, attempt: 88 },
+  turnDeg: { valid: LOCKOUT_ELBOW_DEG, no_rep: 136, attempt: 90 },
   getPose: getOverheadPressPose,
   equipment: { kind: 'barbell', plateRadiusM: 0.13 },
   bounds: { minX: -0.35, maxX: 0.45, maxY: 2.25 },

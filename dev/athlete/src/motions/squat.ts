@@ -37,7 +37,7 @@ function getBalancedPose(
 }
 
 function getAirSquatPose(thighDeg: number): Pose {
-  const armDeg = interpolate(174, 92, getEasedFraction(thighDeg, 80));
+  const armDeg = interpolate(184, 92, getEasedFraction(thighDeg, 80));
   return getBalancedPose(thighDeg, 0, (leg, leanDeg) => {
     const shoulder = movePoint(leg.hip, LENGTHS_M.trunk, leanDeg);
     return { ...leg, shoulder, ...getFreeArm(shoulder, armDeg, armDeg - 12), headDeg: 0.3 * leanDeg };
