@@ -25,11 +25,12 @@ export function buildTermIndex(phrases: readonly Phrase[]): TermIndex {
   for (const phrase of phrases) {
     for (let start = 0; start < phrase.words.length; start++) {
       const maxWordCount = Math.min(MAX_JOINED_WORD_COUNT, phrase.words.length - start);
+      let term = '';
       for (let wordCount = 1; wordCount <= maxWordCount; wordCount++) {
-        const term = phrase.words.slice(start, start + wordCount).join('');
-        const occurrences = occurrencesByTerm.get(term) ?? [];
-        occurrences.push({ phrase, wordCount });
-        occurrencesByTerm.set(term, occurrences);
+        term += phrase.words[start + wordCount - 1];
+        const occurrences = occurrencesByTerm.get(term);
+        if (occurrences) occurrences.push({ phrase, wordCount });
+        else occurrencesByTerm.set(term, [{ phrase, wordCount }]);
       }
     }
   }

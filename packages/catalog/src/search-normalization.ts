@@ -16,7 +16,7 @@ const IRREGULAR_SINGULARS = new Map([
 function getStem(word: string): string {
   const irregularSingular = IRREGULAR_SINGULARS.get(word);
   if (irregularSingular) return irregularSingular;
-  if (word.length <= MAX_UNINFLECTED_WORD_LENGTH) return word;
+  if (word.length <= MAX_UNINFLECTED_WORD_LENGTH || !/(s|[iy]e)$/.test(word)) return word;
   return word
     .replace(/[iy]es?$/, 'y')
     .replace(/(ss|sh|ch|x)es$/, '$1')
