@@ -1,0 +1,35 @@
+import type { Point } from '@formcoach/contract';
+import { clamp } from '../math';
+
+export type PixelScorer = (x: number, y: number) => number;
+
+function searchGrid(getScore: PixelScorer, center: Point, rangePx: number, stepPx: number): Point {
+  const [centerX, centerY] = [Math.round(center.x) | 0, Math.round(center.y) | 0];
+  let best = { x: centerX, y: centerY };
+  let bestScore = getScore(centerX, centerY);
+  for (let y = centerY - rangePx; y <= centerY + rangePx; y += stepPx) {
+    for (let x = centerX - rangePx; x <= centerX + rangePx; x += stepPx) {
+      const score = getScore(x, y);
+      if (score > bestScore) [best, bestScore] = [{ x, y }, score];
+    }
+  }
+  return best;
+}
+
+/** Returns the best-scoring pixel within about `rangePx` of `center`, searching coarse to fine. */
+export function findPeak(getScore: PixelScorer, center: Point, rangePx: number): Point {
+  return searchGrid(getScore, searchGrid(getScore, center, 2 * Math.ceil(rangePx / 2), 2), 1, 1);
+}
+
+/** Locates the maximum between pixels, by fitting a parabola on each axis. */
+export function interpolatePeak(getScore: PixelScorer, { x, y }: Point): Point {
+  const peakScore = getScore(x, y);
+  const getVertexOffset = (before: number, after: number): number => {
+    const curvature = before - 2 * peakScore + after;
+    return curvature < 0 ? clamp((before - after) / (2 * curvature), -0.5, 0.5) : 0;
+  };
+  return {
+    x: x + getVertexOffset(getScore(x - 1, y), getScore(x + 1, y)),
+    y: y + getVertexOffset(getScore(x, y - 1), getScore(x, y + 1)),
+  };
+}

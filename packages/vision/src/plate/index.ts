@@ -1,0 +1,1 @@
+export { trackPlate } from './track-plate';
