@@ -39,6 +39,8 @@ const settingsSchema = z.object({
   ...billingEnvShape,
 });
 
+export const SETTING_NAMES = settingsSchema.keyof().options;
+
 /** Validated environment variables, under their own names. */
 export type Settings = z.infer<typeof settingsSchema>;
 

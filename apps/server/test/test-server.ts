@@ -4,6 +4,7 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeEach, inject, onTestFinished, vi } from 'vitest';
+import { grantPlan } from '../../../dev/server/grant-plan';
 import { buildApi, createServices, parseSettings, signIn, type Services } from '../src';
 import { createLogger } from '../src/logger';
 import { startWorker } from '../src/worker';
@@ -95,9 +96,10 @@ export async function setUpTestServer(extraEnvironment = {}, serviceOverrides: P
     queryRows,
 
     /** Creates a user and returns a client that is signed in as that user. */
-    async createUser({ timeZone = 'UTC' } = {}) {
+    async createUser({ timeZone = 'UTC', isSubscriber = false } = {}) {
       const email = `${randomUUID()}@example.com`;
       const { token, account } = await signIn(services, { authSubject: email, email, timeZone });
+      if (isSubscriber) await grantPlan(services, account.user.id, 'yearly');
       return new TestClient(api.origin, token, account.user.id);
     },
 

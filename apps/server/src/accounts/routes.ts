@@ -10,6 +10,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Api } from '../http/api-type';
 import { getBearerToken } from '../http/authentication';
 import { NO_BEARER_TOKEN, NO_CONTENT_RESPONSE } from '../http/schemas';
+import { getClientNetwork } from '../rate-limits/client-network';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import type { Services } from '../services';
 import { deleteAccount, getAccount, updateUser } from './account';
@@ -20,7 +21,11 @@ import { redeemSignInCode, sendSignInCode } from './sign-in-codes';
 export function registerAuthRoutes(api: Api, services: Services): void {
   async function limitSignInRequests(request: FastifyRequest): Promise<void> {
     const maxCount = services.settings.RATE_LIMIT_SIGN_INS_PER_HOUR;
-    await enforceRateLimit(services, { name: 'sign-ins', maxCount, windowSec: 60 * 60 }, request.ip);
+    await enforceRateLimit(
+      services,
+      { name: 'sign-ins', maxCount, windowSec: 60 * 60 },
+      getClientNetwork(request.ip),
+    );
   }
 
   api.post('/api/auth/codes', {

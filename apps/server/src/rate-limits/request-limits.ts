@@ -2,6 +2,7 @@ import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { Api } from '../http/api-type';
 import { requiresBearerToken } from '../http/authentication';
 import type { Services } from '../services';
+import { getClientNetwork } from './client-network';
 import { enforceRateLimit, RateLimitError } from './rate-limit';
 
 const WINDOW_SEC = 60;
@@ -21,9 +22,11 @@ export function registerRequestLimits(api: Api, services: Services): void {
     if (userId && !READ_METHODS.includes(request.method)) {
       await enforceRateLimit(services, writeLimit, userId);
     } else {
-      await readLimiter.consume(userId ?? request.ip).catch(({ msBeforeNext }: RateLimiterRes) => {
-        throw new RateLimitError(Math.ceil(msBeforeNext / 1000));
-      });
+      await readLimiter
+        .consume(userId ?? getClientNetwork(request.ip))
+        .catch(({ msBeforeNext }: RateLimiterRes) => {
+          throw new RateLimitError(Math.ceil(msBeforeNext / 1000));
+        });
     }
   });
 }
