@@ -1,8 +1,29 @@
-import { and, desc, eq, gt, notExists, or } from 'drizzle-orm';
+import { and, desc, eq, gt, notExists, or, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { revokedPurchases, subscriptions, type SubscriptionRow } from './schema';
 
 export type PaidAccess = Pick<SubscriptionRow, 'plan' | 'status' | 'periodEnd' | 'store'>;
+
+const getPaidAccessQuery = definePreparedQuery((executor) => {
+  const { id, userId, orderId, plan, status, periodEnd, store } = subscriptions;
+  const revocations = executor
+    .select()
+    .from(revokedPurchases)
+    .where(or(eq(revokedPurchases.id, id), eq(revokedPurchases.id, orderId)));
+  return executor
+    .select({ plan, status, periodEnd, store })
+    .from(subscriptions)
+    .where(
+      and(
+        eq(userId, sql.placeholder('userId')),
+        gt(periodEnd, sql.placeholder('now')),
+        notExists(revocations),
+      ),
+    )
+    .orderBy(desc(periodEnd))
+    .prepare('find_paid_access');
+});
 
 /** Returns the user's longest-lasting subscription that gives access at `now`, or null. */
 export async function findPaidAccess(
@@ -10,16 +31,6 @@ export async function findPaidAccess(
   userId: string,
   now: Date,
 ): Promise<PaidAccess | null> {
-  const { id, orderId, plan, status, periodEnd, store } = subscriptions;
-  const revocations = executor
-    .select()
-    .from(revokedPurchases)
-    .where(or(eq(revokedPurchases.id, id), eq(revokedPurchases.id, orderId)));
-  const [paidAccess] = await executor
-    .select({ plan, status, periodEnd, store })
-    .from(subscriptions)
-    .where(and(eq(subscriptions.userId, userId), gt(periodEnd, now), notExists(revocations)))
-    .orderBy(desc(periodEnd))
-    .limit(1);
+  const [paidAccess] = await getPaidAccessQuery(executor).execute({ userId, now });
   return paidAccess ?? null;
 }

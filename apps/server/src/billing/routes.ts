@@ -7,6 +7,7 @@ import {
 } from '@formcoach/contract';
 import { getAccount } from '../accounts/account';
 import type { Api } from '../http/api-type';
+import { NO_BEARER_TOKEN } from '../http/schemas';
 import { enforceRateLimit, type RateLimit } from '../rate-limits/rate-limit';
 import type { Services } from '../services';
 import { claimPurchase, handleStoreNotification, restorePurchases } from './purchases';
@@ -43,7 +44,7 @@ export function registerBillingRoutes(api: Api, services: Services): void {
   for (const store of storeSchema.options) {
     api.post(
       NOTIFICATION_PATHS[store],
-      { schema: { summary: 'Receive a notification signed by the store', security: [] } },
+      { schema: { summary: 'Receive a notification signed by the store', security: NO_BEARER_TOKEN } },
       async ({ headers, body }, reply) => {
         await handleStoreNotification(services, store, { authorization: headers.authorization, body });
         return reply.code(204).send();

@@ -93,6 +93,7 @@ export async function syncSubscription(
   await runTransaction(database, async (transaction) => {
     if (replacedSubscriptionId) await revokePurchase(transaction, replacedSubscriptionId);
     if (userId) await saveSubscription(transaction, { ...key, userId, ...state });
+    if (claimantId) await transaction.update(subscriptions).set({ userId }).where(matchSubscription(key));
   });
   if (!userId) return 'unclaimed';
 
