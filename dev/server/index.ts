@@ -1,0 +1,2 @@
+export { createTemporaryDatabase, type TemporaryDatabase } from './database';
+export { startDevServer, type DevServer, type DevServerOptions } from './dev-server';
