@@ -110,7 +110,8 @@ CREATE TABLE "sessions" (
 	"has_playback_copy" boolean DEFAULT false NOT NULL,
 	"analysis_version" integer DEFAULT 0 NOT NULL,
 	"rep_edits" json DEFAULT '[]'::json NOT NULL,
-	"summary" json
+	"summary" json,
+	"avg_score" double precision GENERATED ALWAYS AS ((summary ->> 'avgScore')::float8) STORED
 );
 --> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -130,7 +131,7 @@ CREATE INDEX "jobs_user_index" ON "jobs" USING btree ("user_id","kind","round");
 CREATE INDEX "push_tickets_user_index" ON "push_tickets" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "deleted_sessions_revision_index" ON "deleted_sessions" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "sessions_history_index" ON "sessions" USING btree ("user_id","recorded_at","id");--> statement-breakpoint
-CREATE INDEX "sessions_exercise_index" ON "sessions" USING btree ("user_id","exercise_id","recorded_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_exercise_index" ON "sessions" USING btree ("user_id","exercise_id","recorded_at","id","athlete_label_key","avg_score","load_kg");--> statement-breakpoint
 CREATE INDEX "sessions_athlete_index" ON "sessions" USING btree ("user_id","athlete_label_key","recorded_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_revision_index" ON "sessions" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "sessions_upload_index" ON "sessions" USING btree ("user_id") WHERE "sessions"."upload_expires_at" is not null;

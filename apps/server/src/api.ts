@@ -1,4 +1,4 @@
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import staticFiles from '@fastify/static';
 import { registerAccountRoutes, registerAuthRoutes } from './accounts/routes';
 import { registerAnalysisRoutes } from './analysis/routes';
@@ -20,13 +20,22 @@ import type { Services } from './services';
 import { registerHistoryRoutes, registerSessionRoutes } from './sessions/routes';
 import { registerUploadRoutes } from './uploads/routes';
 
+/** Higher levels and smaller responses cost more CPU time than they save in transfer time. */
+const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  zlibOptions: { level: 1 },
+  threshold: 4096,
+  syncThreshold: 64 * 1024,
+  globalDecompression: false,
+};
+
 /** Builds the API. The caller may add routes, and then calls `listen`. */
 export async function buildApi(services: Services): Promise<Api> {
   const api = createHttpServer(services);
   const metricsRegistry = createMetricsRegistry(services);
 
   await registerBrowserPolicies(api, services.settings);
-  await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await api.register(compress, COMPRESSION_OPTIONS);
   await api.register(staticFiles, { serve: false });
   await registerOpenApi(api);
   registerRequestMetrics(api, metricsRegistry);

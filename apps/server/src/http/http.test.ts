@@ -8,10 +8,13 @@ const APP_ORIGIN = 'http://localhost:8081';
 const server = await setUpTestServer({ CORS_ORIGINS: `${APP_ORIGIN}/` });
 const { anonymous } = server;
 
-test('the catalog is served compressed', async () => {
-  const { headers, body } = await anonymous.get('/api/exercises', { 'accept-encoding': 'gzip' });
+test('a large response is compressed', async () => {
+  const { headers } = await anonymous.get('/api/openapi.json', { 'accept-encoding': 'gzip' });
   expect(headers.get('content-encoding')).toBe('gzip');
-  expect(body).toEqual(EXERCISES);
+});
+
+test('the whole catalog is served', async () => {
+  expect((await anonymous.get('/api/exercises')).body).toEqual(EXERCISES);
 });
 
 test('the catalog answers 304 only to its current ETag', async () => {

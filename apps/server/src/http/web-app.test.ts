@@ -10,7 +10,7 @@ const BUNDLE_PATH = '/_expo/static/js/web/entry-0123abcd.js';
 const FILES = {
   'outside.txt': 'private',
   'dist/index.html': INDEX_HTML,
-  'dist/canvaskit.wasm': 'wasm'.repeat(1000),
+  'dist/canvaskit.wasm': 'wasm'.repeat(2000),
   [`dist${BUNDLE_PATH}`]: 'void 0;'.repeat(1000),
 };
 

@@ -11,7 +11,7 @@ const IMMUTABLE_CACHE_OPTIONS = { maxAge: '1y', immutable: true };
 /** Serves the exported web app. A path without a file extension is a client-side route. */
 export function registerWebApp(api: Api, settings: Settings): void {
   const schema = { hide: true, security: NO_BEARER_TOKEN, params: z.object({ '*': z.string() }) };
-  api.get('/*', { schema }, (request, reply) => {
+  api.get('/*', { schema, compress: { encodings: ['br', 'gzip'] } }, (request, reply) => {
     const relativePath = request.params['*'];
     if (relativePath.startsWith('api/')) return reply.callNotFound();
 

@@ -3,7 +3,7 @@ import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 import type { UserRow } from '../accounts/schema';
 import type { Database } from '../database/database';
 import { deletedSessions, sessions } from './schema';
-import { serializeSession } from './serialize-session';
+import { publicSessionColumns, serializeSession } from './serialize-session';
 
 export const CHANGE_PAGE_SIZE = 500;
 
@@ -33,7 +33,7 @@ export async function listSessionChanges(
   }
 
   const rows = await database
-    .select()
+    .select(publicSessionColumns)
     .from(sessions)
     .where(buildRangeCondition(sessions, user.sessionRevision))
     .orderBy(sessions.revision)

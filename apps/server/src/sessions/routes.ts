@@ -15,7 +15,8 @@ import type { Services } from '../services';
 import { listSessionChanges } from './change-feed';
 import { deleteSession } from './delete-session';
 import { getOwnedSession, getSessionKey } from './get-session';
-import { getProgressSeries, listSessions } from './history';
+import { listSessions } from './history';
+import { getProgressSeries } from './progress-series';
 import { createSession, editSession } from './save-session';
 import { serializeSession } from './serialize-session';
 

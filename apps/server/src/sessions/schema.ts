@@ -1,5 +1,5 @@
 import type { RepEdit, ReportSummary, SessionStatus, TimedPoint } from '@formcoach/contract';
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, doublePrecision, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
 import { timestamptz } from '../database/columns';
@@ -51,10 +51,20 @@ export const sessions = pgTable(
     analysisVersion: integer().notNull().default(0),
     repEdits: json().$type<RepEdit[]>().notNull().default([]),
     summary: json().$type<ReportSummary>(),
+    avgScore: doublePrecision().generatedAlwaysAs(sql`(summary ->> 'avgScore')::float8`),
   },
   (table) => [
     index('sessions_history_index').on(table.userId, table.recordedAt, table.id),
-    index('sessions_exercise_index').on(table.userId, table.exerciseId, table.recordedAt, table.id),
+    // The last three columns let the progress series use an index-only scan.
+    index('sessions_exercise_index').on(
+      table.userId,
+      table.exerciseId,
+      table.recordedAt,
+      table.id,
+      table.athleteLabelKey,
+      table.avgScore,
+      table.loadKg,
+    ),
     index('sessions_athlete_index').on(table.userId, table.athleteLabelKey, table.recordedAt, table.id),
     index('sessions_revision_index').on(table.userId, table.revision),
     index('sessions_upload_index').on(table.userId).where(isNotNull(table.uploadExpiresAt)),

@@ -1,8 +1,24 @@
 import type { Session } from '@formcoach/contract';
+import { getTableColumns } from 'drizzle-orm';
 import { getVideoKey } from '../media/media-keys';
-import type { SessionRow } from './schema';
+import { sessions, type SessionRow } from './schema';
 
-export function serializeSession(row: SessionRow): Session {
+const {
+  athletePoint,
+  athleteLabelKey,
+  pendingAnalysis,
+  uploadSizeBytes,
+  uploadExpiresAt,
+  hasPlaybackCopy,
+  avgScore,
+  ...publicSessionColumns
+} = getTableColumns(sessions);
+
+/** The columns that `serializeSession` reads. Lists select only these. */
+export { publicSessionColumns };
+export type PublicSessionRow = Pick<SessionRow, keyof typeof publicSessionColumns>;
+
+export function serializeSession(row: PublicSessionRow): Session {
   return {
     id: row.id,
     userId: row.userId,
