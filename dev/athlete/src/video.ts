@@ -41,5 +41,6 @@ export function getAthleteVideo(script: AthleteScript): Promise<string> {
 /** Returns the path of an MJPEG file of `script`, for Chromium's `--use-file-for-fake-video-capture`. */
 export function getAthleteCameraFeed(script: AthleteScript): Promise<string> {
   const resolved = resolveScript({ ...script, frameRate: CAMERA_FRAME_RATE });
-  return getEncodedFile(resolved, 'mjpeg', ['-q:v', '3', '-pix_fmt', 'yuvj420p']);
+  // Chromium reads camera frames as limited range, which is unofficial in JPEG.
+  return getEncodedFile(resolved, 'mjpeg', ['-q:v', '3', '-pix_fmt', 'yuv420p', '-strict', 'unofficial']);
 }
