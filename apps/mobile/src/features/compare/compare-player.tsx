@@ -1,9 +1,11 @@
 import type { Rep, Report, Session } from '@formcoach/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { usePoseTrack } from '../../data';
 import { Button, EmptyState, PAGE_MARGIN } from '../../ui';
 import type { TimelineClips } from '../playback/loop-controller';
 import { PlaybackControls } from '../playback/playback-controls';
+import { useIsDescending } from '../playback/use-is-descending';
 import { usePlayback } from '../playback/use-playback';
 import { useSessionVideo } from '../playback/use-session-video';
 import { findRep } from '../report/reps';
@@ -54,6 +56,7 @@ function useComparedRep(source: CompareSource, color: ComparedRep['color']): Com
 function AlignedPlayer({ first, second, setPicker }: ComparePlayerProps<ComparedRep>): ReactElement {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
+  const firstTrack = usePoseTrack(first.session.id, first.report.version);
   const firstVideo = useSessionVideo(first.session.id);
   const secondVideo = useSessionVideo(second.session.id);
   const isLoaded = firstVideo.loadState.status === 'ready' && secondVideo.loadState.status === 'ready';
@@ -69,6 +72,7 @@ function AlignedPlayer({ first, second, setPicker }: ComparePlayerProps<Compared
     [first, second].map(({ rep, session }) => ({ rep, videoDurationMs: session.durationSec * 1000 })),
   );
   const playback = usePlayback(isLoaded ? clips : null, range);
+  const isDescending = useIsDescending(firstTrack.data, first.rep);
   const series = [first, second].map(({ rep, color }) => ({
     color,
     signal: rep.signal.map(({ ms, value }) => ({ ms: ms - rep.turnMs, value })),
@@ -86,6 +90,7 @@ function AlignedPlayer({ first, second, setPicker }: ComparePlayerProps<Compared
         <PlaybackControls
           playback={playback}
           series={series}
+          isDescending={isDescending}
           phases={[{ name: 'Turning point', startMs: 0, endMs: range.endMs }]}
         />
         <Button

@@ -2,8 +2,7 @@ import type { Report, Session } from '@formcoach/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReport, useSession, useSessions } from '../../data';
-import { EmptyState, ResourceStatus, Screen, SegmentedControl, SPACING } from '../../ui';
-import { VideoScreen } from '../playback/video-screen';
+import { DarkThemeProvider, EmptyState, ResourceStatus, Screen, SegmentedControl, SPACING } from '../../ui';
 import { ComparePlayer } from './compare-player';
 import { findBestRep, findEarlierSessions, findWorstRep } from './comparison';
 import { EarlierSetPicker } from './earlier-set-picker';
@@ -42,7 +41,7 @@ export function CompareScreen({ sessionId, version }: CompareScreenProps): React
     />
   );
   return (
-    <VideoScreen>
+    <DarkThemeProvider>
       <Screen kind="modal" layout="full" headerActions={modeControl}>
         {session && report.data ? (
           <Comparison session={session} report={report.data} />
@@ -50,7 +49,7 @@ export function CompareScreen({ sessionId, version }: CompareScreenProps): React
           <ResourceStatus subject="report" resources={[report]} />
         )}
       </Screen>
-    </VideoScreen>
+    </DarkThemeProvider>
   );
 }
 

@@ -4,9 +4,17 @@ export function formatSeconds(seconds: number): string {
   return `${seconds.toFixed(seconds < 1 ? 2 : 1)}\u00A0s`;
 }
 
-export function formatQuantity(value: number, unit: MeasurementUnit): string {
+function formatQuantity(value: number, unit: MeasurementUnit): string {
   if (unit === 'sec') return formatSeconds(value);
   return `${Math.round(value)}${unit === 'deg' ? '°' : '%'}`;
+}
+
+/** States a measurement beside its limit, such as "Reached 71°, at least 90° needed". */
+export function formatReading({ measured, required, comparison, unit }: Measurement): string | null {
+  if (measured === null) return null;
+  const limit = formatQuantity(required, unit);
+  const requirement = comparison === 'at_least' ? `at least ${limit} needed` : `at most ${limit} allowed`;
+  return `Reached ${formatQuantity(measured, unit)}, ${requirement}`;
 }
 
 /** Describes how far a measurement lies from its limit, such as "15° short". */

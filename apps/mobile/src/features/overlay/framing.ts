@@ -38,6 +38,19 @@ export function getFraming(points: Point[], aspectRatio: number): Framing {
   return { aspectRatio, focus };
 }
 
+/** Narrows a focus that would letterbox a square viewport to the largest square around `priorityPoints`. */
+export function cropToSquare(framing: Framing, priorityPoints: Point[]): Framing {
+  const { aspectRatio, focus } = framing;
+  const width = Math.min(1, 1 / aspectRatio);
+  const height = Math.min(1, aspectRatio);
+  if (focus.width <= width && focus.height <= height) return framing;
+
+  const bounds = priorityPoints.length > 0 ? getBounds(priorityPoints) : focus;
+  const x = bounds.x + (bounds.width - width) / 2;
+  const y = bounds.y + (bounds.height - height) / 2;
+  return { aspectRatio, focus: { x, y, width, height } };
+}
+
 export function getBounds(points: Point[]): Rect {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const { x, y } of points) {

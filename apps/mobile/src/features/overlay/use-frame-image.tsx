@@ -20,7 +20,7 @@ export function useFrameImage(sessionId: string, timeMs: number): FrameImage {
   const image = url.status === 'ready' && (
     <Image
       source={url.data}
-      alt=""
+      accessibilityLabel=""
       contentFit="fill"
       draggable={false}
       // A disk cache would keep frames of a deleted set.

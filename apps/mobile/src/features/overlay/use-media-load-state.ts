@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useIsOnline, type Resource } from '../../data';
+import type { MediaUrl } from '../../data/use-media-url';
 
 interface MediaLoadState {
   loadState: Resource<null>;
@@ -8,7 +9,7 @@ interface MediaLoadState {
 }
 
 /** Tracks the loading of a signed URL. Its first failure is retried with a new URL, as it may have expired. */
-export function useMediaLoadState(url: Resource<string> & { renew: () => void }): MediaLoadState {
+export function useMediaLoadState(url: MediaUrl): MediaLoadState {
   const isOnline = useIsOnline();
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const [failedUrl, setFailedUrl] = useState<string>();

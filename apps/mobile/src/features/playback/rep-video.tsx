@@ -16,7 +16,7 @@ interface RepVideoProps {
   /** The part of the video that is played. Like `timeMs`, it is in the video's own time. */
   range: TimeRange;
   timeMs: DerivedValue<number>;
-  isSkeletonVisible: boolean;
+  isDrawingVisible: boolean;
   /** The check whose proof replaces the skeleton and bar path. */
   check?: Measurement;
 }
@@ -28,23 +28,25 @@ export function RepVideo({
   barPath,
   range,
   timeMs,
-  isSkeletonVisible,
+  isDrawingVisible,
   check,
 }: RepVideoProps): ReactElement {
   const { jointTracks, framing } = useAthleteFraming(poseTrack, range, barPath);
   const hasProof = check !== undefined && check.proof.length > 0;
-  const motion = isSkeletonVisible && !hasProof ? { jointTracks, barPath, timeMs } : undefined;
+  const motion = hasProof ? undefined : { jointTracks, barPath, timeMs };
 
   return (
     <FramedView
       framing={framing}
       style={styles.fill}
-      renderOverlay={(frame, viewport) => (
-        <>
-          <OverlayCanvas frame={frame} motion={motion} check={check} />
-          {check && <ProofLabel check={check} frame={frame} viewport={viewport} />}
-        </>
-      )}
+      renderOverlay={(frame, viewport) =>
+        isDrawingVisible && (
+          <>
+            <OverlayCanvas frame={frame} motion={motion} check={check} />
+            {check && <ProofLabel check={check} frame={frame} viewport={viewport} />}
+          </>
+        )
+      }
     >
       <VideoView
         player={player}

@@ -21,10 +21,11 @@ const ACCESSIBILITY_STEP_FRAME_COUNT = 3;
 interface ScrubberProps {
   playback: Playback;
   series: SignalSeries[];
+  isDescending: boolean;
   phases: Phase[];
 }
 
-export function Scrubber({ playback, series, phases }: ScrubberProps): ReactElement {
+export function Scrubber({ playback, series, isDescending, phases }: ScrubberProps): ReactElement {
   const { timeMs, range, pausedAtMs, isReady } = playback;
   const { startMs, endMs } = range;
   const [size, handleLayout] = useLayoutSize();
@@ -79,7 +80,14 @@ export function Scrubber({ playback, series, phases }: ScrubberProps): ReactElem
           );
         })}
         <View style={styles.chart}>
-          {size && <SignalChart series={series} range={range} size={{ width, height: CHART_HEIGHT }} />}
+          {size && (
+            <SignalChart
+              series={series}
+              isDescending={isDescending}
+              range={range}
+              size={{ width, height: CHART_HEIGHT }}
+            />
+          )}
         </View>
         {isReady && <Animated.View style={[styles.playhead, playheadStyle]} />}
       </View>

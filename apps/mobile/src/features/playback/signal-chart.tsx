@@ -1,5 +1,5 @@
 import type { Rep } from '@formcoach/contract';
-import { Canvas, Path } from '@shopify/react-native-skia';
+import { Canvas, DashPathEffect, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { interpolate } from 'react-native-reanimated';
@@ -17,22 +17,27 @@ export interface SignalSeries {
 
 interface SignalChartProps {
   series: SignalSeries[];
+  /** Plots progress downwards, so that the curve of a squat dips as the athlete does. */
+  isDescending: boolean;
   range: TimeRange;
   size: Size;
 }
 
-/** Plots signals on a scale that always holds the start position (0) and the standard (1), which is ruled. */
-export default function SignalChart({ series, range, size }: SignalChartProps): ReactElement {
+/** Plots signals on a scale that always holds the start position (0) and the standard (1), which is dotted. */
+export default function SignalChart({ series, isDescending, range, size }: SignalChartProps): ReactElement {
   const values = series.flatMap(({ signal }) => signal.map(({ value }) => value));
   const valueDomain = [Math.min(0, ...values), Math.max(1, ...values)];
   const getX = (ms: number): number => interpolate(ms, [range.startMs, range.endMs], [0, size.width]);
+  const [top, bottom] = [VERTICAL_PADDING, size.height - VERTICAL_PADDING];
   const getY = (value: number): number =>
-    interpolate(value, valueDomain, [size.height - VERTICAL_PADDING, VERTICAL_PADDING]);
+    interpolate(value, valueDomain, isDescending ? [top, bottom] : [bottom, top]);
   const standardLine = [0, size.width].map((x) => ({ x, y: getY(1) }));
 
   return (
     <Canvas style={StyleSheet.absoluteFill}>
-      <Path path={buildPath([standardLine], [])} color={DARK_PALETTE.rule} style="stroke" strokeWidth={1} />
+      <Path path={buildPath([standardLine], [])} color={DARK_PALETTE.fadedInk} style="stroke" strokeWidth={1}>
+        <DashPathEffect intervals={[2, 5]} />
+      </Path>
       {series.map(({ signal, color }) => (
         <Path
           key={color}

@@ -1,5 +1,5 @@
-import { useEventListener } from 'expo';
-import { useVideoPlayer, type VideoPlayer } from 'expo-video';
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useEffectEvent } from 'react';
 import { usePlaybackUrl, type Resource } from '../../data';
 import { useMediaLoadState } from '../overlay/use-media-load-state';
 
@@ -20,9 +20,16 @@ export function useSessionVideo(sessionId: string): SessionVideo {
   const player = useVideoPlayer(url.data ?? null, configurePlayer);
   const { loadState, handleLoad, handleError } = useMediaLoadState(url);
 
-  useEventListener(player, 'statusChange', ({ status }) => {
+  const handleStatus = useEffectEvent((status: VideoPlayerStatus) => {
     if (status === 'readyToPlay') handleLoad();
     if (status === 'error') handleError();
   });
+  useEffect(() => {
+    // A native player starts loading when it is created, and can fail before this effect runs.
+    handleStatus(player.status);
+    const subscription = player.addListener('statusChange', ({ status }) => handleStatus(status));
+    return () => subscription.remove();
+  }, [player]);
+
   return { player, loadState };
 }

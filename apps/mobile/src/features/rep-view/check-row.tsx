@@ -3,18 +3,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DARK_PALETTE, Icon, PAGE_MARGIN, Row, SPACING, Text } from '../../ui';
 import { CHECK_RESULT_STYLES } from '../overlay/check-result-styles';
-import { formatMargin } from '../overlay/format-measurement';
+import { formatMargin, formatReading } from '../overlay/format-measurement';
 
 interface CheckRowProps {
   check: Measurement;
   isSelected: boolean;
+  /** Hides the sentence and the reading until the row is selected. */
+  isCompact: boolean;
   onPress: () => void;
 }
 
-export function CheckRow({ check, isSelected, onPress }: CheckRowProps): ReactElement {
+export function CheckRow({ check, isSelected, isCompact, onPress }: CheckRowProps): ReactElement {
   const { icon, color } = CHECK_RESULT_STYLES[check.result];
-  // A check that was plainly met keeps its sentence for when it is asked for.
-  const isSummaryVisible = isSelected || check.result !== 'met';
+  const hasDetails = isSelected || !isCompact;
+  const reading = formatReading(check);
   return (
     <Row onPress={onPress} style={isSelected && styles.selected}>
       <View style={styles.titleRow}>
@@ -26,7 +28,12 @@ export function CheckRow({ check, isSelected, onPress }: CheckRowProps): ReactEl
           {formatMargin(check)}
         </Text>
       </View>
-      {isSummaryVisible && <Text variant="secondary">{check.summary}</Text>}
+      {hasDetails && (
+        <Text variant="secondary" color="ink">
+          {check.summary}
+        </Text>
+      )}
+      {hasDetails && reading !== null && <Text variant="caption">{reading}</Text>}
     </Row>
   );
 }

@@ -25,11 +25,12 @@ export function RepDetails({ rep, cues, selectedCheck, onSelectCheck }: RepDetai
   const faultChecks = FAULT_ORDER.flatMap((result) =>
     rep.faultChecks.filter((check) => check.result === result),
   );
-  const renderCheck = (checkId: string, check: Measurement): ReactElement => (
+  const renderCheck = (checkId: string, check: Measurement, isCompact = false): ReactElement => (
     <CheckRow
       key={checkId}
       check={check}
       isSelected={check === selectedCheck}
+      isCompact={isCompact}
       onPress={() => onSelectCheck(checkId, check)}
     />
   );
@@ -37,7 +38,7 @@ export function RepDetails({ rep, cues, selectedCheck, onSelectCheck }: RepDetai
   return (
     <>
       {firstCue !== undefined && (
-        <CueNote heading={otherCues.length > 0 ? 'Cues' : 'Cue'} cue={firstCue}>
+        <CueNote heading={otherCues.length > 0 ? 'Cues' : 'Cue'} cue={firstCue} style={styles.cue}>
           {otherCues.map((cue) => (
             <Text key={cue}>{cue}</Text>
           ))}
@@ -50,7 +51,7 @@ export function RepDetails({ rep, cues, selectedCheck, onSelectCheck }: RepDetai
       {rep.checks.map((check) => renderCheck(check.standard, check))}
 
       {faultChecks.length > 0 && <SectionHeading title="Form" detail="Tap for proof" />}
-      {faultChecks.map((check) => renderCheck(check.fault, check))}
+      {faultChecks.map((check) => renderCheck(check.fault, check, check.result !== 'missed'))}
 
       <TempoSection rep={rep} />
 
@@ -97,6 +98,7 @@ function TempoSection({ rep }: { rep: Rep }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  cue: { marginTop: SPACING.md },
   heading: { paddingTop: SPACING.lg },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.sm },
   name: { flex: 1 },

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useReport, useSession } from '../../data';
-import { EmptyState, ResourceStatus, Screen } from '../../ui';
-import { VideoScreen } from '../playback/video-screen';
+import { DarkThemeProvider, EmptyState, ResourceStatus, Screen } from '../../ui';
 import { findRep } from '../report/reps';
 import { RepViewer } from './rep-viewer';
 
@@ -16,9 +15,9 @@ interface RepViewScreenProps {
 
 export function RepViewScreen(props: RepViewScreenProps): ReactElement {
   return (
-    <VideoScreen>
+    <DarkThemeProvider>
       <RepLoader {...props} />
-    </VideoScreen>
+    </DarkThemeProvider>
   );
 }
 

@@ -8,7 +8,7 @@ import { DARK_PALETTE, goBack, IconButton, PAGE_MARGIN, SPACING, Text } from '..
 import type { TimelineClips } from '../playback/loop-controller';
 import { PlaybackControls } from '../playback/playback-controls';
 import { RepVideo } from '../playback/rep-video';
-import { SkeletonToggle } from '../playback/skeleton-toggle';
+import { useIsDescending } from '../playback/use-is-descending';
 import { usePlayback } from '../playback/use-playback';
 import { useSessionVideo } from '../playback/use-session-video';
 import { VideoStatus } from '../playback/video-status';
@@ -31,11 +31,12 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const [isExpanded, setIsExpanded] = useState(isLandscape);
-  const [isSkeletonVisible, setIsSkeletonVisible] = useState(true);
+  const [isDrawingVisible, setIsDrawingVisible] = useState(true);
   const [checkId, setCheckId] = useState(initialCheckId);
   const selectedCheck = findCheck(rep, checkId);
 
   const poseTrack = usePoseTrack(session.id, report.version);
+  const isDescending = useIsDescending(poseTrack.data, rep);
   const { player, loadState } = useSessionVideo(session.id);
   const isLoaded = loadState.status === 'ready';
   const clips = useMemo<TimelineClips>(() => [{ player, offsetMs: 0 }], [player]);
@@ -45,6 +46,7 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
 
   function showProof(nextCheckId: string, { atMs }: Measurement): void {
     setCheckId(nextCheckId);
+    setIsDrawingVisible(true);
     playback.pauseAt(atMs);
   }
 
@@ -69,7 +71,7 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
               barPath={rep.barPath}
               range={rep}
               timeMs={playback.timeMs}
-              isSkeletonVisible={isSkeletonVisible}
+              isDrawingVisible={isDrawingVisible}
               check={visibleCheck}
             />
           )}
@@ -77,10 +79,11 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
         </SwipeArea>
         <IconButton icon="close" label="Close" onPress={goBack} style={[styles.floating, styles.close]} />
         {isLoaded && (
-          <SkeletonToggle
-            isVisible={isSkeletonVisible}
-            onChange={setIsSkeletonVisible}
-            style={[styles.floating, styles.skeletonToggle]}
+          <IconButton
+            icon={isDrawingVisible ? 'layers' : 'layers-off-outline'}
+            label={isDrawingVisible ? 'Hide drawing' : 'Show drawing'}
+            onPress={() => setIsDrawingVisible(!isDrawingVisible)}
+            style={[styles.floating, styles.drawingToggle]}
           />
         )}
       </View>
@@ -109,6 +112,7 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
         <PlaybackControls
           playback={playback}
           series={[{ signal: rep.signal, color: 'ink' }]}
+          isDescending={isDescending}
           phases={rep.phases}
         />
       </View>
@@ -122,10 +126,10 @@ const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
   floating: { position: 'absolute', top: SPACING.sm, backgroundColor: DARK_PALETTE.scrim },
   close: { left: SPACING.sm },
-  skeletonToggle: { right: SPACING.sm },
+  drawingToggle: { right: SPACING.sm },
   sidePanel: { width: SIDE_PANEL_WIDTH },
   expandedPanel: { height: '62%' },
-  details: { flex: 1, borderBottomWidth: 1, borderBottomColor: DARK_PALETTE.rule },
+  details: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: DARK_PALETTE.rule },
   detailsContent: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.lg },
   summary: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN },
 });

@@ -2,9 +2,10 @@ import type { Measurement, PoseTrack, Report, ReportItem } from '@formcoach/cont
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePoseTrack } from '../../data';
-import { BORDER_RADIUS, DARK_PALETTE, Icon, SPACING, Text, usePalette } from '../../ui';
+import { BORDER_RADIUS, Icon, SPACING, Text, usePalette } from '../../ui';
 import { formatMargin } from '../overlay/format-measurement';
 import { FramedView } from '../overlay/framed-view';
+import { cropToSquare } from '../overlay/framing';
 import { OverlayCanvas } from '../overlay/lazy-overlay-canvas';
 import { getProofPoints } from '../overlay/proof-geometry';
 import { useAthleteFraming } from '../overlay/use-athlete-framing';
@@ -65,9 +66,9 @@ function ProofPicture({ poseTrack, timeMs, check, isLoaded, children }: ProofPic
   const { framing } = useAthleteFraming(poseTrack, { startMs: timeMs, endMs: timeMs }, proofPoints);
   return (
     <FramedView
-      framing={framing}
+      framing={cropToSquare(framing, proofPoints)}
       renderOverlay={(frame) => isLoaded && check && <OverlayCanvas frame={frame} check={check} />}
-      style={[styles.fill, isLoaded && styles.letterbox]}
+      style={styles.fill}
     >
       {children}
     </FramedView>
@@ -78,6 +79,5 @@ const styles = StyleSheet.create({
   figure: { width: FRAME_SIZE, gap: SPACING.xs, pointerEvents: 'none' },
   frame: { height: FRAME_SIZE, borderRadius: BORDER_RADIUS, overflow: 'hidden' },
   fill: { flex: 1 },
-  letterbox: { backgroundColor: DARK_PALETTE.paper },
   caption: { flexDirection: 'row' },
 });

@@ -22,6 +22,6 @@ export function describeSpeed(timedReps: TimedRep[]): string {
 
 export function describeFormFade({ formFadeRepIndex }: Pick<Analysis, 'formFadeRepIndex'>): string {
   return formFadeRepIndex === null
-    ? 'Form did not fade during this set.'
+    ? 'No lasting drop in form.'
     : `Form began to fade at rep ${formFadeRepIndex}.`;
 }
