@@ -42,7 +42,7 @@ export class TestAccount {
     const { account, token } = await fetchJson<SignInResponse>(new URL('/dev/sign-in', apiUrl), {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ authSubject: email, email, timeZone: 'UTC' }),
+      body: JSON.stringify({ authSubject: `local:${email}`, email, timeZone: 'UTC' }),
     });
     return new TestAccount(apiUrl, account.user.id, email, token);
   }

@@ -23,6 +23,7 @@ export function Notice({ message, tone = 'info', icon, style }: NoticeProps): Re
   const palette = usePalette();
   return (
     <View
+      accessible
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: palette.sheet, borderColor: palette.rule }, style]}
     >

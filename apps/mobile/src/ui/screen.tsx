@@ -67,6 +67,7 @@ export function Screen({
     // The tab bar applies the bottom inset itself.
     paddingBottom: kind === 'tab' ? 0 : insets.bottom,
   };
+  const footerRuleStyle = { borderTopWidth: 1, borderTopColor: palette.rule };
   return (
     <View style={[styles.fill, frameStyle]}>
       {/* Edge-to-edge Android does not resize the window for the keyboard, so both platforms use padding. */}
@@ -84,7 +85,9 @@ export function Screen({
         ) : (
           <View style={[styles.fill, layout === 'fixed' && COLUMN_STYLE]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, layout === 'scroll' && footerRuleStyle]}>{footer}</View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -42,9 +42,7 @@ export function ExerciseDetailsDialog({
   return (
     <Dialog visible title={name} actions={actions} onDismiss={onDismiss}>
       {aliases.length > 0 && <Text variant="secondary">Also called {aliases.join(', ')}</Text>}
-      {testedOnRealFootage ? (
-        <Notice tone="success" message="This movement has been tested on real gym footage." />
-      ) : (
+      {!testedOnRealFootage && (
         <Notice message="This movement has not been tested on real footage yet. Check its calls against your video." />
       )}
       <DetailsSection title="Best view" lines={[CAMERA_VIEW_TEXT[bestView].instruction]} />
@@ -53,6 +51,9 @@ export function ExerciseDetailsDialog({
         lines={checkedStandards.length > 0 ? checkedStandards : [NO_STANDARD_TEXT]}
       />
       <DetailsSection title="Also checked for the score" lines={checkedFaults} />
+      {testedOnRealFootage && (
+        <Text variant="secondary">This movement has been tested on real gym footage.</Text>
+      )}
     </Dialog>
   );
 }

@@ -33,7 +33,7 @@ export function ProgressChart({ series, units }: { series: ChartSeries; units: U
           <ProgressPlot points={points} />
         </View>
       </View>
-      <View style={styles.dates}>
+      <View style={[styles.dates, points.length === 1 && styles.singleDate]}>
         {endPoints.map(({ index, timeMs }) => (
           <Text key={index} variant="caption">
             {formatShortDate(timeMs)}
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
   barSwatch: { width: 12, height: 12 },
   // The chart's gesture detector must not capture the list's scroll gesture.
   plot: { height: PLOT_HEIGHT, pointerEvents: 'none' },
-  dates: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACING.xl },
+  dates: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACING.xxl },
+  singleDate: { justifyContent: 'center' },
 });

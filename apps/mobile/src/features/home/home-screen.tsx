@@ -79,7 +79,7 @@ export function HomeScreen(): ReactElement {
         <NoSessionsState>
           <EmptyState
             illustration={<Illustration name="filming" />}
-            title="No sessions yet. Record your first set."
+            title={'No sessions yet.\nRecord your first set.'}
             message="Every rep gets a call and a score, and you get one cue for the next set."
           />
         </NoSessionsState>

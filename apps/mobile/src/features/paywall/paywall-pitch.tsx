@@ -2,14 +2,18 @@ import { FREE_ANALYSES_PER_MONTH } from '@formcoach/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount, useEntitlement } from '../../data';
-import { Icon, SPACING, Text } from '../../ui';
+import { Icon, Row, SPACING, Text } from '../../ui';
 import { formatQuotaResetDate } from './plan-text';
 
 const BENEFITS = [
-  'Analyze every set you film',
-  'See if each cue worked in the next set',
-  'Coach as many athletes as you like',
-];
+  { icon: 'infinity', title: 'Every set you film', subtitle: 'Warm-ups and top sets alike' },
+  { icon: 'chart-line', title: 'Progress you can see', subtitle: 'Learn if each cue worked, set by set' },
+  {
+    icon: 'account-multiple-outline',
+    title: 'Every athlete you coach',
+    subtitle: 'One plan covers the whole class',
+  },
+] as const;
 
 export function PaywallPitch(): ReactElement {
   const { timeZone } = useAccount().user;
@@ -25,18 +29,21 @@ export function PaywallPitch(): ReactElement {
         Go unlimited
       </Text>
       <Text color="fadedInk">{quotaText} Your history stays free.</Text>
-      {BENEFITS.map((benefit) => (
-        <View key={benefit} style={styles.benefit}>
-          <Icon name="check" color="accent" />
-          <Text style={styles.benefitText}>{benefit}</Text>
-        </View>
-      ))}
+      <View>
+        {BENEFITS.map(({ icon, ...texts }) => (
+          <Row
+            key={icon}
+            {...texts}
+            leading={<Icon name={icon} size={28} color="accent" />}
+            style={styles.benefit}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   pitch: { gap: SPACING.sm },
-  benefit: { flexDirection: 'row', gap: SPACING.sm },
-  benefitText: { flex: 1 },
+  benefit: { gap: SPACING.lg, paddingVertical: SPACING.xs, borderBottomWidth: 0 },
 });

@@ -11,13 +11,24 @@ import { useExerciseName } from '../../data';
 import { Icon, joinDetails, Row, ScoreNumeral, SPACING, Text, VerdictBadge, type IconName } from '../../ui';
 import { openSession } from './open-session';
 
-const STATUS_STYLES: Record<Exclude<SessionStatus, 'done'>, { label: string; icon: IconName }> = {
+interface StatusStyle {
+  label: string;
+  icon: IconName;
+  isFailure?: boolean;
+}
+
+const STYLES_BY_STATUS: Record<Exclude<SessionStatus, 'done'>, StatusStyle> = {
   pending_upload: { label: 'Waiting to upload', icon: 'cloud-clock-outline' },
   uploading: { label: 'Uploading', icon: 'cloud-upload-outline' },
   queued: { label: 'Queued', icon: 'timer-sand' },
   analyzing: { label: 'Analyzing', icon: 'line-scan' },
-  failed: { label: 'Analysis failed', icon: 'alert-circle-outline' },
+  failed: { label: 'Analysis failed', icon: 'alert-circle-outline', isFailure: true },
 };
+
+const STYLES_BY_ERROR_CODE = new Map<string | null, StatusStyle>([
+  ['quota_exhausted', { label: 'Waiting for a free analysis', icon: 'lock-clock' }],
+  ['upload_rejected', { label: 'Can’t be sent', icon: 'alert-circle-outline', isFailure: true }],
+]);
 
 function VerdictCounts({ summary }: { summary: ReportSummary }): ReactElement {
   const { validCount, noRepCount, attemptCount } = summary;
@@ -58,14 +69,14 @@ export const SessionRow = memo(function SessionRow({ session, units, formatRecor
     );
   }
 
-  const { label, icon } = STATUS_STYLES[status];
-  const color = status === 'failed' ? 'noRep' : 'accent';
+  const { label, icon, isFailure } = STYLES_BY_ERROR_CODE.get(session.errorCode) ?? STYLES_BY_STATUS[status];
+  const color = isFailure ? 'noRep' : 'accent';
   return (
     <Row {...rowProps} trailing={<Icon name={icon} color={color} />}>
       <Text variant="label" color={color}>
         {label}
       </Text>
-      {session.errorMessage ? (
+      {isFailure && session.errorMessage ? (
         <Text variant="secondary" numberOfLines={2}>
           {session.errorMessage}
         </Text>

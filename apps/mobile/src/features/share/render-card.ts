@@ -10,10 +10,10 @@ const MARGIN_PX = 80;
 const COLUMN = { x: MARGIN_PX, width: CARD_WIDTH_PX - 2 * MARGIN_PX };
 const OVERLINE = { font: 'semibold', fontSize: 30, letterSpacing: 3 } as const;
 
-const MAX_REP_SLOT_WIDTH_PX = COLUMN.width / 5;
-const MIN_LABELED_SLOT_WIDTH_PX = 56;
+const MIN_LABELED_SLOT_WIDTH_PX = 44;
+const MAX_BAR_WIDTH_PX = 84;
 const MAX_BAR_HEIGHT_PX = 110;
-const BAR_GAP_FRACTION = 0.12;
+const BAR_FILL_FRACTION = 0.7;
 
 function drawHeader(painter: CardPainter, { exerciseName, date, details }: CardContent): void {
   const banner = { ...COLUMN, y: 0, height: 120 };
@@ -63,17 +63,21 @@ function drawReps(painter: CardPainter, { reps, bestRep }: CardContent): void {
   painter.fillBox({ ...COLUMN, y: heading.y + heading.height + 4, height: 5 }, 'ink');
 
   const baselineY = 976;
-  const slotWidth = Math.min(MAX_REP_SLOT_WIDTH_PX, COLUMN.width / reps.length);
+  const slotWidth = COLUMN.width / reps.length;
+  const width = Math.min(MAX_BAR_WIDTH_PX, slotWidth * BAR_FILL_FRACTION);
   reps.forEach(({ score, verdict }, index) => {
     const { color } = VERDICT_STYLES[verdict];
     const slotX = MARGIN_PX + index * slotWidth;
-    const gap = slotWidth * BAR_GAP_FRACTION;
     const height = (score / 100) * MAX_BAR_HEIGHT_PX;
-    painter.fillBox({ x: slotX + gap / 2, y: baselineY - height, width: slotWidth - gap, height }, color);
+    painter.fillBox({ x: slotX + (slotWidth - width) / 2, y: baselineY - height, width, height }, color);
     if (slotWidth < MIN_LABELED_SLOT_WIDTH_PX) return;
 
     const scoreBox = { x: slotX, y: baselineY - height - 50, width: slotWidth, height: 48 };
-    painter.drawText(String(score), scoreBox, { font: 'slab', fontSize: 32, align: 'Center' });
+    painter.drawText(String(score), scoreBox, {
+      font: 'slab',
+      fontSize: Math.min(36, slotWidth / 2),
+      align: 'Center',
+    });
     painter.drawVerdictIcon(verdict, slotX + slotWidth / 2, baselineY + 28, 28);
   });
   painter.fillBox({ ...COLUMN, y: baselineY, height: 2 }, 'rule');
