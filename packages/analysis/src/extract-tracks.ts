@@ -21,6 +21,7 @@ import { STORED_TRACKS_FORMAT_VERSION, type StoredTracks } from './stored-tracks
 /** Overall progress at the end of each pass, from its typical share of the time. */
 const PEOPLE_PROGRESS = 0.2;
 const BASE_POSES_PROGRESS = 0.75;
+const REFINED_POSES_PROGRESS = 0.95;
 
 export interface TrackRequest extends PassOptions {
   video: VideoInfo;
@@ -57,10 +58,15 @@ export async function extractTracks(
     getSampleTimes(video, getSampleRateHz(exercise)),
     getPassOptions(PEOPLE_PROGRESS, BASE_POSES_PROGRESS),
   );
-  const [poseTrack, plateTrack] = await Promise.all([
-    addPoses(baseTrack, planRefinementTimes(baseTrack, exercise), getPassOptions(BASE_POSES_PROGRESS, 1)),
-    plateTracker(video, baseTrack, planPlateIntervals(baseTrack, exercise), { signal }),
-  ]);
+  const poseTrack = await addPoses(
+    baseTrack,
+    planRefinementTimes(baseTrack, exercise),
+    getPassOptions(BASE_POSES_PROGRESS, REFINED_POSES_PROGRESS),
+  );
+  const plateTrack = await plateTracker(video, poseTrack, planPlateIntervals(poseTrack, exercise), {
+    signal,
+  });
+  onProgress?.(1);
 
   return {
     formatVersion: STORED_TRACKS_FORMAT_VERSION,

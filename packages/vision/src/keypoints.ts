@@ -1,5 +1,5 @@
 import { type Keypoint, KEYPOINT_INDEX, type KeypointName, type Point } from '@formcoach/contract';
-import { mean } from 'simple-statistics';
+import { mean, median } from 'simple-statistics';
 import { getCentroid, getDistance, getExtent } from './geometry';
 import type { FrameSize } from './media';
 
@@ -33,6 +33,10 @@ export function getMidpoint(keypoints: Keypoint[], joint: 'Shoulder' | 'Hip' | '
 export function getBodyLength(keypoints: Keypoint[]): number {
   const trunkLength = getDistance(getMidpoint(keypoints, 'Shoulder'), getMidpoint(keypoints, 'Hip'));
   return Math.max(getExtent(keypoints), BODY_TO_TRUNK_RATIO * trunkLength);
+}
+
+export function getMedianBodyLength(poses: { keypoints: Keypoint[] }[]): number {
+  return median(poses.map(({ keypoints }) => getBodyLength(keypoints)));
 }
 
 export function convertToPixels(keypoints: Keypoint[], { widthPx, heightPx }: FrameSize): Keypoint[] {

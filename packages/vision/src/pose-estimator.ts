@@ -8,7 +8,7 @@ import { findPeople } from './people/find-people';
 import { estimatePoses } from './poses/estimate-poses';
 
 /** Increment with any change that alters poses: it invalidates stored and cached tracks. */
-export const TRACKER_VERSION = 1;
+export const TRACKER_VERSION = 2;
 
 /** Each thread holds its own copy of both models. */
 const MAX_DEFAULT_THREAD_COUNT = 4;

@@ -12,27 +12,25 @@ export interface Crop {
   center: Point;
   /** Frame pixels per input pixel. */
   scale: number;
-  /** Clockwise angle from the frame's up direction to the input image's. */
-  rotationRad: number;
+  /** -1 flips the axis. Flipping both is a rotation by 180 degrees. */
+  axisSigns: Point;
   inputWidth: number;
   inputHeight: number;
 }
 
 export function mapInputToFrame<Located extends Point>(crop: Crop, point: Located): Located {
-  const x = (point.x - crop.inputWidth / 2) * crop.scale;
-  const y = (point.y - crop.inputHeight / 2) * crop.scale;
-  const offset = rotatePoint({ x, y }, crop.rotationRad);
-  return { ...point, x: crop.center.x + offset.x, y: crop.center.y + offset.y };
+  return {
+    ...point,
+    x: crop.center.x + (point.x - crop.inputWidth / 2) * crop.scale * crop.axisSigns.x,
+    y: crop.center.y + (point.y - crop.inputHeight / 2) * crop.scale * crop.axisSigns.y,
+  };
 }
 
 export function mapFrameToInput(crop: Crop, point: Point): Point {
-  const { x, y } = rotatePoint({ x: point.x - crop.center.x, y: point.y - crop.center.y }, -crop.rotationRad);
-  return { x: x / crop.scale + crop.inputWidth / 2, y: y / crop.scale + crop.inputHeight / 2 };
-}
-
-export function rotatePoint({ x, y }: Point, angleRad: number): Point {
-  const [cosine, sine] = [Math.cos(angleRad), Math.sin(angleRad)];
-  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+  return {
+    x: crop.inputWidth / 2 + ((point.x - crop.center.x) / crop.scale) * crop.axisSigns.x,
+    y: crop.inputHeight / 2 + ((point.y - crop.center.y) / crop.scale) * crop.axisSigns.y,
+  };
 }
 
 /** Resamples the crop bilinearly. Whatever lies outside the frame is black. */
@@ -43,27 +41,23 @@ export function extractCrop({ widthPx, heightPx, pixels }: VideoFrame, crop: Cro
   const data = new Float32Array(planeLength * CHANNEL_COUNT).fill(BLACK);
   // Pixel centers lie at half-integer coordinates.
   const origin = mapInputToFrame(crop, { x: 0.5, y: 0.5 });
-  const { x: stepX, y: stepY } = rotatePoint({ x: crop.scale, y: 0 }, crop.rotationRad);
+  const [startX, stepX] = [origin.x - 0.5, crop.scale * crop.axisSigns.x];
+  const [startY, stepY] = [origin.y - 0.5, crop.scale * crop.axisSigns.y];
 
   for (let row = 0; row < height; row++) {
+    const y = startY + row * stepY;
+    if (y < 0 || y >= heightPx - 1) continue;
+    const top = Math.trunc(y);
     for (let column = 0; column < width; column++) {
-      const x = origin.x - 0.5 + column * stepX - row * stepY;
-      const y = origin.y - 0.5 + column * stepY + row * stepX;
-      if (x < 0 || y < 0 || x >= widthPx - 1 || y >= heightPx - 1) continue;
+      const x = startX + column * stepX;
+      if (x < 0 || x >= widthPx - 1) continue;
       const left = Math.trunc(x);
-      const top = Math.trunc(y);
-      const rightWeight = x - left;
-      const bottomWeight = y - top;
       for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
         const topIndex = top * rowLength + left * CHANNEL_COUNT + channel;
         const bottomIndex = topIndex + rowLength;
-        const topValue = interpolate(pixels[topIndex]!, pixels[topIndex + CHANNEL_COUNT]!, rightWeight);
-        const bottomValue = interpolate(
-          pixels[bottomIndex]!,
-          pixels[bottomIndex + CHANNEL_COUNT]!,
-          rightWeight,
-        );
-        const value = interpolate(topValue, bottomValue, bottomWeight);
+        const topValue = interpolate(pixels[topIndex]!, pixels[topIndex + CHANNEL_COUNT]!, x - left);
+        const bottomValue = interpolate(pixels[bottomIndex]!, pixels[bottomIndex + CHANNEL_COUNT]!, x - left);
+        const value = interpolate(topValue, bottomValue, y - top);
         data[channel * planeLength + row * width + column] = value / 127.5 - 1;
       }
     }

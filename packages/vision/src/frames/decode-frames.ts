@@ -3,6 +3,8 @@ import { getFrameTimeMs } from './frame-times';
 
 /** FFmpeg's expression parser limits recursion depth, and each term of a sum is one level. */
 const MAX_SUM_TERM_COUNT = 16;
+/** Above the pixel rate of 720p60, a single decoder thread cannot keep the inference threads busy. */
+const MAX_SINGLE_THREAD_PIXEL_RATE = 1280 * 720 * 61;
 
 /** An upright RGB frame with square pixels. */
 export interface VideoFrame extends FrameSize {
@@ -24,10 +26,12 @@ export async function* decodeFrames(
     // A separate conversion without scaling takes FFmpeg's SIMD path.
     'format=rgb24',
   ];
+  const pixelRate = video.widthPx * video.heightPx * video.frameRate;
+  const threadCount = pixelRate > MAX_SINGLE_THREAD_PIXEL_RATE ? 2 : 1;
   const job = {
     inputPath: video.path,
     // Reinitializing the filters at a resolution change would reset the frame counter.
-    inputArgs: ['-threads', '1', '-filter_threads', '1', '-reinit_filter', '0'],
+    inputArgs: ['-threads', String(threadCount), '-filter_threads', '1', '-reinit_filter', '0'],
     outputArgs: [
       ['-vf', filters.join(',')],
       ['-fps_mode', 'passthrough', '-frames:v', String(frameIndexes.length)],

@@ -31,15 +31,7 @@ export function findPersonCenters(output: ModelOutput, minScore: number): Person
 /** Returns the center of the person at `expectedCenter`, which is in input pixels. */
 export function findCenterNear(output: ModelOutput, expectedCenter: Point, searchRadiusCells: number): Cell {
   const expectedCell = { x: expectedCenter.x / OUTPUT_STRIDE, y: expectedCenter.y / OUTPUT_STRIDE };
-  let cell = findWeightedMaximum(output, output.centerLogits, 0, expectedCell, searchRadiusCells);
-  // The weighting stops on the peak's slope, but the regressions are most accurate at its top.
-  for (;;) {
-    const highestNeighbor = findMaximum(listCellsAround(output, cell, 1), (neighbor) =>
-      readCell(output, output.centerLogits, 0, neighbor),
-    );
-    if (getDistance(highestNeighbor, cell) === 0) return cell;
-    cell = highestNeighbor;
-  }
+  return findWeightedMaximum(output, output.centerLogits, 0, expectedCell, searchRadiusCells);
 }
 
 /**
@@ -73,12 +65,14 @@ function findWeightedMaximum(
   expectedPosition: Point,
   searchRadiusCells: number,
 ): Cell {
-  return findMaximum(
-    listCellsAround(output, expectedPosition, searchRadiusCells),
-    (cell) =>
-      applySigmoid(readCell(output, logits, planeIndex, cell)) /
-      (getDistance(cell, expectedPosition) + DISTANCE_OFFSET_CELLS),
-  );
+  const getScore = (cell: Cell): number =>
+    applySigmoid(readCell(output, logits, planeIndex, cell)) /
+    (getDistance(cell, expectedPosition) + DISTANCE_OFFSET_CELLS);
+  const nearbyScore = Math.max(...listCellsAround(output, expectedPosition, 1).map(getScore));
+  // A sigmoid is below 1, so no cell beyond this distance can beat the nearby ones.
+  const maxWinningDistance = Math.ceil(1 / nearbyScore - DISTANCE_OFFSET_CELLS);
+  const radius = Math.min(maxWinningDistance + 1, searchRadiusCells);
+  return findMaximum(listCellsAround(output, expectedPosition, radius), getScore);
 }
 
 /** A `position` outside the grid counts as the nearest cell, so the result is never empty. */

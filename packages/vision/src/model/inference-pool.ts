@@ -43,12 +43,14 @@ export async function createInferencePool(
   process.env.ORT_DISABLE_TELEMETRY = '1';
 
   const onnxModels: Record<ModelName, Uint8Array> = {
-    'movenet-multipose': translateToOnnx(await readTfjsModel('movenet-multipose', modelDirectory)),
-    'movenet-thunder': translateToOnnx(await readTfjsModel('movenet-thunder', modelDirectory)),
+    'movenet-multipose': await loadSharedOnnxModel('movenet-multipose', modelDirectory),
+    'movenet-thunder': await loadSharedOnnxModel('movenet-thunder', modelDirectory),
   };
   const workers = new Piscina({
     // Resolved by package name, so that the path is also valid from inside the server's bundle.
     filename: createRequire(import.meta.url).resolve('@formcoach/vision/inference-worker'),
+    // The worker needs no TypeScript loader, which it would otherwise inherit.
+    execArgv: [],
     workerData: { onnxModels },
     minThreads: threadCount,
     maxThreads: threadCount,
@@ -63,4 +65,12 @@ export async function createInferencePool(
     },
     close: () => workers.close(),
   };
+}
+
+/** Shared memory keeps each worker from retaining its own copy. */
+async function loadSharedOnnxModel(modelName: ModelName, modelDirectory: string): Promise<Uint8Array> {
+  const onnxModel = translateToOnnx(await readTfjsModel(modelName, modelDirectory));
+  const sharedModel = new Uint8Array(new SharedArrayBuffer(onnxModel.length));
+  sharedModel.set(onnxModel);
+  return sharedModel;
 }

@@ -2,13 +2,18 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { workerData } from 'piscina';
 
-// Single-threaded sessions scale better than one multi-threaded session, and their output does not
-// depend on the core count.
-const SESSION_OPTIONS = { intraOpNumThreads: 1, interOpNumThreads: 1 };
+const SESSION_OPTIONS = {
+  // Single-threaded sessions scale better than one multi-threaded session, and their output does not
+  // depend on the core count.
+  intraOpNumThreads: 1,
+  // A memory pattern would reserve another buffer for each input shape.
+  enableMemPattern: false,
+};
 
 const sessions = {};
 for (const [modelName, onnxModel] of Object.entries(workerData.onnxModels)) {
-  sessions[modelName] = await InferenceSession.create(onnxModel, SESSION_OPTIONS);
+  // The runtime rejects shared memory, so it gets a temporary copy.
+  sessions[modelName] = await InferenceSession.create(new Uint8Array(onnxModel), SESSION_OPTIONS);
 }
 
 export default async function runModel({ modelName, image }) {

@@ -43,6 +43,10 @@ export function translateToOnnx(model: TfjsModel): Uint8Array {
     }
   }
 
+  const usedNames = new Set(nodes.flatMap((node) => node.input));
+  const weightTensors = [...weights]
+    .filter(([name]) => usedNames.has(name))
+    .map(([name, { shape, data }]) => ({ name, dataType: FLOAT16, dims: shape, rawData: data }));
   const dim = [{ dimValue: 1 }, { dimValue: 3 }, { dimParam: 'height' }, { dimParam: 'width' }];
   return ModelProto.encode({
     irVersion: 8,
@@ -51,6 +55,7 @@ export function translateToOnnx(model: TfjsModel): Uint8Array {
       name: 'movenet',
       node: nodes,
       initializer: [
+        ...weightTensors,
         { name: 'zero', dataType: FLOAT, floatData: [0] },
         { name: 'six', dataType: FLOAT, floatData: [6] },
         { name: 'upsampleScales', dataType: FLOAT, dims: [4], floatData: [1, 1, 2, 2] },
@@ -93,14 +98,15 @@ function translateConvolution(node: TfjsNode, weights: Map<string, TfjsWeight>):
   const endPadding = Math.ceil((kernelSize - stride) / 2);
 
   const inputs = [source, `${node.name}:kernel`];
+  // The weights are float16 and in TensorFlow's layout. The runtime folds these nodes when it creates a session.
   const nodes = [
-    ...createWeightNodes(kernel, `${node.name}:hwio`),
-    createNode('Transpose', [`${node.name}:hwio`], `${node.name}:kernel`, {
+    createNode('Transpose', [kernelName], `${node.name}:transposed`, {
       perm: isDepthwise ? [2, 3, 0, 1] : [3, 2, 0, 1],
     }),
+    createNode('Cast', [`${node.name}:transposed`], `${node.name}:kernel`, { to: FLOAT }),
   ];
   if (biasName) {
-    nodes.push(...createWeightNodes(getRequired(weights, biasName), `${node.name}:bias`));
+    nodes.push(createNode('Cast', [biasName], `${node.name}:bias`, { to: FLOAT }));
     inputs.push(`${node.name}:bias`);
   }
   return [
@@ -118,16 +124,6 @@ function createActivationNode({ name, attr }: TfjsNode, source: string): onnx.IN
   const fusedOperators = attr.fused_ops?.list.s.map(atob) ?? [];
   if (fusedOperators.includes('Relu6')) return createNode('Clip', [source, 'zero', 'six'], name);
   return createNode(fusedOperators.includes('Relu') ? 'Relu' : 'Identity', [source], name);
-}
-
-/** The weights stay float16; the runtime folds the cast once, when it creates a session. */
-function createWeightNodes({ shape, data }: TfjsWeight, output: string): onnx.INodeProto[] {
-  const tensor = { dataType: FLOAT16, dims: shape, rawData: data };
-  const attribute = [{ name: 'value', type: AttributeProto.AttributeType.TENSOR, t: tensor }];
-  return [
-    { opType: 'Constant', output: [`${output}:float16`], attribute },
-    createNode('Cast', [`${output}:float16`], output, { to: FLOAT }),
-  ];
 }
 
 function createNode(

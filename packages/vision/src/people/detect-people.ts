@@ -58,7 +58,7 @@ function createFullFrameCrop({ widthPx, heightPx }: VideoFrame, inputPixelCount:
   return {
     center: { x: widthPx / 2, y: heightPx / 2 },
     scale: Math.max(widthPx / inputWidth, heightPx / inputHeight),
-    rotationRad: 0,
+    axisSigns: { x: 1, y: 1 },
     inputWidth,
     inputHeight,
   };

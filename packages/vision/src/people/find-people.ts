@@ -1,41 +1,57 @@
 import type { PoseTrack } from '@formcoach/contract';
 import { getSampleTimes } from '../frames/frame-times';
 import { mapFrames, type PassOptions } from '../frames/map-frames';
-import { convertToNormalized } from '../keypoints';
-import { fitFrameSize, type VideoInfo } from '../media';
+import { convertToNormalized, getMedianBodyLength } from '../keypoints';
+import { fitFrameSize, type FrameSize, type VideoInfo } from '../media';
 import type { InferencePool } from '../model/inference-pool';
 import { roundPoseTrack } from '../round-pose-track';
 import { detectPeople } from './detect-people';
-import { linkDetections } from './link-detections';
+import { identifyPeople } from './identify-people';
+import type { Tracklet } from './tracklet';
 
 const DETECTION_RATE_HZ = 2;
 const FRAME_LONG_SIDE_PX = 640;
-const INPUT_PIXEL_COUNT = 256 * 160;
-const MIN_DETECTION_COUNT = 3;
-const MAX_PERSON_COUNT = 8;
+const COARSE_INPUT_PIXEL_COUNT = 256 * 160;
+const FINE_INPUT_PIXEL_COUNT = 512 * 320;
+/** Body length as a fraction of the frame's long side, below which the coarse input is unreliable. */
+const MIN_COARSE_BODY_FRACTION = 0.15;
+const MAX_PERSON_COUNT = 12;
 
+/** Implements `PoseEstimator.findPeople`. */
 export async function findPeople(
   pool: InferencePool,
   video: VideoInfo,
   options: PassOptions,
 ): Promise<PoseTrack[]> {
   const frameSize = fitFrameSize(video, { maxLongSidePx: FRAME_LONG_SIDE_PX });
-  const timesMs = getSampleTimes(video, DETECTION_RATE_HZ);
-  const detectionsByFrame = await mapFrames(
-    { ...options, video, timesMs, frameSize, concurrency: pool.concurrency },
-    (frame) => detectPeople(pool, frame, INPUT_PIXEL_COUNT),
-  );
-  return linkDetections(detectionsByFrame)
-    .filter((tracklet) => tracklet.length >= MIN_DETECTION_COUNT)
-    .slice(0, MAX_PERSON_COUNT)
-    .map((tracklet) =>
-      roundPoseTrack({
-        aspectRatio: video.widthPx / video.heightPx,
-        durationMs: video.durationMs,
-        frames: tracklet.map(({ timeMs, keypoints }) => ({
-          timeMs,
-          keypoints: convertToNormalized(keypoints, frameSize),
-        })),
-      }),
+  const pass = {
+    video,
+    frameSize,
+    timesMs: getSampleTimes(video, DETECTION_RATE_HZ),
+    concurrency: pool.concurrency,
+  };
+  const minBodyLengthPx = MIN_COARSE_BODY_FRACTION * Math.max(frameSize.widthPx, frameSize.heightPx);
+
+  async function scanVideo(inputPixelCount: number, passOptions: PassOptions): Promise<Tracklet[]> {
+    return identifyPeople(
+      await mapFrames({ ...pass, ...passOptions }, (frame) => detectPeople(pool, frame, inputPixelCount)),
     );
+  }
+
+  let people = await scanVideo(COARSE_INPUT_PIXEL_COUNT, options);
+  if (people.every((person) => getMedianBodyLength(person) < minBodyLengthPx)) {
+    people = await scanVideo(FINE_INPUT_PIXEL_COUNT, { signal: options.signal });
+  }
+  return people.slice(0, MAX_PERSON_COUNT).map((person) => createPoseTrack(person, video, frameSize));
+}
+
+function createPoseTrack(person: Tracklet, video: VideoInfo, frameSize: FrameSize): PoseTrack {
+  return roundPoseTrack({
+    aspectRatio: video.widthPx / video.heightPx,
+    durationMs: video.durationMs,
+    frames: person.map(({ timeMs, keypoints }) => ({
+      timeMs,
+      keypoints: convertToNormalized(keypoints, frameSize),
+    })),
+  });
 }

@@ -1,12 +1,18 @@
 import { KEYPOINT_NAMES, type PoseFrame, type PoseTrack } from '@formcoach/contract';
-import { median } from 'simple-statistics';
 import { mapFrames, type PassOptions } from '../frames/map-frames';
-import { convertToNormalized, convertToPixels, getBodyLength } from '../keypoints';
+import { convertToNormalized, convertToPixels, getMedianBodyLength } from '../keypoints';
+import { clamp } from '../math';
 import { fitFrameSize, type FrameSize, type VideoInfo } from '../media';
 import type { InferencePool } from '../model/inference-pool';
 import { estimatePose } from './estimate-pose';
 import { locatePerson } from './locate-person';
 
+/** Frames are decoded at the size that gives the body about as many pixels as Thunder's input has for it. */
+const TARGET_BODY_LENGTH_PX = 240;
+const MIN_FRAME_LONG_SIDE_PX = 512;
+const MAX_FRAME_LONG_SIDE_PX = 1280;
+
+/** Implements `PoseEstimator.estimatePoses`. */
 export async function estimatePoses(
   pool: InferencePool,
   video: VideoInfo,
@@ -15,10 +21,7 @@ export async function estimatePoses(
   options: PassOptions,
 ): Promise<PoseFrame[]> {
   const frameSize = chooseFrameSize(video, person);
-  const detections = person.frames.map(({ timeMs, keypoints }) => ({
-    timeMs,
-    keypoints: convertToPixels(keypoints, frameSize),
-  }));
+  const detections = getPixelFrames(person, frameSize);
   return mapFrames(
     { ...options, video, timesMs, frameSize, concurrency: pool.concurrency },
     async (frame) => {
@@ -31,10 +34,20 @@ export async function estimatePoses(
   );
 }
 
-export function chooseFrameSize(video: VideoInfo, person: PoseTrack): FrameSize {
-  const size = fitFrameSize(video, { maxLongSidePx: 640 });
-  const bodyLengthPx = median(
-    person.frames.map(({ keypoints }) => getBodyLength(convertToPixels(keypoints, size))),
+function chooseFrameSize(video: VideoInfo, person: PoseTrack): FrameSize {
+  const bodyFraction =
+    getMedianBodyLength(getPixelFrames(person, video)) / Math.max(video.widthPx, video.heightPx);
+  const maxLongSidePx = clamp(
+    TARGET_BODY_LENGTH_PX / bodyFraction,
+    MIN_FRAME_LONG_SIDE_PX,
+    MAX_FRAME_LONG_SIDE_PX,
   );
-  return bodyLengthPx >= 140 ? size : fitFrameSize(video, { maxLongSidePx: 1280 });
+  return fitFrameSize(video, { maxLongSidePx });
+}
+
+function getPixelFrames({ frames }: PoseTrack, frameSize: FrameSize): PoseFrame[] {
+  return frames.map(({ timeMs, keypoints }) => ({
+    timeMs,
+    keypoints: convertToPixels(keypoints, frameSize),
+  }));
 }

@@ -3,10 +3,11 @@ import { getCentroid, getDistance } from '../geometry';
 import { getBodyLength } from '../keypoints';
 import { interpolate } from '../math';
 
-/** Farther than this from every detection, the person counts as absent. */
-const MAX_DETECTION_OFFSET_MS = 3000;
-/** Spans a rep, so that the region covers positions that fall between two detections. */
-const REGION_WINDOW_MS = 2500;
+/**
+ * Detections within this offset outline the person's region. They span a rep, so that the region also covers
+ * the positions between two detections. Without any, the person counts as absent.
+ */
+const MAX_DETECTION_OFFSET_MS = 2000;
 /** In body lengths. */
 const MAX_STATIONARY_DISPLACEMENT = 0.5;
 const MAX_STATIONARY_SIZE_RATIO = 1.6;
@@ -19,7 +20,9 @@ export interface PersonLocation {
 
 /** Predicts where a person is at `timeMs` from their sparse `detections`, which are in pixels. */
 export function locatePerson(detections: PoseFrame[], timeMs: number): PersonLocation | undefined {
-  const nearbyDetections = selectWithin(detections, timeMs, MAX_DETECTION_OFFSET_MS);
+  const nearbyDetections = detections.filter(
+    (detection) => Math.abs(detection.timeMs - timeMs) <= MAX_DETECTION_OFFSET_MS,
+  );
   const previous =
     nearbyDetections.findLast((detection) => detection.timeMs <= timeMs) ?? nearbyDetections[0];
   const next = nearbyDetections.find((detection) => detection.timeMs >= timeMs) ?? previous;
@@ -28,17 +31,13 @@ export function locatePerson(detections: PoseFrame[], timeMs: number): PersonLoc
   const fraction = previous === next ? 0 : (timeMs - previous.timeMs) / (next.timeMs - previous.timeMs);
   const [start, end] = [getCentroid(previous.keypoints), getCentroid(next.keypoints)];
   const nearest = fraction < 0.5 ? previous : next;
-  const stationaryDetections = selectWithin(nearbyDetections, timeMs, REGION_WINDOW_MS).filter(
-    ({ keypoints }) => isStationary(nearest.keypoints, keypoints),
+  const stationaryDetections = nearbyDetections.filter(({ keypoints }) =>
+    isStationary(nearest.keypoints, keypoints),
   );
   return {
     expectedCenter: { x: interpolate(start.x, end.x, fraction), y: interpolate(start.y, end.y, fraction) },
     referencePoses: [...new Set([previous, next, ...stationaryDetections])].map(({ keypoints }) => keypoints),
   };
-}
-
-function selectWithin(detections: PoseFrame[], timeMs: number, maxOffsetMs: number): PoseFrame[] {
-  return detections.filter((detection) => Math.abs(detection.timeMs - timeMs) <= maxOffsetMs);
 }
 
 /** False if the person walked, or the camera moved or cut, between the two poses. */
