@@ -2,8 +2,13 @@ import { test as baseTest, expect } from '@playwright/test';
 import { TestAccount } from '../../tools/support/test-account';
 import { getServerInfo } from './server-info';
 
-/** Chromium logs every failed request as an error, also those that are part of normal operation. */
-const ALWAYS_ALLOWED_ERRORS = [/net::ERR_INTERNET_DISCONNECTED/, /status of 409 .*\/playback-url/];
+const ALWAYS_ALLOWED_ERRORS = [
+  // Chromium logs every failed request as an error, also those that are part of normal operation.
+  /net::ERR_INTERNET_DISCONNECTED/,
+  /status of 409 .*\/playback-url/,
+  // expo-video discards the promise of `play()`, which rejects if the video is paused while it still seeks.
+  /The play\(\) request was interrupted/,
+];
 
 interface Options {
   /** `production` is the release bundle, served by an API without dev routes. */

@@ -1,7 +1,7 @@
 import type { PoseTrack, Rep, Report, Session } from '@formcoach/contract';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
+import { clamp, useDerivedValue } from 'react-native-reanimated';
 import {
   Button,
   DARK_PALETTE,
@@ -49,23 +49,16 @@ export function ComparePane({
   onSelectRep,
   video,
   poseTrack,
-  playback: { timeMs, range },
+  playback: { timeMs },
 }: ComparePaneProps): ReactElement {
   const [isPickingRep, setIsPickingRep] = useState(false);
   const closePicker = (): void => setIsPickingRep(false);
-  const { turnMs } = rep;
-  const videoTimeMs = useDerivedValue(() => timeMs.get() + turnMs);
+  const { startMs, turnMs, endMs } = rep;
+  const videoTimeMs = useDerivedValue(() => clamp(timeMs.get() + turnMs, startMs, endMs));
 
   return (
     <View style={styles.fill}>
-      <RepVideo
-        player={video.player}
-        poseTrack={poseTrack}
-        barPath={rep.barPath}
-        range={{ startMs: range.startMs + turnMs, endMs: range.endMs + turnMs }}
-        timeMs={videoTimeMs}
-        isSkeletonVisible
-      />
+      <RepVideo player={video.player} poseTrack={poseTrack} rep={rep} timeMs={videoTimeMs} isDrawingVisible />
       <Pressable
         role="button"
         aria-label={joinDetails(label, describeRep(rep))}

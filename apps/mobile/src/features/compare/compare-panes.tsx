@@ -43,6 +43,6 @@ function isLargerWhenStacked(poseTrack: PoseTrack, rep: Rep, { width, height }: 
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row', gap: SPACING.xs, marginTop: SPACING.xs },
+  panes: { flex: 1, flexDirection: 'row', gap: SPACING.xs },
   stacked: { flexDirection: 'column' },
 });

@@ -1,9 +1,11 @@
 import type { Rep, Report, Session } from '@formcoach/contract';
+import type { VideoPlayer } from 'expo-video';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePoseTrack } from '../../data';
-import { Button, EmptyState, PAGE_MARGIN } from '../../ui';
-import type { TimelineClips } from '../playback/loop-controller';
+import { Button, EmptyState, PAGE_MARGIN, SPACING } from '../../ui';
+import { SIDE_PANEL_WIDTH, useIsLandscape } from '../playback/landscape-layout';
+import type { TimelineClip } from '../playback/loop-controller';
 import { PlaybackControls } from '../playback/playback-controls';
 import { useIsDescending } from '../playback/use-is-descending';
 import { usePlayback } from '../playback/use-playback';
@@ -12,8 +14,6 @@ import { findRep } from '../report/reps';
 import { ComparePanes } from './compare-panes';
 import type { ComparedRep } from './compare-pane';
 import { getAlignedRange } from './comparison';
-
-const SIDE_PANEL_WIDTH = 340;
 
 /** The set that one side shows. The user can replace `defaultRep` with any of its reps. */
 interface CompareSource {
@@ -52,25 +52,23 @@ function useComparedRep(source: CompareSource, color: ComparedRep['color']): Com
   return rep && { session, report, rep, label, color, onSelectRep: setRepIndex };
 }
 
+function createClip(player: VideoPlayer, rep: Rep): TimelineClip {
+  return { player, offsetMs: rep.turnMs, activeRange: getAlignedRange([rep]) };
+}
+
 /** Plays two reps on one timeline, on which both turn at 0. */
 function AlignedPlayer({ first, second, setPicker }: ComparePlayerProps<ComparedRep>): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const firstTrack = usePoseTrack(first.session.id, first.report.version);
   const firstVideo = useSessionVideo(first.session.id);
   const secondVideo = useSessionVideo(second.session.id);
   const isLoaded = firstVideo.loadState.status === 'ready' && secondVideo.loadState.status === 'ready';
 
-  const clips = useMemo<TimelineClips>(
-    () => [
-      { player: firstVideo.player, offsetMs: first.rep.turnMs },
-      { player: secondVideo.player, offsetMs: second.rep.turnMs },
-    ],
-    [firstVideo.player, first.rep.turnMs, secondVideo.player, second.rep.turnMs],
+  const clips = useMemo(
+    () => [createClip(firstVideo.player, first.rep), createClip(secondVideo.player, second.rep)],
+    [firstVideo.player, first.rep, secondVideo.player, second.rep],
   );
-  const range = getAlignedRange(
-    [first, second].map(({ rep, session }) => ({ rep, videoDurationMs: session.durationSec * 1000 })),
-  );
+  const range = getAlignedRange([first.rep, second.rep]);
   const playback = usePlayback(isLoaded ? clips : null, range);
   const isDescending = useIsDescending(firstTrack.data, first.rep);
   const series = [first, second].map(({ rep, color }) => ({
@@ -109,5 +107,5 @@ const styles = StyleSheet.create({
   player: { flex: 1 },
   landscapePlayer: { flexDirection: 'row' },
   sidePanel: { width: SIDE_PANEL_WIDTH, justifyContent: 'flex-end' },
-  freezeButton: { marginHorizontal: PAGE_MARGIN },
+  freezeButton: { marginHorizontal: PAGE_MARGIN, marginBottom: SPACING.xs },
 });

@@ -1,8 +1,20 @@
 import type { Report, Session } from '@formcoach/contract';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useReport, useSession, useSessions } from '../../data';
-import { DarkThemeProvider, EmptyState, ResourceStatus, Screen, SegmentedControl, SPACING } from '../../ui';
+import {
+  DARK_PALETTE,
+  DarkThemeProvider,
+  EmptyState,
+  goBack,
+  IconButton,
+  PAGE_MARGIN,
+  ResourceStatus,
+  SegmentedControl,
+  SPACING,
+} from '../../ui';
+import { SIDE_PANEL_WIDTH, useIsLandscape } from '../playback/landscape-layout';
 import { ComparePlayer } from './compare-player';
 import { findBestRep, findEarlierSessions, findWorstRep } from './comparison';
 import { EarlierSetPicker } from './earlier-set-picker';
@@ -27,28 +39,32 @@ interface CurrentSetProps {
 export function CompareScreen({ sessionId, version }: CompareScreenProps): ReactElement {
   const session = useSession(sessionId).data;
   const report = useReport(sessionId, version);
+  const isLandscape = useIsLandscape();
   const [selectedMode, setSelectedMode] = useState<Mode>();
   const mode = selectedMode ?? (report.data && !findWorstRep(report.data) ? 'earlier_set' : 'same_set');
   const Comparison = mode === 'same_set' ? SameSetComparison : EarlierSetComparison;
 
-  const modeControl = (
-    <SegmentedControl
-      label="Compare"
-      options={MODE_OPTIONS}
-      value={mode}
-      onChange={setSelectedMode}
-      style={styles.mode}
-    />
-  );
   return (
     <DarkThemeProvider>
-      <Screen kind="modal" layout="full" headerActions={modeControl}>
-        {session && report.data ? (
-          <Comparison session={session} report={report.data} />
-        ) : (
-          <ResourceStatus subject="report" resources={[report]} />
-        )}
-      </Screen>
+      <SafeAreaView style={styles.screen}>
+        <View style={styles.fill}>
+          <View style={[styles.header, isLandscape && styles.sidePanelHeader]}>
+            <IconButton icon="close" label="Close" onPress={goBack} />
+            <SegmentedControl
+              label="Compare"
+              options={MODE_OPTIONS}
+              value={mode}
+              onChange={setSelectedMode}
+              style={styles.fill}
+            />
+          </View>
+          {session && report.data ? (
+            <Comparison session={session} report={report.data} />
+          ) : (
+            <ResourceStatus subject="report" resources={[report]} />
+          )}
+        </View>
+      </SafeAreaView>
     </DarkThemeProvider>
   );
 }
@@ -119,4 +135,9 @@ function TwoSetPlayer({
   );
 }
 
-const styles = StyleSheet.create({ mode: { width: 272, marginRight: SPACING.lg } });
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: DARK_PALETTE.paper },
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.sm, paddingRight: PAGE_MARGIN },
+  sidePanelHeader: { position: 'absolute', right: 0, zIndex: 1, width: SIDE_PANEL_WIDTH },
+});

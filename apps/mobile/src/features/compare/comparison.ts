@@ -28,15 +28,10 @@ export function findEarlierSessions(sessions: Session[], current: Session): Sess
   );
 }
 
-/**
- * Returns the range of a timeline on which every rep turns at 0. It holds all the reps, except where that
- * would run past either end of a video.
- */
-export function getAlignedRange(clips: { rep: Rep; videoDurationMs: number }[]): TimeRange {
-  const leadMs = Math.max(...clips.map(({ rep }) => rep.turnMs - rep.startMs));
-  const tailMs = Math.max(...clips.map(({ rep }) => rep.endMs - rep.turnMs));
+/** Returns the range that holds all `reps` on a timeline on which each of them turns at 0. */
+export function getAlignedRange(reps: Rep[]): TimeRange {
   return {
-    startMs: -Math.min(leadMs, ...clips.map(({ rep }) => rep.turnMs)),
-    endMs: Math.min(tailMs, ...clips.map(({ rep, videoDurationMs }) => videoDurationMs - rep.turnMs)),
+    startMs: Math.min(...reps.map(({ startMs, turnMs }) => startMs - turnMs)),
+    endMs: Math.max(...reps.map(({ endMs, turnMs }) => endMs - turnMs)),
   };
 }

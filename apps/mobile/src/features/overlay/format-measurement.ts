@@ -17,12 +17,11 @@ export function formatReading({ measured, required, comparison, unit }: Measurem
   return `Reached ${formatQuantity(measured, unit)}, ${requirement}`;
 }
 
-/** Describes how far a measurement lies from its limit, such as "15° short". */
-export function formatMargin({ result, measured, required, comparison, unit }: Measurement): string {
+/** Describes how far a measurement lies from its limit, such as "Missed by 15°". */
+export function formatMargin({ result, measured, required, unit }: Measurement): string {
   if (result === 'unseen' || measured === null) return 'Not checked';
   if (result === 'close') return 'Close call';
 
   const margin = formatQuantity(Math.abs(measured - required), unit);
-  if (result === 'met') return `${margin} to spare`;
-  return comparison === 'at_least' ? `${margin} short` : `${margin} over`;
+  return result === 'met' ? `${margin} to spare` : `Missed by ${margin}`;
 }

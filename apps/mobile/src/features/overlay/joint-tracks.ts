@@ -38,7 +38,8 @@ export function buildJointTracks({ frames, aspectRatio }: PoseTrack, range: Time
   const entries = KEYPOINT_NAMES.map((name) => {
     const samples = alignedFrames.flatMap(({ timeMs, keypoints }) => {
       const { x, y, confidence } = getKeypoint(keypoints, name);
-      return confidence >= MIN_CONFIDENCE ? [{ ms: timeMs, x, y }] : [];
+      const isInFrame = Math.min(x, y) >= 0 && Math.max(x, y) <= 1;
+      return isInFrame && confidence >= MIN_CONFIDENCE ? [{ ms: timeMs, x, y }] : [];
     });
     return [name, removeOutliers(samples, aspectRatio)];
   });

@@ -1,6 +1,6 @@
 import { buildCheck } from '../../../test/support/report-builders';
 import { formatMargin } from './format-measurement';
-import { fitFrame, getFraming, toViewportPoint } from './framing';
+import { cropToSquare, fitFrame, getFraming, toViewportPoint } from './framing';
 import { getLabelPosition } from './label-position';
 import { getProofGeometry } from './proof-geometry';
 
@@ -28,6 +28,16 @@ describe('framing', () => {
     expect(toViewportPoint({ x: 0.3, y: 0.5 }, fitStandingAthlete(0.3)).x).toBeCloseTo(180);
   });
 
+  test('fills a square with the part of a portrait video that holds the proof', () => {
+    const framing = cropToSquare(getFraming([], 0.5), [{ x: 0.5, y: 0.9 }]);
+    expect(fitFrame(framing, { width: 100, height: 100 })).toEqual({
+      x: 0,
+      y: -100,
+      width: 100,
+      height: 200,
+    });
+  });
+
   test('opens no gap beside an athlete at the edge of the frame', () => {
     expect(fitStandingAthlete(0.02).x).toBe(0);
   });
@@ -48,8 +58,8 @@ test('a label moves above a proof in the bottom corner, and stays in the viewpor
 
 test.each([
   [{ result: 'met', measured: 100 }, '10° to spare'],
-  [{ result: 'missed', measured: 75 }, '15° short'],
-  [{ result: 'missed', measured: 98, comparison: 'at_most', unit: 'percent' }, '8% over'],
+  [{ result: 'missed', measured: 75 }, 'Missed by 15°'],
+  [{ result: 'missed', measured: 98, comparison: 'at_most', unit: 'percent' }, 'Missed by 8%'],
   [{ result: 'close', measured: 88 }, 'Close call'],
   [{ result: 'unseen', measured: null }, 'Not checked'],
 ])('formatMargin(%j) is "%s"', (check, expectedText) => {

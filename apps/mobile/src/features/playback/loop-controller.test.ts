@@ -18,21 +18,38 @@ beforeEach(() => {
   leader = new FakeVideoPlayer();
   follower = new FakeVideoPlayer();
   const clips = [
-    { player: leader, offsetMs: 0 },
-    { player: follower, offsetMs: FOLLOWER_OFFSET_MS },
+    { player: leader, offsetMs: 0, activeRange: { startMs: 1000, endMs: 2600 } },
+    { player: follower, offsetMs: FOLLOWER_OFFSET_MS, activeRange: { startMs: 1400, endMs: 3000 } },
   ];
   controller = new LoopController(clips, (sample) => (clockSample = sample));
-  controller.play({ startMs: 1000, endMs: 3000 }, 0.5);
+  controller.play({ range: { startMs: 1000, endMs: 3000 }, rate: 0.5 }, 1000);
 });
 
-test('every clip returns to the start of the range at its end', () => {
-  leader.emitTimeUpdate(3000);
-  expect([leader.currentTime, follower.currentTime]).toEqual([expect.closeTo(1, 1), expect.closeTo(6, 1)]);
+test.each([
+  [1399, [true, false]],
+  [1400, [true, true]],
+  [2600, [false, true]],
+])('at %d ms, only the clips in their active range play', (timeMs, expectedPlaying) => {
+  leader.emitTimeUpdate(timeMs);
+  expect([leader.playing, follower.playing]).toEqual(expectedPlaying);
 });
 
-test('a range that ends with the video keeps looping', () => {
+test.each([
+  ['the end of the range', () => follower.emitTimeUpdate(FOLLOWER_OFFSET_MS + 3000)],
+  ['the end of its video', () => follower.emitPlayToEnd()],
+])('the loop restarts when the last clip reaches %s', (_end, emitEnd) => {
+  leader.emitTimeUpdate(2600);
+  emitEnd();
+  expect([leader, follower]).toMatchObject([
+    { playing: true, currentTime: expect.closeTo(1, 1) },
+    { playing: false, currentTime: expect.closeTo(6.4, 1) },
+  ]);
+});
+
+test('the follower takes the lead when the leader’s video ends', () => {
   leader.emitPlayToEnd();
-  expect(leader).toMatchObject({ playing: true, currentTime: expect.closeTo(1, 1) });
+  follower.emitTimeUpdate(FOLLOWER_OFFSET_MS + 2750);
+  expect(readClockAfter(0)).toBe(2750);
 });
 
 test('a position reported from before a seek is ignored', () => {

@@ -8,8 +8,14 @@ import type { ClockSample } from './playback-clock';
 export interface TimelineClip {
   player: VideoPlayer;
   offsetMs: number;
+  /** The part of the timeline in which the video plays; outside it, the nearest frame is held. */
+  activeRange: TimeRange;
 }
-export type TimelineClips = [leader: TimelineClip, ...followers: TimelineClip[]];
+
+interface Loop {
+  range: TimeRange;
+  rate: number;
+}
 
 const TIME_UPDATE_INTERVAL_SEC = 1 / 60;
 /**
@@ -18,55 +24,55 @@ const TIME_UPDATE_INTERVAL_SEC = 1 / 60;
  */
 const SEEK_BIAS_MS = Platform.OS === 'android' ? -8 : 8;
 /** A player can report its old position for this long after a seek. */
-const SEEK_TIMEOUT_MS = 400;
+const SEEK_TIMEOUT_MS = 2000;
 /** A follower's rate is set to cancel its drift in about this much wall time. */
 const DRIFT_CORRECTION_MS = 400;
+/** Native players store the rate in single precision. */
+const RATE_TOLERANCE = 0.001;
 
-/** Loops loaded videos over a range of one timeline. The first clip is the clock; the others follow it. */
+/** Loops loaded videos over a range of one timeline. One playing clip is the clock; the others follow it. */
 export class LoopController {
   private readonly subscriptions: { remove(): void }[];
-  private readonly leader: TimelineClip;
-  private readonly followers: TimelineClip[];
   /** Null while paused. */
-  private loop: { range: TimeRange; rate: number } | null = null;
+  private loop: Loop | null = null;
+  /** In the order in which they started. The first one leads. */
+  private playingClips: TimelineClip[] = [];
   private pendingSeek: { targetMs: number; wallTimeMs: number } | null = null;
-  private lastReportedMs: number | null = null;
+  private timeMs = -Infinity;
 
   constructor(
-    private readonly clips: TimelineClips,
+    private readonly clips: TimelineClip[],
     private readonly onClockSample: (sample: ClockSample) => void,
   ) {
-    [this.leader, ...this.followers] = clips;
-    this.subscriptions = [
-      this.leader.player.addListener('timeUpdate', ({ currentTime }) =>
-        this.handleTimeUpdate(currentTime * 1000 - this.leader.offsetMs),
-      ),
-      ...clips.map(({ player }) => player.addListener('playToEnd', () => this.handlePlayToEnd(player))),
-    ];
-    this.leader.player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
+    this.subscriptions = clips.flatMap((clip) => [
+      clip.player.addListener('timeUpdate', ({ currentTime }) => {
+        if (clip === this.playingClips[0]) this.handleTimeUpdate(currentTime * 1000 - clip.offsetMs);
+      }),
+      clip.player.addListener('playToEnd', () => this.handlePlayToEnd(clip)),
+    ]);
+    for (const { player } of clips) player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
   }
 
-  play(range: TimeRange, rate: number): void {
-    this.loop = { range, rate };
-    for (const { player } of this.clips) {
-      // On iOS, setting the rate starts playback, so it is never set while paused.
-      player.playbackRate = rate;
-      if (!player.playing) player.play();
-    }
+  /** `timeMs` is the current position, which selects the clips that start now. */
+  play(loop: Loop, timeMs: number): void {
+    this.loop = loop;
+    this.updatePlayers(timeMs, loop.rate);
   }
 
   pause(): void {
     this.loop = null;
+    this.playingClips = [];
     for (const { player } of this.clips) player.pause();
   }
 
   seek(timeMs: number): void {
     const wallTimeMs = Date.now();
-    for (const { player, offsetMs } of this.clips) {
-      player.currentTime = Math.max(0, timeMs + offsetMs + SEEK_BIAS_MS) / 1000;
+    for (const { player, offsetMs, activeRange } of this.clips) {
+      const videoTimeMs = clamp(timeMs, activeRange.startMs, activeRange.endMs) + offsetMs;
+      player.currentTime = Math.max(0, videoTimeMs + SEEK_BIAS_MS) / 1000;
     }
     this.pendingSeek = { targetMs: timeMs, wallTimeMs };
-    this.lastReportedMs = null;
+    this.timeMs = timeMs;
     this.onClockSample({ timeMs, wallTimeMs, rate: 0 });
   }
 
@@ -76,30 +82,59 @@ export class LoopController {
 
   /** Must be called before the players are released. */
   dispose(): void {
+    this.pause();
     for (const subscription of this.subscriptions) subscription.remove();
-    this.leader.player.timeUpdateEventInterval = 0;
+    for (const { player } of this.clips) player.timeUpdateEventInterval = 0;
   }
 
-  private handleTimeUpdate(timeMs: number): void {
-    if (!this.loop || this.isStale(timeMs)) return;
+  private handleTimeUpdate(reportedMs: number): void {
+    if (!this.loop || this.isStale(reportedMs)) return;
     this.pendingSeek = null;
 
     const { range, rate } = this.loop;
-    if (timeMs >= range.endMs) {
+    if (reportedMs >= range.endMs) {
+      this.updatePlayers(range.startMs, rate);
       this.seek(range.startMs);
       return;
     }
-    const isAdvancing = this.lastReportedMs !== null && timeMs > this.lastReportedMs;
-    this.lastReportedMs = timeMs;
-    this.onClockSample({ timeMs, wallTimeMs: Date.now(), rate: isAdvancing ? rate : 0 });
-    for (const follower of this.followers) correctDrift(follower, timeMs, rate);
+    // Time never runs backwards, which a lagging follower would cause when it takes the lead.
+    const isAdvancing = reportedMs > this.timeMs;
+    if (isAdvancing) this.timeMs = reportedMs;
+    this.onClockSample({ timeMs: this.timeMs, wallTimeMs: Date.now(), rate: isAdvancing ? rate : 0 });
+    this.updatePlayers(this.timeMs, rate);
   }
 
-  /** A range that ends with the video never reports `endMs`, and its player stops. */
-  private handlePlayToEnd(player: VideoPlayer): void {
-    if (!this.loop) return;
-    this.seek(this.loop.range.startMs);
-    player.play();
+  /** A player stops at the end of its video, possibly just before it would report the end of its range. */
+  private handlePlayToEnd({ activeRange }: TimelineClip): void {
+    const { loop } = this;
+    if (!loop) return;
+    if (activeRange.endMs < loop.range.endMs) {
+      this.handleTimeUpdate(activeRange.endMs);
+      return;
+    }
+    this.pause();
+    this.seek(loop.range.startMs);
+    this.play(loop, loop.range.startMs);
+  }
+
+  /** Plays the clips that are active at `timeMs`, and pauses the others. */
+  private updatePlayers(timeMs: number, rate: number): void {
+    for (const clip of this.clips) {
+      const isActive = timeMs >= clip.activeRange.startMs && timeMs < clip.activeRange.endMs;
+      if (isActive === this.playingClips.includes(clip)) continue;
+      if (isActive) {
+        clip.player.play();
+        this.playingClips.push(clip);
+      } else {
+        clip.player.pause();
+        this.playingClips = this.playingClips.filter((playingClip) => playingClip !== clip);
+      }
+    }
+    // On iOS, setting the rate starts playback, so it is set on playing clips only.
+    this.playingClips.forEach((clip, index) => {
+      const clipRate = index === 0 ? rate : getFollowerRate(clip, timeMs, rate);
+      if (Math.abs(clip.player.playbackRate - clipRate) > RATE_TOLERANCE) clip.player.playbackRate = clipRate;
+    });
   }
 
   /** True if playback from the pending seek's target cannot have reached `timeMs`. */
@@ -111,11 +146,10 @@ export class LoopController {
   }
 }
 
-/** Adjusts the rate rather than seeking, because a seek's own latency would add new drift. */
-function correctDrift({ player, offsetMs }: TimelineClip, leaderTimeMs: number, rate: number): void {
+/** Drift is canceled through the rate, because a seek's own latency would add new drift. */
+function getFollowerRate({ player, offsetMs }: TimelineClip, leaderTimeMs: number, rate: number): number {
   const lagMs = leaderTimeMs - (player.currentTime * 1000 - offsetMs);
   const correction = clamp(lagMs / (DRIFT_CORRECTION_MS * rate), -0.5, 1);
   // Steps of 10% leave the rate alone while the drift is under half a frame.
-  const correctedRate = rate * (1 + Math.round(correction * 10) / 10);
-  if (Math.abs(player.playbackRate - correctedRate) > 0.001) player.playbackRate = correctedRate;
+  return rate * (1 + Math.round(correction * 10) / 10);
 }

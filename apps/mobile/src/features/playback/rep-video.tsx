@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import { FramedView } from '../overlay/framed-view';
-import type { TimeRange } from '../overlay/joint-tracks';
 import { OverlayCanvas } from '../overlay/lazy-overlay-canvas';
 import { ProofLabel } from '../overlay/proof-label';
 import { useAthleteFraming } from '../overlay/use-athlete-framing';
@@ -12,9 +11,8 @@ import { useAthleteFraming } from '../overlay/use-athlete-framing';
 interface RepVideoProps {
   player: VideoPlayer;
   poseTrack: PoseTrack;
-  barPath: Rep['barPath'];
-  /** The part of the video that is played. Like `timeMs`, it is in the video's own time. */
-  range: TimeRange;
+  rep: Rep;
+  /** In the video's own time. */
   timeMs: DerivedValue<number>;
   isDrawingVisible: boolean;
   /** The check whose proof replaces the skeleton and bar path. */
@@ -25,15 +23,14 @@ interface RepVideoProps {
 export function RepVideo({
   player,
   poseTrack,
-  barPath,
-  range,
+  rep,
   timeMs,
   isDrawingVisible,
   check,
 }: RepVideoProps): ReactElement {
-  const { jointTracks, framing } = useAthleteFraming(poseTrack, range, barPath);
+  const { jointTracks, framing } = useAthleteFraming(poseTrack, rep, rep.barPath);
   const hasProof = check !== undefined && check.proof.length > 0;
-  const motion = hasProof ? undefined : { jointTracks, barPath, timeMs };
+  const motion = hasProof ? undefined : { jointTracks, barPath: rep.barPath, timeMs };
 
   return (
     <FramedView

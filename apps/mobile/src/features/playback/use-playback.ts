@@ -2,7 +2,7 @@ import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } fr
 import { AppState } from 'react-native';
 import { clamp, useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { TimeRange } from '../overlay/joint-tracks';
-import { LoopController, type TimelineClips } from './loop-controller';
+import { LoopController, type TimelineClip } from './loop-controller';
 import { extrapolateTimeMs, type ClockSample } from './playback-clock';
 
 /** The app records at this rate, and browsers do not report a video's own. */
@@ -30,7 +30,7 @@ export interface Playback {
 
 /** Loops `clips` over a range. `clips` must be referentially stable, and null until they are loaded. */
 export function usePlayback(
-  clips: TimelineClips | null,
+  clips: TimelineClip[] | null,
   { startMs, endMs }: TimeRange,
   initialPausedAtMs: number | null = null,
 ): Playback {
@@ -67,10 +67,16 @@ export function usePlayback(
   }, [clips, clockSample]);
 
   useEffect(() => {
-    if (!isPlaying) return controllerRef.current?.pause();
-    controllerRef.current?.play(range, rate);
-    const isInRange = positionMsRef.current >= range.startMs && positionMsRef.current < range.endMs;
-    if (!isInRange) controllerRef.current?.seek(range.startMs);
+    const controller = controllerRef.current;
+    const positionMs = positionMsRef.current;
+    if (!isPlaying) {
+      controller?.pause();
+    } else if (positionMs >= range.startMs && positionMs < range.endMs) {
+      controller?.play({ range, rate }, positionMs);
+    } else {
+      controller?.play({ range, rate }, range.startMs);
+      controller?.seek(range.startMs);
+    }
   }, [clips, isPlaying, range, rate]);
 
   useEffect(() => {
@@ -107,7 +113,7 @@ export function usePlayback(
     pause: () => pauseAt(positionMsRef.current),
     pauseAt,
     stepFrames(frameCount) {
-      const frameDurationMs = 1000 / (clips?.[0].player.videoTrack?.frameRate || DEFAULT_FRAME_RATE);
+      const frameDurationMs = 1000 / (clips?.[0]?.player.videoTrack?.frameRate || DEFAULT_FRAME_RATE);
       const frameIndex = Math.round(positionMsRef.current / frameDurationMs) + frameCount;
       pauseAt(clamp(frameIndex * frameDurationMs, startMs, endMs));
     },

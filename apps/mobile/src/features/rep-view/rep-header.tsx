@@ -28,6 +28,7 @@ export function RepHeader({
         icon="chevron-left"
         label="Previous rep"
         disabled={!onPrevious}
+        style={!onPrevious && styles.disabled}
         onPress={() => onPrevious?.()}
       />
       <Pressable
@@ -51,7 +52,13 @@ export function RepHeader({
           <RepVerdict rep={rep} />
         </View>
       </Pressable>
-      <IconButton icon="chevron-right" label="Next rep" disabled={!onNext} onPress={() => onNext?.()} />
+      <IconButton
+        icon="chevron-right"
+        label="Next rep"
+        disabled={!onNext}
+        style={!onNext && styles.disabled}
+        onPress={() => onNext?.()}
+      />
     </View>
   );
 }
@@ -68,5 +75,6 @@ const styles = StyleSheet.create({
   },
   pressedToggle: { backgroundColor: DARK_PALETTE.tint },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
+  disabled: { opacity: 0.35 },
   fill: { flex: 1 },
 });

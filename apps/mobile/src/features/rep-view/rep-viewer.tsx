@@ -1,11 +1,11 @@
 import type { Measurement, Rep, Report, Session } from '@formcoach/contract';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { usePoseTrack } from '../../data';
 import { DARK_PALETTE, goBack, IconButton, PAGE_MARGIN, SPACING, Text } from '../../ui';
-import type { TimelineClips } from '../playback/loop-controller';
+import { SIDE_PANEL_WIDTH, useIsLandscape } from '../playback/landscape-layout';
 import { PlaybackControls } from '../playback/playback-controls';
 import { RepVideo } from '../playback/rep-video';
 import { useIsDescending } from '../playback/use-is-descending';
@@ -18,7 +18,7 @@ import { RepEditor } from './rep-editor';
 import { RepHeader } from './rep-header';
 import { SwipeArea } from './swipe-area';
 
-const SIDE_PANEL_WIDTH = 360;
+const WHOLE_VIDEO = { startMs: 0, endMs: Infinity };
 
 interface RepViewerProps {
   session: Session;
@@ -28,8 +28,7 @@ interface RepViewerProps {
 }
 
 export function RepViewer({ session, report, rep, initialCheckId }: RepViewerProps): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const [isExpanded, setIsExpanded] = useState(isLandscape);
   const [isDrawingVisible, setIsDrawingVisible] = useState(true);
   const [checkId, setCheckId] = useState(initialCheckId);
@@ -39,7 +38,7 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
   const isDescending = useIsDescending(poseTrack.data, rep);
   const { player, loadState } = useSessionVideo(session.id);
   const isLoaded = loadState.status === 'ready';
-  const clips = useMemo<TimelineClips>(() => [{ player, offsetMs: 0 }], [player]);
+  const clips = useMemo(() => [{ player, offsetMs: 0, activeRange: WHOLE_VIDEO }], [player]);
   const playback = usePlayback(isLoaded ? clips : null, rep, selectedCheck?.atMs);
   // A proof is true of one frame only.
   const visibleCheck = playback.pausedAtMs === selectedCheck?.atMs ? selectedCheck : undefined;
@@ -68,8 +67,7 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
             <RepVideo
               player={player}
               poseTrack={poseTrack.data}
-              barPath={rep.barPath}
-              range={rep}
+              rep={rep}
               timeMs={playback.timeMs}
               isDrawingVisible={isDrawingVisible}
               check={visibleCheck}

@@ -25,19 +25,19 @@ export function ImprovementRow({ report, item }: { report: Report; item: ReportI
             {priority}. {title}
           </Text>
           <Text variant="secondary">{detail}</Text>
+          <Text variant="strong" color="accent">
+            {cue}
+          </Text>
         </View>
         {evidence && (
           <EvidenceFrame report={report} evidence={evidence} check={findEvidenceCheck(report.reps, item)} />
         )}
       </View>
-      <Text variant="strong" color="accent">
-        {cue}
-      </Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  finding: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, marginBottom: SPACING.sm },
-  text: { flex: 1, gap: 2 },
+  finding: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  text: { flex: 1, gap: SPACING.xs },
 });

@@ -1,0 +1,45 @@
+import { getAthleteVideo, SAMPLE_SET } from '@formcoach/athlete';
+import { expect, expectAccessible, SHORT_SET, test } from './support';
+import { fetchReport, getRepButtons } from './support/report';
+
+test(
+  'shallow squats are no-reps, and depth leads the improvements',
+  { tag: '@acceptance' },
+  async ({ page, account }) => {
+    const session = await account.analyzeSet({ script: SAMPLE_SET });
+
+    await page.goto(`/sets/${session.id}`);
+
+    await expect(getRepButtons(page)).toHaveText([/Valid/, /No-rep/, /Valid/, /No-rep/, /Valid/]);
+    await expect(page.getByRole('button', { name: /^Rep [24], score [1-5]?\d, No-rep/ })).toHaveCount(2);
+    await expect(page.getByTestId('improvement').first()).toContainText(/depth.*Reps 2 and 4/i);
+    await expectAccessible(page);
+  },
+);
+
+test('the load can be edited on the report', async ({ page, account }) => {
+  const session = await account.analyzeSet();
+  await page.goto(`/sets/${session.id}`);
+
+  await page.getByRole('button', { name: 'Edit load' }).click();
+  await page.getByRole('textbox', { name: 'Load' }).fill('102,5');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: 'Edit load' })).toContainText('102.5 kg');
+});
+
+test('the next set starts from the cue, and its report says whether it worked', async ({ page, account }) => {
+  const session = await account.analyzeSet({ loadKg: 60 });
+  const { improvements } = await fetchReport(account, session);
+  const nextVideoPath = await getAthleteVideo({ ...SHORT_SET, reps: ['valid', 'valid'] });
+  await page.goto(`/sets/${session.id}`);
+
+  await page.getByRole('button', { name: 'Next set' }).click();
+  await expect(page.getByText(`Work on this${improvements[0].cue}60 kg`)).toBeVisible();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Import from gallery' }).click();
+  await (await fileChooser).setFiles(nextVideoPath);
+  await page.getByRole('button', { name: 'Analyze', exact: true }).click();
+
+  await expect(page.getByText('Depth: 1 of 2 missed last set, none now.')).toBeVisible();
+});
