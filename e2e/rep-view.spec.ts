@@ -1,9 +1,12 @@
 import { getScriptTruth, SAMPLE_SET, type AthleteScript } from '@formcoach/athlete';
 import { KEYPOINT_INDEX } from '@formcoach/contract';
-import { DARK_PALETTE } from '../apps/mobile/src/ui/palette';
 import { expect, expectAccessible, SHORT_SET, test } from './support';
 import { fetchReport, getRepButtons } from './support/report';
 import { getPlaybackState, isColorDrawnNear, recordLoopPass } from './support/video';
+
+// The dark values of the tokens in LOOK.md.
+const NO_REP_COLOR = '#FFA066';
+const ACCENT_COLOR = '#F0A3A8';
 
 test(
   'a rep loops under an overlay with its tempo and cues',
@@ -44,7 +47,7 @@ test('an improvement opens its deciding frame with the measurement on the athlet
     .poll(() => getPlaybackState(video))
     .toMatchObject({ paused: true, timeSec: expect.closeTo(atMs / 1000, 1) });
   await expect
-    .poll(() => isColorDrawnNear(video, keypoints[KEYPOINT_INDEX.rightHip], DARK_PALETTE.noRep))
+    .poll(() => isColorDrawnNear(video, keypoints[KEYPOINT_INDEX.rightHip], NO_REP_COLOR))
     .toBe(true);
 });
 
@@ -59,9 +62,7 @@ test('a barbell set shows each rep’s speed and the path of the plate', async (
   await getRepButtons(page).first().click();
   await page.getByRole('slider').click({ position: { x: 300, y: 30 } });
 
-  await expect
-    .poll(() => isColorDrawnNear(page.locator('video'), platePosition, DARK_PALETTE.accent))
-    .toBe(true);
+  await expect.poll(() => isColorDrawnNear(page.locator('video'), platePosition, ACCENT_COLOR)).toBe(true);
 });
 
 test('a verdict can be overruled, the rep struck, and both undone', async ({ page, account }) => {
