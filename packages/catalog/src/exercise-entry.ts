@@ -34,7 +34,11 @@ function createExerciseId(name: string): string {
 export function expandGroup(group: ExerciseGroup): Exercise[] {
   return group.exercises.map((entry) => {
     const settings = { ...group.standards, ...entry.standards };
-    const movement = resolveMovement({ movement: group.movement, standards: settings });
+    const movement = resolveMovement({
+      movement: group.movement,
+      standards: settings,
+      equipment: entry.equipment,
+    });
     return {
       id: createExerciseId(entry.name),
       name: entry.name,

@@ -14,7 +14,7 @@ import { createBodies } from './motion/create-bodies';
 import { getSampleTimeMs } from './motion/resample';
 import { resolveMovement } from './resolve-movement';
 import { findSegments } from './segmentation/find-segments';
-import { getProgress } from './segmentation/signal';
+import { createSignal, isSignalVisible } from './segmentation/signal';
 
 /** Increment whenever the same video and exercise can yield a different report. */
 export const ANALYZER_VERSION = 1;
@@ -32,7 +32,10 @@ export function analyzeTrack(
   const movement = resolveMovement(exercise);
   const bodies = createBodies(track, options.plateTrack);
   const segments = findSegments(bodies, movement);
-  if (segments.length === 0) throw new AnalysisError('no_reps');
+  if (segments.length === 0) {
+    const areJointsSeen = bodies.some((body) => isSignalVisible(body, movement, 'both'));
+    throw new AnalysisError(areJointsSeen ? 'no_reps' : 'joints_not_visible');
+  }
 
   const reps = judgeReps({ segments, aspectRatio: track.aspectRatio }, movement);
   return {
@@ -46,7 +49,7 @@ export function analyzeTrack(
 /** The signal in which reps are searched, over the whole clip. */
 export function getRepSignal(track: PoseTrack, exercise: Exercise): Rep['signal'] {
   const bodies = createBodies(track);
-  return getProgress(bodies, resolveMovement(exercise), 'both', createViewContext(bodies)).map(
+  return createSignal(bodies, resolveMovement(exercise), 'both', createViewContext(bodies)).progress.map(
     (value, index) => ({ ms: getSampleTimeMs(index), value }),
   );
 }

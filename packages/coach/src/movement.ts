@@ -10,7 +10,7 @@ export type BasePosition =
 
 /** Positions that a movement can add with a `PositionRule`. */
 export type ExtraPosition =
-  'knee' | 'extension' | 'catch' | 'bottom' | 'stand' | 'dip' | 'overhead' | 'finish';
+  'knee' | 'extension' | 'bottom' | 'stand' | 'dip' | 'overhead' | 'release' | 'finish';
 export type Position = BasePosition | ExtraPosition;
 
 export type Window = readonly [from: Position, to: Position];
@@ -33,11 +33,38 @@ export interface Bounds {
   max?: number;
 }
 
-/** Sets `position` to the sample that decides `metric`, or to its first sample within `bounds`. */
+export type PostureRule = Bounds & { measure: Measure };
+export type MetricRule = Bounds & { metric: Metric };
+
+/**
+ * Sets `position` to the first or last sample of the metric's window that is within `match`: either bounds
+ * or a distance from the metric's value. With no such sample it is the one that decides the metric.
+ */
 export interface PositionRule {
   position: Position;
   metric: Metric;
-  bounds?: Bounds;
+  pick: 'first' | 'last';
+  match: Bounds | number;
+}
+
+/** Progress is 0 at `start` and 1 at `target`, the measure's typical values in a full rep. */
+export interface SignalTerm {
+  measure: Measure;
+  start: number;
+  target: number;
+  /** If set, the measure is taken relative to its minimum within this time either side. */
+  baselineRadiusMs?: number;
+}
+
+export interface RangeRule {
+  metric: Metric;
+  /** The metric's values at the start position and at the standard, where `rangeMetric` is 0 and 1. */
+  start: number;
+  target: number;
+  /** Added to the metric and to `target`, where the key angle is the sum of two segments' angles. */
+  addend?: Measure;
+  /** The standard that `target` stands for. */
+  standardId?: string;
 }
 
 export interface Criterion {
@@ -95,21 +122,54 @@ export interface Movement {
   /** Pose rate that resolves the fastest realistic rep. */
   sampleRateHz: number;
   testedOnRealFootage: boolean;
-  /** Finds the reps. Progress is 0 at `start` and 1 at `target`, the typical values of a full rep. */
-  signal: { measure: Measure; start: number; target: number };
+  /** True if the limbs may work singly or in turn; the set shows whether they do. */
+  canBeUnilateral: boolean;
+  /** Finds the reps: the confidence-weighted mean of these terms. */
+  signal: [SignalTerm, ...SignalTerm[]];
+  /** Progress is capped here, which turns everything beyond it into one plateau. */
+  maxProgress: number;
+  /** Two peaks are one rep unless progress between them falls below this fraction of the lower peak. */
+  resetFraction: number;
+  /** How far before and after a cycle its rests may reach. */
+  maxRestMs: number;
   /** Bounds that every sample of the exercise satisfies; other samples are never part of a rep. */
-  posture: (Bounds & { measure: Measure })[];
+  posture: PostureRule[];
   /** Applied in order, after the base positions are found. */
-  positions?: PositionRule[];
+  positions: PositionRule[];
   /** A cycle that violates one of these is not a rep. */
-  requirements: (Bounds & { metric: Metric })[];
+  requirements: MetricRule[];
   /** A rep that violates one of these was not finished: an attempt. */
-  completion?: (Bounds & { metric: Metric })[];
-  /** Where the rep is complete: at the far position (deadlift) or back at the start (squat). */
-  finishesAt: 'turn' | 'end';
-  /** `rangeMetric` is 0 at `start` and 1 at the limit of `standardId` if that is enabled, otherwise at `target`. */
-  range: { metric: Metric; start: number; target: number; standardId?: string };
+  completion: MetricRule[];
+  /**
+   * What a cycle that never comes back is: a finished rep (a press), an attempt (a squat), nothing (a push-up),
+   * or a rep only if it repeats the earlier ones (a deadlift, which standing up empty-handed resembles).
+   */
+  unreturnedCycle: 'rep' | 'attempt' | 'none' | 'rep_if_similar';
+  range: RangeRule;
   phases: PhaseRule[];
   standards: Standard[];
   faults: Check[];
+}
+
+const MOVEMENT_DEFAULTS = {
+  kind: 'repetition',
+  bestView: 'side',
+  sampleRateHz: 6,
+  testedOnRealFootage: false,
+  canBeUnilateral: false,
+  maxProgress: Infinity,
+  resetFraction: 0.7,
+  maxRestMs: 1200,
+  posture: [],
+  positions: [],
+  requirements: [],
+  completion: [],
+  unreturnedCycle: 'none',
+  standards: [],
+} satisfies Partial<Movement>;
+
+export type MovementDefinition = Omit<Movement, keyof typeof MOVEMENT_DEFAULTS> & Partial<Movement>;
+
+export function defineMovement(definition: MovementDefinition): Movement {
+  return { ...MOVEMENT_DEFAULTS, ...definition };
 }

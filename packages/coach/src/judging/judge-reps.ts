@@ -1,38 +1,18 @@
-import type { Measurement, Rep, TimedPoint, Verdict } from '@formcoach/contract';
+import type { Rep, TimedPoint } from '@formcoach/contract';
 import { getItem } from '../math/series';
 import { convertToPoint } from '../motion/body';
 import { getSampleTimeMs } from '../motion/resample';
 import type { Movement } from '../movement';
-import { readMetric, satisfiesAll } from '../segmentation/metric';
 import type { RepSegment } from '../segmentation/segment';
 import { runCheck, type SetContext } from './run-check';
 import { calculateScore } from './score';
 import { calculateScoreParts } from './score-parts';
 import { getConcentricSpeed, getRepTiming } from './timing';
+import { decideVerdict, getRangeMetric } from './verdict';
 
-export const MIN_COMPLETED_RANGE = 0.7;
 const MIN_BAR_PATH_COVERAGE = 0.85;
 /** Every second sample: 15 points a second are enough to draw. */
 const DRAWING_STRIDE = 2;
-
-function getRangeMetric(segment: RepSegment, { range }: Movement): number {
-  const reading = readMetric(range.metric, segment);
-  const fraction = reading
-    ? (reading.value - range.start) / (range.target - range.start)
-    : getItem(segment.progress, segment.positions.turn);
-  return Math.max(0, Number(fraction.toFixed(2)));
-}
-
-function decideVerdict(
-  segment: RepSegment,
-  movement: Movement,
-  rangeMetric: number,
-  checks: Measurement[],
-): Verdict {
-  const isShort = movement.kind !== 'hold' && rangeMetric < MIN_COMPLETED_RANGE;
-  if (isShort || !satisfiesAll(movement.completion ?? [], segment)) return 'attempt';
-  return checks.some(({ result }) => result === 'missed') ? 'no_rep' : 'valid';
-}
 
 function getSignal({ progress, positions: { start, end } }: RepSegment): Rep['signal'] {
   return progress
@@ -57,11 +37,11 @@ export function judgeReps(set: SetContext, movement: Movement): Rep[] {
   const faultResults = movement.faults.map((check) => ({ check, measurements: runCheck(check, set) }));
 
   const measuredReps = set.segments.map((segment, order) => {
-    const rangeMetric = getRangeMetric(segment, movement);
     const checks = standardResults.map(({ check, measurements }) => ({
       standard: check.id,
       ...getItem(measurements, order),
     }));
+    const rangeMetric = getRangeMetric(segment, movement.range, checks);
     const verdict = decideVerdict(segment, movement, rangeMetric, checks);
     // Fault windows assume a whole rep, so an attempt is measured against the standards only.
     const applicableFaults = verdict === 'attempt' ? [] : faultResults;

@@ -102,7 +102,9 @@ function createMeasurement(
     unit: measure.unit,
     atMs: body.timeMs,
     summary: formatFinding(getSummaryTemplate(check, result), measured, required, measure.unit),
-    proof: getMeasureShapes(measure, body, segment.side).map((shape) => convertShape(shape, aspectRatio)),
+    proof: getMeasureShapes(measure, body, segment.side, segment.context).map((shape) =>
+      convertShape(shape, aspectRatio),
+    ),
   };
 }
 

@@ -48,7 +48,7 @@ export function getRepTiming(segment: RepSegment, movement: Movement): RepTiming
   return {
     startMs: getSampleTimeMs(positions.start),
     endMs: getSampleTimeMs(positions.end),
-    turnMs: getSampleTimeMs(positions.catch ?? positions.turn),
+    turnMs: getSampleTimeMs(positions.turn),
     phases: phases.map(({ name, startMs, endMs }) => ({ name, startMs, endMs })),
     eccentricSec: getActionSec('eccentric'),
     concentricSec: getActionSec('concentric'),

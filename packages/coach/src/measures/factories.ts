@@ -130,3 +130,17 @@ export function createPairMeasure(
     getShapes: (_, { left, right }) => [createMeasuredLine(left[joint], right[joint])],
   };
 }
+
+/** The larger or the smaller of the two sides' values, for movements in which the sides differ. */
+export function createExtremeSideMeasure(measure: Measure, extreme: 'max' | 'min'): Measure {
+  return {
+    ...measure,
+    getValue: (_, body, context) =>
+      Math[extreme](measure.getValue(body.left, body, context), measure.getValue(body.right, body, context)),
+    getShapes: (_, body, context) => {
+      const isLeftLarger =
+        measure.getValue(body.left, body, context) > measure.getValue(body.right, body, context);
+      return measure.getShapes(isLeftLarger === (extreme === 'max') ? body.left : body.right, body, context);
+    },
+  };
+}

@@ -18,7 +18,7 @@ export interface Measure {
   /** True if the value compares the two sides, so that both must be visible. */
   needsBothSides?: boolean;
   getValue(joints: JointSet, body: Body, context: ViewContext): number;
-  getShapes(joints: JointSet, body: Body): Shape[];
+  getShapes(joints: JointSet, body: Body, context: ViewContext): Shape[];
 }
 
 function getSideConfidence(measure: Measure, joints: JointSet): number {
@@ -53,6 +53,11 @@ export function getMeasureValue(
 }
 
 /** Shapes on the side that weighs more in the value. */
-export function getMeasureShapes(measure: Measure, body: Body, side: WorkingSide): Shape[] {
-  return measure.getShapes(getSideWeight(measure, body, side) > 0.5 ? body.right : body.left, body);
+export function getMeasureShapes(
+  measure: Measure,
+  body: Body,
+  side: WorkingSide,
+  context: ViewContext,
+): Shape[] {
+  return measure.getShapes(getSideWeight(measure, body, side) > 0.5 ? body.right : body.left, body, context);
 }

@@ -2,7 +2,7 @@ import type { CameraView } from '@formcoach/contract';
 import { sum } from 'simple-statistics';
 import { getDistance, getSignedAngleDeg } from '../math/geometry';
 import { getMedian, getQuantile } from '../math/series';
-import { MIN_CONFIDENCE, SIDES, type Body, type Joint } from './body';
+import { MIN_CONFIDENCE, type Body, type Joint } from './body';
 import { SEGMENTS, type Segment, type SegmentName } from './scale';
 
 /** What a measure needs to know beyond one pose. Estimated per rep, since a cut or a turn changes it. */
@@ -12,12 +12,16 @@ export interface ViewContext {
   facing: number;
   /** Unforeshortened lengths, in trunk lengths. */
   segmentLengths: Record<SegmentName, number>;
+  /** A constant scale for positions in the frame, which a per-sample scale would distort. */
+  medianTrunkLength: number;
 }
 
 /** Shoulder width plus hip width, in trunk lengths; about 1.1 from straight ahead. */
 const MAX_SIDE_VIEW_WIDTH = 0.42;
 const MIN_FRONT_VIEW_WIDTH = 0.95;
 const FULL_LENGTH_QUANTILE = 0.85;
+const MIN_VERTICAL_RATIO = 0.75;
+const MIN_TYPICAL_LENGTH_RATIO = 0.75;
 
 function getApparentWidth({ left, right, trunkLength }: Body): number {
   return (getDistance(left.shoulder, right.shoulder) + getDistance(left.hip, right.hip)) / trunkLength;
@@ -41,19 +45,28 @@ function getFacingVote({ center: { nose, ear, shoulder, hip, knee, ankle } }: Bo
 }
 
 function estimateSegmentLength(bodies: Body[], { from, to, typicalLength }: Segment): number {
-  const lengths = bodies.flatMap((body) =>
-    SIDES.map((side) => body[side])
-      .filter((joints) => Math.min(joints[from].confidence, joints[to].confidence) >= MIN_CONFIDENCE)
-      .map((joints) => getDistance(joints[from], joints[to]) / body.trunkLength),
-  );
+  const lengths: number[] = [];
+  const heights: number[] = [];
+  for (const body of bodies) {
+    for (const joints of [body.left, body.right]) {
+      if (Math.min(joints[from].confidence, joints[to].confidence) < MIN_CONFIDENCE) continue;
+      lengths.push(getDistance(joints[from], joints[to]) / body.trunkLength);
+      heights.push(Math.abs(joints[from].y - joints[to].y) / body.trunkLength);
+    }
+  }
+  const length = getQuantile(lengths, FULL_LENGTH_QUANTILE) || typicalLength;
+  const height = getQuantile(heights, FULL_LENGTH_QUANTILE);
+  // The model's joints slide as a limb folds, so the length while vertical is the better reference for heights.
+  const estimate = height >= MIN_VERTICAL_RATIO * length ? height : length;
   // A segment that points at the camera throughout never shows its length.
-  return Math.max(getQuantile(lengths, FULL_LENGTH_QUANTILE) || typicalLength, 0.8 * typicalLength);
+  return Math.max(estimate, MIN_TYPICAL_LENGTH_RATIO * typicalLength);
 }
 
 export function createViewContext(bodies: Body[]): ViewContext {
   return {
     view: detectView(bodies),
     facing: sum(bodies.map(getFacingVote)) < 0 ? -1 : 1,
+    medianTrunkLength: getMedian(bodies.map(({ trunkLength }) => trunkLength)),
     segmentLengths: {
       trunk: estimateSegmentLength(bodies, SEGMENTS.trunk),
       thigh: estimateSegmentLength(bodies, SEGMENTS.thigh),

@@ -19,7 +19,7 @@ export const SEGMENTS = {
 export type SegmentName = keyof typeof SEGMENTS;
 
 export const TYPICAL_SHOULDER_WIDTH = 0.68;
-const SCALE_WINDOW_RADIUS_MS = 1200;
+const SCALE_WINDOW_RADIUS_MS = 2000;
 /** Foreshortening only shortens a segment, so the longer estimates are the accurate ones. */
 const UNFORESHORTENED_QUANTILE = 0.75;
 const FALLBACK_TRUNK_LENGTH = 0.25;

@@ -1,78 +1,33 @@
-import { findMaximumBy, getItem, type IndexRange } from '../math/series';
-import type { WorkingSide } from '../measures/measure';
+import { clampValue } from '../math/geometry';
 import type { Body } from '../motion/body';
-import { createViewContext } from '../motion/context';
-import { getSampleCount } from '../motion/resample';
 import type { Movement } from '../movement';
-import { findCycles } from './cycles';
-import { satisfiesAll } from './metric';
-import { applyPositionRules, findBasePositions } from './positions';
-import type { Positions, RepSegment } from './segment';
-import { findActiveRuns, getProgress } from './signal';
+import { findCandidates, findHold } from './candidates';
+import type { RepSegment } from './segment';
+import { filterByConsistency } from './set-consistency';
+import { filterUnreturnedCycles } from './unreturned-cycles';
+import { findOnWorkingSides } from './working-sides';
 
-const MIN_PROMINENCE = 0.2;
-const MIN_HOLD_MS = 2000;
-
-function createSegment(
-  bodies: Body[],
-  progress: number[],
-  positions: Positions,
-  side: WorkingSide,
-): RepSegment {
-  const context = createViewContext(bodies.slice(positions.start, positions.end + 1));
-  return { bodies, progress, positions, side, context };
+function findBoundary({ positions: earlier }: RepSegment, { positions: later }: RepSegment): number {
+  return clampValue(Math.round((earlier.end + later.start) / 2), earlier.turn + 1, later.turn);
 }
 
-function findCyclePositions(progress: number[], run: IndexRange): Positions[] {
-  return findCycles(progress.slice(run.first, run.last + 1), MIN_PROMINENCE).map(
-    ({ valleyBefore, peak, valleyAfter }) =>
-      findBasePositions(
-        progress,
-        {
-          valleyBefore: run.first + valleyBefore,
-          peak: run.first + peak,
-          valleyAfter: run.first + valleyAfter,
-        },
-        run,
-      ),
-  );
+/** Alternating limbs and position rules can make neighbouring reps overlap. */
+function removeOverlaps(segments: RepSegment[]): RepSegment[] {
+  return segments.map((segment, order) => {
+    const previous = segments[order - 1];
+    const next = segments[order + 1];
+    const start = Math.max(segment.positions.start, previous ? findBoundary(previous, segment) : 0);
+    const end = Math.min(segment.positions.end, next ? findBoundary(segment, next) : Infinity);
+    return { ...segment, positions: { ...segment.positions, start, end } };
+  });
 }
 
-function findHoldPositions(runs: IndexRange[]): Positions[] {
-  const run = findMaximumBy(runs, ({ first, last }) => last - first);
-  if (!run || run.last - run.first < getSampleCount(MIN_HOLD_MS)) return [];
-  const { first, last } = run;
-  const turn = Math.round((first + last) / 2);
-  return [
-    {
-      restStart: first,
-      start: first,
-      outbound: first,
-      arrival: first,
-      turn,
-      departure: last,
-      inbound: last,
-      end: last,
-      restEnd: last,
-    },
-  ];
-}
-
+/** The set's reps in time order, not yet judged. */
 export function findSegments(bodies: Body[], movement: Movement): RepSegment[] {
-  const context = createViewContext(bodies);
-  const progress = getProgress(bodies, movement, 'both', context);
-  const runs = findActiveRuns(bodies, movement, 'both', context);
-  const candidates =
-    movement.kind === 'hold'
-      ? findHoldPositions(runs)
-      : runs.flatMap((run) => findCyclePositions(progress, run));
-  return candidates
-    .filter(
-      ({ turn, end }) =>
-        movement.kind === 'hold' || getItem(progress, turn) - getItem(progress, end) > MIN_PROMINENCE / 2,
-    )
-    .map((positions) =>
-      applyPositionRules(createSegment(bodies, progress, positions, 'both'), movement.positions),
-    )
-    .filter((segment) => satisfiesAll(movement.requirements, segment));
+  if (movement.kind === 'hold')
+    return findOnWorkingSides(bodies, movement, (signal) => findHold(bodies, signal, movement));
+  const candidates = findOnWorkingSides(bodies, movement, (signal) =>
+    findCandidates(bodies, signal, movement),
+  );
+  return removeOverlaps(filterByConsistency(filterUnreturnedCycles(candidates, movement)));
 }

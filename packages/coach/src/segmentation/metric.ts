@@ -1,7 +1,7 @@
 import { findMaximumBy, getItem, getMedian } from '../math/series';
 import { getMeasureConfidence, getMeasureValue } from '../measures/measure';
 import { MIN_CONFIDENCE } from '../motion/body';
-import type { Bounds, Metric, Statistic } from '../movement';
+import type { Bounds, Metric, MetricRule, Statistic } from '../movement';
 import { getWindowRange, type RepSegment } from './segment';
 
 /** A value and the index of the sample that decides it. */
@@ -68,7 +68,7 @@ export function readMetric(metric: Metric, segment: RepSegment): Reading | undef
 }
 
 /** A metric that cannot be read satisfies its bounds: doubt goes to the athlete. */
-export function satisfiesAll(rules: (Bounds & { metric: Metric })[], segment: RepSegment): boolean {
+export function satisfiesAll(rules: MetricRule[], segment: RepSegment): boolean {
   return rules.every((rule) => {
     const reading = readMetric(rule.metric, segment);
     return !reading || isWithinBounds(reading.value, rule);

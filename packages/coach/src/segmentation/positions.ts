@@ -9,7 +9,6 @@ import { getWindowRange, type Positions, type RepSegment } from './segment';
 /** Within this fraction of either end of its range, the athlete counts as being at that end. */
 const END_ZONE_FRACTION = 0.06;
 const MIN_SETTLE_MS = 600;
-const MAX_REST_MS = 1200;
 
 interface Slope {
   top: number;
@@ -19,7 +18,13 @@ interface Slope {
 }
 
 /** Walks from `peak` towards `valley`. The base level is local, so a long rest or set-up stays outside the rep. */
-function findSlope(progress: number[], peak: number, valley: number, runLimit: number): Slope {
+function findSlope(
+  progress: number[],
+  peak: number,
+  valley: number,
+  runLimit: number,
+  maxRestMs: number,
+): Slope {
   const step = Math.sign(runLimit - peak);
   const advance = (from: number, count: number, limit: number): number =>
     from + step * Math.min(count, Math.abs(limit - from));
@@ -48,15 +53,20 @@ function findSlope(progress: number[], peak: number, valley: number, runLimit: n
   const restLimit = scanToIndex(
     progress,
     base,
-    advance(base, getSampleCount(MAX_REST_MS), runLimit),
+    advance(base, getSampleCount(maxRestMs), runLimit),
     (value) => value > interpolateValue(baseValue, peakValue, 0.3),
   );
   return { top, middle, base, restLimit };
 }
 
-export function findBasePositions(progress: number[], cycle: Cycle, run: IndexRange): Positions {
-  const before = findSlope(progress, cycle.peak, cycle.valleyBefore, run.first);
-  const after = findSlope(progress, cycle.peak, cycle.valleyAfter, run.last);
+export function findBasePositions(
+  progress: number[],
+  cycle: Cycle,
+  run: IndexRange,
+  maxRestMs: number,
+): Positions {
+  const before = findSlope(progress, cycle.peak, cycle.valleyBefore, run.first, maxRestMs);
+  const after = findSlope(progress, cycle.peak, cycle.valleyAfter, run.last, maxRestMs);
   return {
     restStart: before.restLimit,
     start: before.base,
@@ -70,13 +80,16 @@ export function findBasePositions(progress: number[], cycle: Cycle, run: IndexRa
   };
 }
 
-function locatePosition({ metric, bounds }: PositionRule, segment: RepSegment): number {
-  const firstMatch =
-    bounds && readSamples(metric, segment).find(({ value }) => isWithinBounds(value, bounds));
-  return (firstMatch ?? readMetric(metric, segment))?.index ?? getWindowRange(segment, metric.window).last;
+function locatePosition({ metric, pick, match }: PositionRule, segment: RepSegment): number {
+  const reading = readMetric(metric, segment);
+  if (!reading) return getWindowRange(segment, metric.window)[pick];
+  const bounds =
+    typeof match === 'number' ? { min: reading.value - match, max: reading.value + match } : match;
+  const matches = readSamples(metric, segment).filter(({ value }) => isWithinBounds(value, bounds));
+  return (matches.at(pick === 'first' ? 0 : -1) ?? reading).index;
 }
 
-export function applyPositionRules(segment: RepSegment, rules: PositionRule[] = []): RepSegment {
+export function applyPositionRules(segment: RepSegment, rules: PositionRule[]): RepSegment {
   return rules.reduce(
     (current, rule) => ({
       ...current,

@@ -2,7 +2,7 @@ import type { WorkingSide } from '../measures/measure';
 import type { Body } from '../motion/body';
 import type { ViewContext } from '../motion/context';
 import type { BasePosition, ExtraPosition, Position, Window } from '../movement';
-import type { IndexRange } from '../math/series';
+import { getItem, type IndexRange } from '../math/series';
 
 /** Sample index of each position. */
 export type Positions = Record<BasePosition, number> & Partial<Record<ExtraPosition, number>>;
@@ -14,6 +14,20 @@ export interface RepSegment {
   positions: Positions;
   side: WorkingSide;
   context: ViewContext;
+  /** False if the athlete did not come back from the far position while in view. */
+  hasReturned: boolean;
+}
+
+export function getPeakProgress({ progress, positions }: RepSegment): number {
+  return Math.max(...progress.slice(positions.outbound, positions.inbound + 1));
+}
+
+/** The larger of the rise to the peak and the fall from it. */
+export function getAmplitude(segment: RepSegment): number {
+  const { progress, positions } = segment;
+  return (
+    getPeakProgress(segment) - Math.min(getItem(progress, positions.start), getItem(progress, positions.end))
+  );
 }
 
 export function getPositionIndex({ positions }: RepSegment, position: Position): number {

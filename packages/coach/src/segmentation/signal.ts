@@ -1,28 +1,70 @@
-import { findRuns, smoothSeries, type IndexRange } from '../math/series';
+import { clampValue, interpolateValue } from '../math/geometry';
+import { findRuns, getItem, smoothSeries, type IndexRange } from '../math/series';
 import { getMeasureConfidence, getMeasureValue, type WorkingSide } from '../measures/measure';
 import { MIN_CONFIDENCE, type Body } from '../motion/body';
 import type { ViewContext } from '../motion/context';
-import { getSampleCount } from '../motion/resample';
-import type { Movement } from '../movement';
+import { findBrackets, getSampleCount } from '../motion/resample';
+import type { Movement, SignalTerm } from '../movement';
 import { isWithinBounds } from './metric';
 
-const SMOOTHING_SIGMA_SAMPLES = 1;
-const MAX_GAP_MS = { repetition: 700, cyclic: 700, hold: 1500 };
+export interface Signal {
+  side: WorkingSide;
+  progress: number[];
+  /** The stretches in which the athlete is visible and in the movement's posture. */
+  runs: IndexRange[];
+}
 
-export function getProgress(
+const SMOOTHING_SIGMA_SAMPLES = 1;
+const MIN_PROGRESS = -0.5;
+const MAX_OCCLUSION_MS = { repetition: 2000, cyclic: 1000, hold: 6000 };
+const MAX_POSTURE_BREAK_MS = { repetition: 500, cyclic: 500, hold: 1200 };
+
+function getTermProgress(
+  { measure, start, target, baselineRadiusMs = 0 }: SignalTerm,
   bodies: Body[],
-  { signal }: Movement,
   side: WorkingSide,
   context: ViewContext,
 ): number[] {
-  const values = bodies.map((body) => getMeasureValue(signal.measure, body, side, context));
-  return smoothSeries(values, SMOOTHING_SIGMA_SAMPLES).map(
-    (value) => (value - signal.start) / (signal.target - signal.start),
-  );
+  const values = bodies.map((body) => getMeasureValue(measure, body, side, context));
+  const radius = getSampleCount(baselineRadiusMs);
+  return values.map((value, index) => {
+    const baseline =
+      radius > 0 ? Math.min(...values.slice(Math.max(0, index - radius), index + radius + 1)) : 0;
+    return (value - baseline - start) / (target - start);
+  });
+}
+
+function getTermWeight({ measure }: SignalTerm, body: Body, side: WorkingSide): number {
+  return Math.max(0, getMeasureConfidence(measure, body, side) - MIN_CONFIDENCE);
 }
 
 export function isSignalVisible(body: Body, { signal }: Movement, side: WorkingSide): boolean {
-  return getMeasureConfidence(signal.measure, body, side) >= MIN_CONFIDENCE;
+  return signal.some((term) => getTermWeight(term, body, side) > 0);
+}
+
+/** Interpolated across samples that show no term. */
+function getProgress(bodies: Body[], movement: Movement, side: WorkingSide, context: ViewContext): number[] {
+  const terms = movement.signal.map((term) => ({
+    term,
+    values: getTermProgress(term, bodies, side, context),
+  }));
+  const visibleSamples = bodies.flatMap((body, index) => {
+    let weightedSum = 0;
+    let weightSum = 0;
+    for (const { term, values } of terms) {
+      const weight = getTermWeight(term, body, side);
+      weightedSum += weight * getItem(values, index);
+      weightSum += weight;
+    }
+    return weightSum > 0 ? [{ timeMs: body.timeMs, value: weightedSum / weightSum }] : [];
+  });
+  if (visibleSamples.length === 0) return bodies.map(() => 0);
+  const values = findBrackets(visibleSamples, bodies.length).map(({ before, after, fraction }) =>
+    interpolateValue(before.value, after.value, fraction),
+  );
+  return smoothSeries(values, SMOOTHING_SIGMA_SAMPLES).map((value) =>
+    clampValue(value, MIN_PROGRESS, movement.maxProgress),
+  );
 }
 
 function isInPosture(body: Body, { posture }: Movement, side: WorkingSide, context: ViewContext): boolean {
@@ -33,15 +75,21 @@ function isInPosture(body: Body, { posture }: Movement, side: WorkingSide, conte
   );
 }
 
-/** The stretches in which the athlete is visible and in the movement's posture. */
-export function findActiveRuns(
+export function createSignal(
   bodies: Body[],
   movement: Movement,
   side: WorkingSide,
   context: ViewContext,
-): IndexRange[] {
-  const flags = bodies.map(
-    (body) => isSignalVisible(body, movement, side) && isInPosture(body, movement, side, context),
+): Signal {
+  const visibility = bodies.map((body) => isSignalVisible(body, movement, side));
+  const postureRuns = findRuns(
+    bodies.map((body) => isInPosture(body, movement, side, context)),
+    getSampleCount(MAX_POSTURE_BREAK_MS[movement.kind]),
   );
-  return findRuns(flags, getSampleCount(MAX_GAP_MS[movement.kind]));
+  const runs = postureRuns.flatMap(({ first, last }) =>
+    findRuns(visibility.slice(first, last + 1), getSampleCount(MAX_OCCLUSION_MS[movement.kind])).map(
+      (run) => ({ first: first + run.first, last: first + run.last }),
+    ),
+  );
+  return { side, progress: getProgress(bodies, movement, side, context), runs };
 }

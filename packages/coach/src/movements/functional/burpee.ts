@@ -1,0 +1,92 @@
+import {
+  AFTER_REP,
+  AROUND_TURN,
+  AT_TURN,
+  createEccentricFirstPhases,
+  createHipExtensionStandard,
+  createMetric,
+  requireAtLeast,
+  requireAtMost,
+} from '../../checks';
+import {
+  ELAPSED_TIME,
+  HIP_OVER_FLOOR,
+  SHOULDER_OVER_FLOOR,
+  STANDING_HIP_ANGLE,
+  TRUNK_TILT,
+  WRIST_OVER_SHOULDER,
+} from '../../measures';
+import { defineMovement } from '../../movement';
+
+export const BURPEE = defineMovement({
+  pattern: 'other',
+  testedOnRealFootage: true,
+  sampleRateHz: 7.5,
+  signal: [
+    { measure: SHOULDER_OVER_FLOOR, start: 240, target: 70 },
+    { measure: TRUNK_TILT, start: 10, target: 75 },
+  ],
+  maxProgress: 0.85,
+  resetFraction: 0.55,
+  requirements: [{ metric: createMetric('min', HIP_OVER_FLOOR, AROUND_TURN), max: 85 }],
+  range: {
+    metric: createMetric('min', SHOULDER_OVER_FLOOR, AROUND_TURN),
+    start: 250,
+    target: 70,
+    standardId: 'chestToFloorRequired',
+  },
+  phases: createEccentricFirstPhases('drop', 'rise'),
+  standards: [
+    {
+      id: 'chestToFloorRequired',
+      label: 'Depth',
+      requirement: 'Chest down to the floor',
+      category: 'range',
+      severity: 5,
+      criteria: [requireAtLeast(-48, createMetric('max', WRIST_OVER_SHOULDER, AT_TURN), { tolerance: 12 })],
+      missed: {
+        title: 'Get your chest to the floor',
+        finding: 'kept the chest about {margin} of an arm’s length too high',
+        cue: 'Drop until your chest and thighs touch the floor.',
+      },
+      met: {
+        title: 'Chest to the floor',
+        finding: 'went all the way down',
+        cue: 'Keep getting your chest down.',
+      },
+    },
+    {
+      ...createHipExtensionStandard(AFTER_REP),
+      label: 'Hip extension',
+      severity: 4,
+      criteria: [requireAtLeast(155, createMetric('max', STANDING_HIP_ANGLE, AFTER_REP), { tolerance: 15 })],
+    },
+  ],
+  faults: [
+    {
+      id: 'noReach',
+      label: 'Reach overhead',
+      category: 'range',
+      severity: 1,
+      criteria: [requireAtLeast(20, createMetric('max', WRIST_OVER_SHOULDER, AFTER_REP), { tolerance: 15 })],
+      missed: {
+        title: 'Finish with your hands overhead',
+        finding: 'finished with the hands about {margin} of an arm’s length too low',
+        cue: 'Jump and reach both hands above your head.',
+      },
+      met: { title: 'Tall finish', finding: 'finished with the hands overhead', cue: 'Keep reaching tall.' },
+    },
+    {
+      id: 'restsOnFloor',
+      label: 'Time on the floor',
+      category: 'tempo',
+      severity: 1,
+      criteria: [requireAtMost(3.5, createMetric('change', ELAPSED_TIME, AT_TURN), { tolerance: 0.5 })],
+      missed: {
+        title: 'Get off the floor sooner',
+        finding: 'stayed down for about {measured}',
+        cue: 'Rebound off the floor and take your breath standing.',
+      },
+    },
+  ],
+});

@@ -1,0 +1,101 @@
+import {
+  AROUND_TURN,
+  SIDE_OR_OBLIQUE_VIEW,
+  WAY_OUT,
+  createBarDriftFault,
+  createConcentricFirstPhases,
+  createHipExtensionStandard,
+  createHipsRiseFirstFault,
+  createLeanBackFault,
+  createMetric,
+  createRangeToStandard,
+  requireAtLeast,
+  requireAtMost,
+} from '../../checks';
+import {
+  ELBOW_ANGLE,
+  KNEE_ANGLE,
+  LOWER_WRIST_OVER_SHOULDER,
+  SHOULDER_OVER_KNEE,
+  TRUNK_TILT,
+  WRIST_OVER_ANKLE,
+  WRIST_OVER_KNEE,
+} from '../../measures';
+import { defineMovement } from '../../movement';
+
+const LOCKOUT = createHipExtensionStandard(AROUND_TURN);
+
+export const DEADLIFT = defineMovement({
+  pattern: 'hinge',
+  testedOnRealFootage: true,
+  signal: [
+    { measure: WRIST_OVER_KNEE, start: -40, target: 60 },
+    { measure: SHOULDER_OVER_KNEE, start: 65, target: 165 },
+    { measure: TRUNK_TILT, start: 75, target: 5 },
+  ],
+  resetFraction: 0.5,
+  posture: [{ measure: LOWER_WRIST_OVER_SHOULDER, max: -30 }],
+  // Setting the hips moves the trunk while the hands stay on a bar that does not.
+  requirements: [{ metric: createMetric('rise', WRIST_OVER_ANKLE, ['start', 'departure']), min: 28 }],
+  unreturnedCycle: 'rep_if_similar',
+  range: createRangeToStandard(LOCKOUT, 60),
+  phases: createConcentricFirstPhases('pull', 'lowering'),
+  standards: [
+    LOCKOUT,
+    {
+      id: 'straightKneesRequired',
+      label: 'Knee lockout',
+      requirement: 'Knees straight at the top',
+      category: 'range',
+      severity: 3,
+      criteria: [requireAtLeast(155, createMetric('max', KNEE_ANGLE, AROUND_TURN), { tolerance: 10 })],
+      missed: {
+        title: 'Lock your knees',
+        finding: 'finished with the knees about {margin} short of straight',
+        cue: 'Tighten your quads at the top until your knees are straight.',
+      },
+    },
+  ],
+  faults: [
+    createHipsRiseFirstFault(
+      ['start', 'outbound'],
+      'Push the floor away, and let your chest and hips rise together.',
+    ),
+    createLeanBackFault(20, AROUND_TURN, 'Finish tall with your glutes; don’t lean back past upright.'),
+    {
+      id: 'armsBend',
+      label: 'Long arms',
+      category: 'control',
+      severity: 2,
+      criteria: [requireAtLeast(150, createMetric('median', ELBOW_ANGLE, WAY_OUT), { tolerance: 10 })],
+      missed: {
+        title: 'Keep your arms long',
+        finding: 'pulled with the elbows bent to about {measured}',
+        cue: 'Let your arms hang like ropes and lift with your legs and hips.',
+      },
+      met: {
+        title: 'Long arms',
+        finding: 'kept the arms straight through the pull',
+        cue: 'Keep your arms relaxed and long.',
+      },
+    },
+    {
+      id: 'hitching',
+      label: 'One smooth pull',
+      category: 'control',
+      severity: 3,
+      criteria: [
+        requireAtMost(18, createMetric('fall', KNEE_ANGLE, ['outbound', 'arrival']), {
+          tolerance: 6,
+          views: SIDE_OR_OBLIQUE_VIEW,
+        }),
+      ],
+      missed: {
+        title: 'Pull in one motion',
+        finding: 're-bent the knees by about {measured} on the way up',
+        cue: 'Keep your knees back and drive your hips to the bar.',
+      },
+    },
+    createBarDriftFault(25, WAY_OUT, 'Pull the bar in with your lats and drag it up your legs.'),
+  ],
+});

@@ -1,0 +1,102 @@
+import {
+  AROUND_TURN,
+  AT_TURN,
+  BEFORE_REP,
+  FROM_TURN,
+  SIDE_OR_OBLIQUE_VIEW,
+  UPRIGHT,
+  WAY_OUT,
+  createBarDriftFault,
+  createConcentricFirstPhases,
+  createFastLoweringFault,
+  createLeanBackFault,
+  createLoadForwardFault,
+  createMetric,
+  createOverheadLockoutStandard,
+  createRangeToStandard,
+  createUnevenArmsFault,
+  requireAtMost,
+} from '../../checks';
+import {
+  HIP_OVER_FLOOR,
+  KNEE_ANGLE,
+  KNEE_BEND,
+  UPPER_ARM_ELEVATION,
+  WRIST_OVER_SHOULDER,
+} from '../../measures';
+import { defineMovement } from '../../movement';
+
+const LOCKOUT = createOverheadLockoutStandard(
+  AROUND_TURN,
+  'Press until your elbows lock and your arms are by your ears.',
+);
+
+export const OVERHEAD_PRESS = defineMovement({
+  pattern: 'press',
+  bestView: 'oblique',
+  testedOnRealFootage: true,
+  canBeUnilateral: true,
+  signal: [
+    { measure: WRIST_OVER_SHOULDER, start: 15, target: 95 },
+    { measure: UPPER_ARM_ELEVATION, start: 45, target: 160 },
+  ],
+  posture: [UPRIGHT, { measure: WRIST_OVER_SHOULDER, min: -45 }],
+  requirements: [{ metric: createMetric('max', WRIST_OVER_SHOULDER, AROUND_TURN), min: 30 }],
+  unreturnedCycle: 'rep',
+  range: createRangeToStandard(LOCKOUT, 35),
+  phases: createConcentricFirstPhases('press', 'lowering'),
+  standards: [
+    LOCKOUT,
+    {
+      id: 'noLegDriveRequired',
+      label: 'No leg drive',
+      requirement: 'No knee dip to start the press',
+      category: 'control',
+      severity: 4,
+      criteria: [
+        requireAtMost(20, createMetric('rise', KNEE_ANGLE, ['dip', 'arrival']), {
+          tolerance: 8,
+          views: SIDE_OR_OBLIQUE_VIEW,
+        }),
+        requireAtMost(14, createMetric('rise', HIP_OVER_FLOOR, ['dip', 'arrival']), { tolerance: 6 }),
+      ],
+      missed: {
+        title: 'Keep your legs out of it',
+        finding: 'drove with the legs, about {margin} past the limit',
+        cue: 'Lock your knees and squeeze your glutes before you press.',
+      },
+      met: {
+        title: 'Strict press',
+        finding: 'went up with no help from the legs',
+        cue: 'Keep your knees locked.',
+      },
+    },
+  ],
+  maxRestMs: 400,
+  positions: [
+    { position: 'dip', metric: createMetric('max', KNEE_BEND, BEFORE_REP), pick: 'last', match: 0 },
+  ],
+  faults: [
+    createLeanBackFault(
+      12,
+      ['start', 'departure'],
+      'Squeeze your glutes and keep your ribs down as you press.',
+    ),
+    createLoadForwardFault(AT_TURN),
+    createUnevenArmsFault(AROUND_TURN, 'Press both hands up at the same speed.'),
+    {
+      id: 'shortLowering',
+      label: 'Start position',
+      category: 'range',
+      severity: 2,
+      criteria: [requireAtMost(100, createMetric('min', UPPER_ARM_ELEVATION, BEFORE_REP), { tolerance: 8 })],
+      missed: {
+        title: 'Lower further',
+        finding: 'started with the elbows about {margin} too high',
+        cue: 'Bring the weight down to your shoulders before each press.',
+      },
+    },
+    createFastLoweringFault(FROM_TURN, 'Bring the weight back to your shoulders under control.'),
+    createBarDriftFault(35, WAY_OUT, 'Move your head back and press the bar in a straight line.'),
+  ],
+});

@@ -1,0 +1,81 @@
+import {
+  AFTER_REP,
+  AROUND_TURN,
+  AT_TURN,
+  FEET_PLANTED,
+  LOST_BALANCE,
+  NOT_INVERTED,
+  PAUSE_STANDARD,
+  TO_TURN,
+  WAY_BACK,
+  WHOLE_REP,
+  createBarDriftFault,
+  createChestDropFault,
+  createEccentricFirstPhases,
+  createFastLoweringFault,
+  createHipsRiseFirstFault,
+  createKneeCaveFault,
+  createLoadForwardFault,
+  createLowElbowsFault,
+  createMetric,
+  createSquatDepthStandard,
+  createStandTallStandard,
+  makeOptional,
+  requireAtLeast,
+} from '../../checks';
+import {
+  ELBOW_ANGLE,
+  KNEE_BEND,
+  KNEE_HEIGHT_DIFFERENCE,
+  SHALLOWER_THIGH_DEPTH,
+  SQUAT_SHIN_TILT,
+  THIGH_ELEVATION,
+} from '../../measures';
+import { defineMovement } from '../../movement';
+
+const DEPTH = createSquatDepthStandard(AROUND_TURN);
+
+export const SQUAT = defineMovement({
+  pattern: 'squat',
+  testedOnRealFootage: true,
+  signal: [{ measure: KNEE_BEND, start: 10, target: 115 }],
+  posture: [NOT_INVERTED],
+  requirements: [
+    ...FEET_PLANTED,
+    { metric: createMetric('max', SHALLOWER_THIGH_DEPTH, AT_TURN), min: 22 },
+    { metric: createMetric('median', KNEE_HEIGHT_DIFFERENCE, AT_TURN), max: 45 },
+  ],
+  unreturnedCycle: 'attempt',
+  range: {
+    metric: createMetric('max', THIGH_ELEVATION, AROUND_TURN),
+    addend: SQUAT_SHIN_TILT,
+    start: 0,
+    target: 83,
+    standardId: DEPTH.id,
+  },
+  phases: createEccentricFirstPhases('descent', 'ascent'),
+  standards: [DEPTH, createStandTallStandard(AFTER_REP), PAUSE_STANDARD],
+  faults: [
+    createChestDropFault(58, AROUND_TURN, 'Brace, and keep your chest pointing forward as you sit.'),
+    createHipsRiseFirstFault(WAY_BACK, 'Lead with your chest as you drive out of the bottom.'),
+    createKneeCaveFault(['arrival', 'inbound']),
+    LOST_BALANCE,
+    createFastLoweringFault(TO_TURN, 'Take a full second to sit down, and stay tight at the bottom.'),
+    createBarDriftFault(28, WHOLE_REP, 'Keep the bar over your mid-foot, down and up.'),
+    makeOptional(createLowElbowsFault(AT_TURN, 'Drive your elbows up as you come out of the bottom.')),
+    makeOptional(createLoadForwardFault(AT_TURN)),
+    {
+      id: 'softArms',
+      label: 'Locked arms',
+      category: 'control',
+      severity: 3,
+      isOptional: true,
+      criteria: [requireAtLeast(150, createMetric('median', ELBOW_ANGLE, AROUND_TURN), { tolerance: 10 })],
+      missed: {
+        title: 'Keep your arms locked',
+        finding: 'let the elbows bend to about {measured}',
+        cue: 'Push up into the weight the whole way.',
+      },
+    },
+  ],
+});

@@ -1,0 +1,59 @@
+import { sampleCorrelation, standardDeviation } from 'simple-statistics';
+import { getItem } from '../math/series';
+import { getMeasureConfidence } from '../measures/measure';
+import type { Body } from '../motion/body';
+import { createViewContext } from '../motion/context';
+import type { Movement } from '../movement';
+import { getAmplitude, type RepSegment } from './segment';
+import { createSignal, type Signal } from './signal';
+
+const MIN_BILATERAL_CORRELATION = 0.5;
+const MIN_BILATERAL_AMPLITUDE_RATIO = 0.55;
+
+function areInUnison(left: number[], right: number[]): boolean {
+  const deviations = [standardDeviation(left), standardDeviation(right)];
+  return (
+    Math.min(...deviations) >= MIN_BILATERAL_AMPLITUDE_RATIO * Math.max(...deviations) &&
+    sampleCorrelation(left, right) >= MIN_BILATERAL_CORRELATION
+  );
+}
+
+function isDuring({ positions }: RepSegment, other: RepSegment): boolean {
+  return positions.turn >= other.positions.outbound && positions.turn <= other.positions.inbound;
+}
+
+/** Of two cycles that the two sides make at once, keeps the larger and better seen. */
+function dropSimultaneousCycles(segments: RepSegment[], { signal }: Movement): RepSegment[] {
+  const getStrength = (segment: RepSegment): number =>
+    getAmplitude(segment) *
+    getMeasureConfidence(signal[0].measure, getItem(segment.bodies, segment.positions.turn), segment.side);
+  const kept: RepSegment[] = [];
+  for (const segment of segments.toSorted((first, second) => getStrength(second) - getStrength(first))) {
+    if (!kept.some((other) => isDuring(segment, other) || isDuring(other, segment))) kept.push(segment);
+  }
+  return kept.sort((first, second) => first.positions.turn - second.positions.turn);
+}
+
+/** Runs `findInSignal` on each side's own signal where the limbs work singly or in turn, otherwise on both. */
+export function findOnWorkingSides(
+  bodies: Body[],
+  movement: Movement,
+  findInSignal: (signal: Signal) => RepSegment[],
+): RepSegment[] {
+  const context = createViewContext(bodies);
+  if (movement.canBeUnilateral) {
+    const left = createSignal(bodies, movement, 'left', context);
+    const right = createSignal(bodies, movement, 'right', context);
+    const segments = dropSimultaneousCycles([...findInSignal(left), ...findInSignal(right)], movement);
+    const unilateralVote = segments.reduce((vote, segment) => {
+      const { start, end } = segment.positions;
+      const isBilateral = areInUnison(
+        left.progress.slice(start, end + 2),
+        right.progress.slice(start, end + 2),
+      );
+      return vote + (isBilateral ? -1 : 1) * getAmplitude(segment) ** 2;
+    }, 0);
+    if (unilateralVote > 0) return segments;
+  }
+  return findInSignal(createSignal(bodies, movement, 'both', context));
+}
