@@ -1,14 +1,13 @@
-import { SettingsError } from '@formcoach/server';
 import { assertFfmpegInstalled } from '@formcoach/vision/media';
-import { waitForStopSignal } from '../tools/support/stop-signal';
-import { createCleanupStack, type CleanupStack } from './server/cleanup-stack';
+import { runWithCleanup } from '../tools/support/run-with-cleanup';
+import type { CleanupStack } from './server/cleanup-stack';
 import { startDevServer } from './server/dev-server';
 import { parseDevSettings } from './server/dev-settings';
 import { getAppOrigins, startExpoServer } from './server/expo-server';
 import { assertPortAvailable } from './server/ports';
 import { SetupError } from './server/setup-error';
 
-async function runUntilStopped(cleanup: CleanupStack): Promise<void> {
+async function runUntilStopped(cleanup: CleanupStack): Promise<never> {
   const { DATABASE_URL, MEDIA_DIRECTORY, HOST, PORT, APP_PORT } = parseDevSettings(process.env);
   await assertFfmpegInstalled().catch((error: Error) => {
     throw new SetupError(error.message);
@@ -26,7 +25,6 @@ async function runUntilStopped(cleanup: CleanupStack): Promise<void> {
   });
   cleanup.defer(() => devServer.stop());
 
-  const stopSignal = waitForStopSignal();
   const expoServer = startExpoServer({ host: HOST, port: APP_PORT, apiUrl: devServer.url });
   cleanup.defer(() => expoServer.stop());
   await expoServer.waitUntilReady();
@@ -40,15 +38,7 @@ Form Coach is running. Open http://${appHost}:${APP_PORT}
   The API is at ${devServer.url}. Sign-in codes are printed here.
   Press Ctrl-C to stop.
 `);
-  await Promise.race([stopSignal, expoServer.exited]);
+  return expoServer.failure;
 }
 
-const cleanup = createCleanupStack();
-try {
-  await runUntilStopped(cleanup);
-} catch (error) {
-  console.error(error instanceof SetupError || error instanceof SettingsError ? error.message : error);
-  process.exitCode = 1;
-} finally {
-  await cleanup.dispose();
-}
+await runWithCleanup(runUntilStopped, { interruptExitCode: 0 });

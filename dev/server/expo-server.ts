@@ -6,6 +6,7 @@ import { SetupError } from './setup-error';
 
 const DEV_APP_DIRECTORY = fileURLToPath(new URL('../app', import.meta.url));
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost'];
+const STATUS_POLLING = { forever: true, minTimeout: 250, factor: 1 };
 
 export interface ExpoServerOptions {
   host: string;
@@ -16,8 +17,8 @@ export interface ExpoServerOptions {
 export interface ExpoServer {
   /** Resolves when Metro accepts requests. */
   waitUntilReady(): Promise<void>;
-  /** Resolves when the process has exited, for any reason. */
-  exited: Promise<void>;
+  /** Rejects when the process exits. */
+  failure: Promise<never>;
   stop(): Promise<void>;
 }
 
@@ -40,20 +41,18 @@ export function startExpoServer({ host, port, apiUrl }: ExpoServerOptions): Expo
     buffer: false,
     env: { ...EXPO_OFFLINE_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
   });
-  const exitController = new AbortController();
-  const exited = subprocess.then(() => {
-    exitController.abort(new SetupError('Expo exited: fix the error that it printed above.'));
+  const failure = subprocess.then(() => {
+    throw new SetupError('Expo exited: fix the error that it printed above.');
   });
 
   return {
-    exited,
+    failure,
     async waitUntilReady() {
-      const retryOptions = { forever: true, minTimeout: 250, factor: 1, signal: exitController.signal };
-      await pRetry(() => fetch(`http://127.0.0.1:${port}/status`), retryOptions);
+      await Promise.race([failure, pRetry(() => fetch(`http://127.0.0.1:${port}/status`), STATUS_POLLING)]);
     },
     async stop() {
       subprocess.kill();
-      await exited;
+      await subprocess;
     },
   };
 }
