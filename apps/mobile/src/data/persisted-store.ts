@@ -1,5 +1,4 @@
-import { createStore, type Changes, type Content, type Store, type Tables } from 'tinybase/store';
-import { createCustomPersister } from 'tinybase/persisters';
+import { createStore, type Changes, type Store, type Tables } from 'tinybase/store';
 import { keyValueStorage } from '../platform/key-value-storage';
 import type { StorageChange } from '../platform/key-value-storage.types';
 
@@ -11,14 +10,14 @@ export interface PersistedStore {
   close(): Promise<void>;
 }
 
-async function readContent(keyPrefix: string): Promise<Content> {
+async function readTables(keyPrefix: string): Promise<Tables> {
   const tables: Tables = {};
   for (const { key, value } of await keyValueStorage.readByPrefix(keyPrefix)) {
     const [tableId = '', rowId = ''] = key.slice(keyPrefix.length).split('/');
     tables[tableId] ??= {};
     tables[tableId][rowId] = { json: value };
   }
-  return [tables, {}];
+  return tables;
 }
 
 async function writeChanges(keyPrefix: string, [changedTables]: Changes): Promise<void> {
@@ -30,46 +29,45 @@ async function writeChanges(keyPrefix: string, [changedTables]: Changes): Promis
       storageChanges.push({ key: `${keyPrefix}${tableId}/${rowId}`, value: row ? String(row.json) : null });
     }
   }
-  await keyValueStorage.write(storageChanges);
+  if (storageChanges.length > 0) await keyValueStorage.write(storageChanges);
 }
 
 /**
- * Opens a TinyBase store whose rows have one `json` cell, persisted under `keyPrefix`.
- * The persister writes only changed rows; TinyBase's IndexedDB persister rewrites every table on each change.
+ * Opens a TinyBase store whose rows have one `json` cell, persisted under `keyPrefix`. Only changed rows are
+ * written. TinyBase's own IndexedDB persister would rewrite every table on each change.
  */
 export async function openPersistedStore(keyPrefix: string): Promise<PersistedStore> {
-  const store = createStore();
+  const store = createStore().setTables(await readTables(keyPrefix));
   // Transactions are written in order and kept until written, so a failed write leaves no gap in storage.
   const unwrittenChanges: Changes[] = [];
+  let lastWrite = Promise.resolve();
+  let isClosed = false;
 
-  const persister = createCustomPersister(
-    store,
-    () => readContent(keyPrefix),
-    async (_getContent, changes) => {
-      if (changes) unwrittenChanges.push(changes);
+  async function writeUnwrittenChanges(): Promise<void> {
+    try {
       while (unwrittenChanges[0]) {
         await writeChanges(keyPrefix, unwrittenChanges[0]);
         unwrittenChanges.shift();
       }
+    } catch (error) {
+      console.warn(`Persisting the store at ${keyPrefix} failed.`, error);
+    }
+  }
+
+  store.addDidFinishTransactionListener(() => {
+    if (isClosed) return;
+    unwrittenChanges.push(store.getTransactionChanges());
+    lastWrite = lastWrite.then(writeUnwrittenChanges);
+  });
+
+  return {
+    store,
+    flush: () => lastWrite,
+    close() {
+      isClosed = true;
+      return lastWrite;
     },
-    // No external change is observed, so there is no listener to add or remove.
-    () => undefined,
-    () => undefined,
-    (error) => console.warn(`Persisting the store at ${keyPrefix} failed.`, error),
-  );
-  await persister.load();
-  await persister.startAutoSave();
-
-  async function flush(): Promise<void> {
-    await persister.save();
-  }
-
-  async function close(): Promise<void> {
-    await flush();
-    await persister.destroy();
-  }
-
-  return { store, flush, close };
+  };
 }
 
 export function readJsonRow<T>(store: Store, tableId: string, rowId: string): T | undefined {

@@ -1,17 +1,23 @@
-import { openDatabaseSync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { getKeyBounds, type KeyValueStorage, type StorageEntry } from './key-value-storage.types';
 
-const database = openDatabaseSync('form-coach.db');
-// The trigger turns a null value into a deletion, so that `write` is one statement and therefore atomic.
-database.execSync(`
-  PRAGMA journal_mode = WAL;
-  CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY NOT NULL, value TEXT);
-  CREATE TRIGGER IF NOT EXISTS delete_null_entry AFTER INSERT ON entries WHEN NEW.value IS NULL
-  BEGIN DELETE FROM entries WHERE key = NEW.key; END;
-`);
+async function openDatabase(): Promise<SQLiteDatabase> {
+  const database = await openDatabaseAsync('form-coach.db');
+  // The trigger turns a null value into a deletion, so that `write` is one statement and therefore atomic.
+  await database.execAsync(`
+    PRAGMA journal_mode = WAL;
+    CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY NOT NULL, value TEXT);
+    CREATE TRIGGER IF NOT EXISTS delete_null_entry AFTER INSERT ON entries WHEN NEW.value IS NULL
+    BEGIN DELETE FROM entries WHERE key = NEW.key; END;
+  `);
+  return database;
+}
+
+const databasePromise = openDatabase();
 
 export const keyValueStorage: KeyValueStorage = {
-  readByPrefix(keyPrefix) {
+  async readByPrefix(keyPrefix) {
+    const database = await databasePromise;
     return database.getAllAsync<StorageEntry>(
       'SELECT key, value FROM entries WHERE key BETWEEN ? AND ?',
       getKeyBounds(keyPrefix),
@@ -19,6 +25,7 @@ export const keyValueStorage: KeyValueStorage = {
   },
 
   async write(changes) {
+    const database = await databasePromise;
     await database.runAsync(
       `INSERT OR REPLACE INTO entries (key, value)
        SELECT change.value ->> 'key', change.value ->> 'value' FROM json_each(?) AS change`,
@@ -27,6 +34,7 @@ export const keyValueStorage: KeyValueStorage = {
   },
 
   async deleteByPrefix(keyPrefix) {
+    const database = await databasePromise;
     await database.runAsync('DELETE FROM entries WHERE key BETWEEN ? AND ?', getKeyBounds(keyPrefix));
   },
 };

@@ -53,6 +53,15 @@ async function getUnfinishedPurchases(): Promise<Iap.Purchase[]> {
   );
 }
 
+/** Delivering a purchase moves it to the signed-in account, which only an explicit restore may do. */
+function belongsToAnotherUser(purchase: Iap.Purchase, userId: string): boolean {
+  const { appAccountToken, obfuscatedAccountIdAndroid } = purchase as Partial<
+    Iap.PurchaseIOS & Iap.PurchaseAndroid
+  >;
+  const buyerId = appAccountToken || obfuscatedAccountIdAndroid || userId;
+  return buyerId.toLowerCase() !== userId;
+}
+
 async function requestSubscription(sku: string, userId: string): Promise<Iap.Purchase[]> {
   const product = (await fetchSubscriptions()).find(({ id }) => id === sku);
   const offerToken = findBasePlanOffer(product)?.offerTokenAndroid;
@@ -122,7 +131,9 @@ export const storeBillingProvider: BillingProvider = {
   async completeUnfinishedPurchases(customer) {
     if (!canVerifyPurchases(customer)) return 0;
     await connectToStore(customer);
-    const purchases = (await getUnfinishedPurchases()).filter(isPaidSubscription);
+    const purchases = (await getUnfinishedPurchases()).filter(
+      (purchase) => isPaidSubscription(purchase) && !belongsToAnotherUser(purchase, customer.account.user.id),
+    );
     await Promise.all(purchases.map((purchase) => deliverPurchase(purchase, customer)));
     return purchases.length;
   },

@@ -84,7 +84,7 @@ export function CameraStep({ context, onCaptured }: CameraStepProps): ReactEleme
             isActive={isVisible || isRecording}
             onStatusChange={setCameraStatus}
           />
-          {previousSession && <PreviousSetCue session={previousSession} />}
+          {previousSession?.summary && <PreviousSetCue session={previousSession} />}
           {hasCamera ? (
             <FramingGuide exercise={exercise} recording={recording.snapshot} />
           ) : (

@@ -15,7 +15,7 @@ import { saveUnsentSet, type UnsentSet } from '../upload/unsent-sets';
 export interface CaptureContext {
   userId: string;
   exercise: Exercise;
-  /** The set whose "Next set" action opened Capture. */
+  /** The set from whose screen Capture was opened. */
   previousSession?: Session;
 }
 
@@ -79,13 +79,9 @@ export async function confirmCapturedVideo(
   { uri, draft }: CapturedVideo,
   details: SetDetails,
 ): Promise<UnsentSet> {
-  // A report compares a set with the previous one, which is meaningless for another athlete.
-  const isSameAthlete =
-    details.athleteLabel === draft.details.athleteLabel || draft.details.athleteLabel === null;
-  const previousSessionId = isSameAthlete ? draft.details.previousSessionId : null;
   const unsentSet = {
     ...draft,
-    details: { ...draft.details, ...details, previousSessionId },
+    details: { ...draft.details, ...details },
     isDraft: false,
   };
   await storeSet(unsentSet, uri);

@@ -31,7 +31,7 @@ export function ProgressActions({ session, stage }: { session: Session; stage: S
         variant={retryLabel || needsPlan ? 'secondary' : 'primary'}
         icon="video-outline"
         label="Film another set"
-        onPress={() => router.push(`/capture/${session.exerciseId}`)}
+        onPress={() => router.push(`/capture/${session.exerciseId}?previousSessionId=${session.id}`)}
       />
       {retryLabel && <Button label={retryLabel} loading={retry.isPending} onPress={retry.mutate} />}
       {needsPlan && <Button label="See plans" onPress={() => router.push('/paywall')} />}

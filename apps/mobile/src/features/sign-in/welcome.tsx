@@ -5,7 +5,7 @@ import { Illustration, Row, SectionHeading, SPACING, Text } from '../../ui';
 
 const STEPS = [
   { title: 'Film a set', subtitle: 'Squats, cleans, pull-ups and 500 more.' },
-  { title: 'Get every rep judged', subtitle: 'A verdict, a score and the frame that proves it.' },
+  { title: 'Get every rep judged', subtitle: 'A verdict, a score and the proof.' },
   { title: 'Fix one thing next set', subtitle: 'One cue, before your rest is over.' },
 ];
 
