@@ -1,6 +1,6 @@
 import { getAthleteVideo, SAMPLE_SET } from '@formcoach/athlete';
 import { execa } from 'execa';
-import { readFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { startMailbox } from '../../../dev/server/mailbox';
 import { TEST_VIDEO, TestClient } from '../test/test-client';
@@ -12,8 +12,12 @@ const mailbox = await startMailbox();
 afterAll(() => mailbox.close());
 const server = await setUpTestServer({ SMTP_URL: mailbox.smtpUrl });
 
+const bundleDirectory = resolvePackagePath(`.cache/${server.databaseName}`);
+await execa('tsdown', ['--out-dir', bundleDirectory], { cwd: resolvePackagePath('.'), preferLocal: true });
+afterAll(() => rm(bundleDirectory, { recursive: true }));
+
 function spawnEntryPoint(name, extraEnvironment = {}) {
-  return execa(process.execPath, ['--import', 'tsx', resolvePackagePath(`src/${name}.ts`)], {
+  return execa(process.execPath, [`${bundleDirectory}/${name}.mjs`], {
     env: {
       PATH: process.env.PATH,
       PGPASSWORD: process.env.PGPASSWORD,
@@ -36,20 +40,17 @@ async function waitForOrigin(subprocess) {
 }
 
 test('invalid settings stop the start with a readable message', async () => {
-  const { exitCode, stderr } = await spawnEntryPoint('api-main', { SIGNING_SECRET: '' });
+  const { exitCode, stderr } = await spawnEntryPoint('api', { SIGNING_SECRET: '' });
   expect(exitCode).toBe(1);
   expect(stderr).toContain('Invalid settings (see .env.example):\n  SIGNING_SECRET: Required');
 });
 
-describe('the production API and worker', () => {
+describe('the built API and worker', () => {
   let subprocesses;
   let origin;
 
   beforeAll(async () => {
-    subprocesses = [
-      spawnEntryPoint('api-main'),
-      spawnEntryPoint('worker-main', { ANALYSIS_THREAD_COUNT: '2' }),
-    ];
+    subprocesses = [spawnEntryPoint('api'), spawnEntryPoint('worker', { ANALYSIS_THREAD_COUNT: '2' })];
     [origin] = await Promise.all(subprocesses.map(waitForOrigin));
   });
 
