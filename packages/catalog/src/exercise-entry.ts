@@ -3,8 +3,9 @@ import type { CameraView, Equipment, Exercise, ExerciseCategory, Standards } fro
 
 export interface ExerciseEntry {
   name: string;
-  equipment: Equipment;
   aliases?: string[];
+  /** Default: the group's. */
+  equipment?: Equipment;
   /** Merged over the group's. */
   standards?: Standards;
   /** Default: the group's. */
@@ -16,6 +17,7 @@ export interface ExerciseEntry {
 export interface ExerciseGroup {
   movement: MovementId;
   category: ExerciseCategory;
+  equipment: Equipment;
   /** Adjustments to the movement's defaults, by check id. */
   standards?: Standards;
   exercises: ExerciseEntry[];
@@ -34,11 +36,8 @@ function createExerciseId(name: string): string {
 export function expandGroup(group: ExerciseGroup): Exercise[] {
   return group.exercises.map((entry) => {
     const settings = { ...group.standards, ...entry.standards };
-    const movement = resolveMovement({
-      movement: group.movement,
-      standards: settings,
-      equipment: entry.equipment,
-    });
+    const equipment = entry.equipment ?? group.equipment;
+    const movement = resolveMovement({ movement: group.movement, standards: settings, equipment });
     return {
       id: createExerciseId(entry.name),
       name: entry.name,
@@ -46,7 +45,7 @@ export function expandGroup(group: ExerciseGroup): Exercise[] {
       aliases: entry.aliases ?? [],
       movementPattern: movement.pattern,
       movement: group.movement,
-      equipment: entry.equipment,
+      equipment,
       standards: { ...Object.fromEntries(movement.standards.map(({ id }) => [id, true])), ...settings },
       bestView: entry.bestView ?? movement.bestView,
       checkedStandards: movement.standards.map(({ requirement }) => requirement),

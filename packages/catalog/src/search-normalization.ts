@@ -12,6 +12,18 @@ const IRREGULAR_SINGULARS = new Map([
   ['ups', 'up'],
 ]);
 
+/** Abbreviations and synonyms, matched in space-separated stems, and the catalog's term for each. */
+const SYNONYMS: [pattern: RegExp, replacement: string][] = [
+  [/\bbb\b/g, 'barbell'],
+  [/\bdb\b/g, 'dumbbell'],
+  [/\bkb\b/g, 'kettlebell'],
+  [/\b(resistance )?band\b/g, 'banded'],
+  [/\bmed ball\b/g, 'medicine ball'],
+  [/\b(swiss|exercise|physio) ball\b/g, 'stability ball'],
+  [/\b(one|1|single) (arm|leg)(ed|ged)?\b/g, 'single $2'],
+  [/\balternate\b/g, 'alternating'],
+];
+
 /** Maps a word's singular and plural to one stem, which need not be a word itself. */
 function getStem(word: string): string {
   const irregularSingular = IRREGULAR_SINGULARS.get(word);
@@ -32,6 +44,15 @@ export function getNameWords(name: string): string[] {
     .replace(/&/g, ' and ')
     .match(/[a-z0-9]+/g);
   return (words ?? []).map(getStem);
+}
+
+/** `getNameWords`, with each abbreviation and synonym replaced by the catalog's term. */
+export function getCanonicalWords(name: string): string[] {
+  const text = SYNONYMS.reduce(
+    (current, [pattern, replacement]) => current.replace(pattern, replacement),
+    getNameWords(name).join(' '),
+  );
+  return text.split(' ').filter(Boolean);
 }
 
 /** `getNameKey` for the output of `getNameWords`. */

@@ -1,15 +1,9 @@
 import type { Exercise } from '@formcoach/contract';
 import { buildTermIndex, findByPrefix, findWithTypo, type Occurrence, type TermIndex } from './search-index';
-import { getNameWords, getWordsKey } from './search-normalization';
+import { getCanonicalWords, getWordsKey } from './search-normalization';
 
 /** Longer than any exercise name; bounds the work for pasted text. */
 const MAX_QUERY_LENGTH = 100;
-
-const EQUIPMENT_ABBREVIATIONS = new Map([
-  ['bb', 'barbell'],
-  ['db', 'dumbbell'],
-  ['kb', 'kettlebell'],
-]);
 
 interface Match {
   exerciseIndex: number;
@@ -17,10 +11,6 @@ interface Match {
   isExact: boolean;
   typoCount: number;
   extraWordCount: number;
-}
-
-function getSearchWords(text: string): string[] {
-  return getNameWords(text).map((word) => EQUIPMENT_ABBREVIATIONS.get(word) ?? word);
 }
 
 /** Returns `words` as typed, and with each adjacent pair joined ("dead lift" as "deadlift"). */
@@ -97,13 +87,13 @@ export function createExerciseSearch<Entry extends Pick<Exercise, 'name' | 'alia
 ): (query: string) => Entry[] {
   const index = buildTermIndex(
     exercises.flatMap(({ name, aliases }, exerciseIndex) =>
-      [name, ...aliases].map((text) => ({ exerciseIndex, words: getSearchWords(text) })),
+      [name, ...aliases].map((text) => ({ exerciseIndex, words: getCanonicalWords(text) })),
     ),
   );
 
   return (query) => {
     if (query.trim() === '') return [...exercises];
-    const variants = getSpacingVariants(getSearchWords(query.trim().slice(0, MAX_QUERY_LENGTH)));
+    const variants = getSpacingVariants(getCanonicalWords(query.trim().slice(0, MAX_QUERY_LENGTH)));
     let matches = variants.flatMap((words) => findMatches(index, words, { allowTypos: false }));
     // Typos are a fallback, so that "back squat" does not list "hack squat".
     if (matches.length === 0) {

@@ -1,0 +1,69 @@
+import type { Standards } from '@formcoach/contract';
+import type { ExerciseGroup } from '../exercise-entry';
+
+/** The rep ends by clearing an obstacle, with no need to stand tall. */
+const OVER_OBSTACLE: Standards = { lockoutRequired: false, noReach: false };
+
+export const FULL_BODY: ExerciseGroup[] = [
+  {
+    movement: 'thruster',
+    category: 'functional',
+    equipment: 'barbell',
+    exercises: [
+      { name: 'Thruster', aliases: ['squat to press', 'squat press'] },
+      {
+        name: 'Dumbbell thruster',
+        aliases: ['dumbbell squat to press'],
+        equipment: 'dumbbell',
+        standards: { elbowsDrop: false },
+      },
+      {
+        name: 'Single-arm dumbbell thruster',
+        aliases: ['single-arm thruster'],
+        equipment: 'dumbbell',
+        standards: { elbowsDrop: false },
+      },
+      {
+        name: 'Kettlebell thruster',
+        aliases: ['double kettlebell thruster'],
+        equipment: 'kettlebell',
+        standards: { elbowsDrop: false },
+      },
+      { name: 'Medicine ball thruster', equipment: 'other', standards: { elbowsDrop: false } },
+      { name: 'Sandbag thruster', equipment: 'other', standards: { elbowsDrop: false } },
+      {
+        name: 'Landmine thruster',
+        aliases: ['landmine squat to press'],
+        equipment: 'other',
+        standards: { elbowsDrop: false, loadForward: false },
+      },
+      { name: 'Cluster', aliases: ['squat clean thruster'] },
+    ],
+  },
+  {
+    movement: 'wall-ball',
+    category: 'functional',
+    equipment: 'other',
+    exercises: [{ name: 'Wall ball', aliases: ['wall ball shot', 'WB', 'WBS'] }],
+  },
+  {
+    movement: 'burpee',
+    category: 'conditioning',
+    equipment: 'bodyweight',
+    exercises: [
+      { name: 'Burpee', aliases: ['chest-to-floor burpee', 'push-up burpee'] },
+      { name: 'Burpee to target', aliases: ['target burpee'] },
+      { name: 'Step-back burpee', aliases: ['low-impact burpee'] },
+      { name: 'Bar-facing burpee', aliases: ['BFB'], standards: OVER_OBSTACLE },
+      {
+        name: 'Lateral burpee over bar',
+        aliases: ['burpee over bar', 'bar-over burpee', 'lateral burpee'],
+        standards: OVER_OBSTACLE,
+      },
+      { name: 'Burpee over dumbbell', standards: OVER_OBSTACLE },
+      { name: 'Burpee over rower', standards: OVER_OBSTACLE },
+      { name: 'Burpee broad jump', standards: OVER_OBSTACLE },
+      { name: 'Burpee tuck jump', standards: { noReach: false } },
+    ],
+  },
+];
