@@ -21,16 +21,16 @@ export function createScriptedResult(exercise: Exercise, reps = SAMPLE_SET.reps)
 export function createScriptedAnalyzer() {
   const analyzeVideo = vi.fn(async ({ exercise }) => createScriptedResult(exercise));
 
-  /** Blocks the next analysis until `release` is called or, unless `ignoresAbort`, its signal aborts. */
-  function blockNextAnalysis({ ignoresAbort = false } = {}) {
+  /** Blocks the next analysis until `release` is called or its signal aborts. */
+  function blockNextAnalysis() {
     let blockedRequest;
     let release;
     const released = new Promise((resolve) => (release = resolve));
     analyzeVideo.mockImplementationOnce(async (request) => {
       blockedRequest = request;
-      if (!ignoresAbort) request.signal.addEventListener('abort', release);
+      request.signal.addEventListener('abort', release);
       if (!request.signal.aborted) await released;
-      if (!ignoresAbort) request.signal.throwIfAborted();
+      request.signal.throwIfAborted();
       return createScriptedResult(request.exercise);
     });
     return { release, waitForRequest: () => waitUntil(() => blockedRequest) };

@@ -78,7 +78,7 @@ export type SignInResponse = z.infer<typeof signInResponseSchema>;
 export const updateAccountBodySchema = userSchema.pick({ coachMode: true, units: true }).partial();
 export type UpdateAccountBody = z.infer<typeof updateAccountBodySchema>;
 
-export const pushTokenBodySchema = z.object({ pushToken: z.string().min(1).max(200) });
+export const pushTokenBodySchema = z.object({ pushToken: z.string().regex(/^[!-~]{1,200}$/) });
 
 /** `purchaseToken` is the signed transaction (JWS) on iOS and the purchase token on Android. */
 export const purchaseSchema = z.object({ store: storeSchema, purchaseToken: z.string().min(1).max(20_000) });

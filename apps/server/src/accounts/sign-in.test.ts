@@ -173,6 +173,11 @@ test('a push token belongs to the account that registered it last', async () => 
   expect(rows).toEqual([{ user_id: users[1].userId }]);
 });
 
+test('a push token with a control character is refused', async () => {
+  const user = await server.createUser();
+  expectError(await user.put('/api/account/push-token', { pushToken: 'a\u0000b' }), 400, 'invalid_request');
+});
+
 test('an account update changes only the given fields', async () => {
   const user = await server.createUser();
   await user.patch('/api/account', { units: 'lb' });

@@ -2,7 +2,7 @@ import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Services } from '../services';
 import type { Api } from './api-type';
-import { registerErrorHandlers } from './error-response';
+import { registerErrorHandlers, sendError } from './error-response';
 
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
 
@@ -13,6 +13,7 @@ export function createHttpServer({ settings, logger }: Services): Api {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUSTED_PROXIES,
     connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
+    frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);

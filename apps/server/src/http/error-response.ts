@@ -1,6 +1,6 @@
 import type { ApiErrorBody } from '@formcoach/contract';
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyBaseLogger, FastifyError } from 'fastify';
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasErrorCode } from '../error-code';
 import { RateLimitError } from '../rate-limits/rate-limit';
 import { ApiError, NotFoundError } from './api-error';
@@ -41,18 +41,20 @@ export function serializeApiError({ code, message }: ApiError): ApiErrorBody {
   return { error: { code, message } };
 }
 
+export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const apiError = convertToApiError(error, request.log);
+  if (apiError instanceof RateLimitError) reply.header('retry-after', apiError.retryAfterSec);
+  reply.status(apiError.statusCode).send(serializeApiError(apiError));
+}
+
 export function registerErrorHandlers(api: Api): void {
   api.setSchemaErrorFormatter(([issue], requestPart) => {
     const { instancePath = '', message = 'Invalid input' } = issue ?? {};
     // The contract's own messages are whole sentences for users. Zod's defaults need the field's name.
     return new Error(message.endsWith('.') ? message : `${instancePath.slice(1) || requestPart}: ${message}`);
   });
-  api.setNotFoundHandler((_request, reply) => {
-    reply.status(404).send(serializeApiError(new NotFoundError('There is nothing at this address.')));
+  api.setNotFoundHandler((request, reply) => {
+    sendError(new NotFoundError('There is nothing at this address.'), request, reply);
   });
-  api.setErrorHandler((error, request, reply) => {
-    const apiError = convertToApiError(error, request.log);
-    if (apiError instanceof RateLimitError) reply.header('retry-after', apiError.retryAfterSec);
-    reply.status(apiError.statusCode).send(serializeApiError(apiError));
-  });
+  api.setErrorHandler(sendError);
 }

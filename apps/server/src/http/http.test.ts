@@ -75,6 +75,10 @@ test.each([
   expectError(response, expectedStatus, 'invalid_request');
 });
 
+test('a malformed URL gets a JSON error', async () => {
+  expectError(await anonymous.get('/api/sessions/%zz'), 400, 'invalid_request');
+});
+
 test('an internal error is logged and not revealed', async () => {
   const user = await server.createUser();
   const { id } = await user.createSession();

@@ -33,6 +33,9 @@ export async function claimNextJob(services: Services, handler: JobHandler): Pro
 
   const jobKey = { id: message.id, sessionId: message.data.id, userId: message.data.userId };
   return runWithLease(services, jobKey, async (locked, job) => {
+    // pg-boss delivers a message again if a worker stalls between its fetch and this claim.
+    if (job.leaseExpiresAt) throw new LeaseLostError(job.id);
+    await renewLease(locked.transaction, job.id);
     await services.jobQueue.deleteJob(handler.kind, job.id, { db: createQueueAdapter(locked.transaction) });
     await handler.onClaim?.(locked);
     return { job, session: locked.session };
@@ -83,8 +86,10 @@ export async function runAttempt(
     await handler.run(attempt, signal);
     return 'finished';
   } catch (error) {
+    // A deletion can surface as any error, since it removes the files that the handler reads.
+    if (!(await renewLease(services.database, job.id))) return 'lease_lost';
+
     const reason: unknown = signal.aborted ? signal.reason : error;
-    if (reason instanceof LeaseLostError) return 'lease_lost';
     if (reason instanceof WorkerStoppingError) {
       await requeueJob(services, handler, job, job.failureCount);
       return 'interrupted';

@@ -1,9 +1,11 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { runAdminStatement } from '../../test/test-database';
 import { setUpTestServer } from '../../test/test-server';
 import { waitUntil } from '../../test/wait-until';
 import { createAnalysisHandler } from '../analysis/analysis-job';
+import { createListener } from '../database/listener';
 import { claimNextJob, recoverExpiredJobs, runAttempt } from './attempts';
+import { getJobChannel } from './enqueue-job';
 
 const server = await setUpTestServer();
 const { services, analyzer } = server;
@@ -32,6 +34,19 @@ async function uploadSets(user, setCount) {
 async function getLeaseExpiry() {
   return (await server.queryRows('select lease_expires_at from jobs'))[0].lease_expires_at;
 }
+
+test('queuing a set notifies the workers', async () => {
+  const user = await server.createUser();
+  const onNotification = vi.fn();
+  const listener = createListener(services, { channel: getJobChannel('analysis'), onNotification });
+  onTestFinished(listener.close);
+  await listener.connect();
+
+  const id = await user.uploadSet();
+  await waitUntil(() => onNotification.mock.lastCall);
+
+  expect(await claimSessionIds(1)).toEqual([id]);
+});
 
 test('a running analysis renews its lease', async () => {
   const user = await server.createUser();
@@ -89,6 +104,27 @@ test('an unexpected error is retried', async () => {
   await server.startWorker();
 
   expect(await user.analyzeSet()).toMatchObject({ status: 'done', errorCode: null });
+});
+
+test('an attempt that exceeds its timeout is aborted and requeued', async () => {
+  const user = await server.createUser();
+  const id = await user.uploadSet();
+  const attempt = await claimNextJob(services, handler);
+  analyzer.blockNextAnalysis();
+
+  const outcome = await runAttempt(services, { ...handler, timeoutMs: 1 }, attempt, new AbortController());
+
+  expect([outcome, (await user.getSession(id)).status]).toEqual(['failed', 'queued']);
+});
+
+test('an error after the session’s deletion is not a failure', async () => {
+  const user = await server.createUser();
+  const id = await user.uploadSet();
+  const attempt = await claimNextJob(services, handler);
+  await user.delete(`/api/sessions/${id}`);
+  analyzer.analyzeVideo.mockRejectedValueOnce(new Error('ENOENT'));
+
+  expect(await runAttempt(services, handler, attempt, new AbortController())).toBe('lease_lost');
 });
 
 test('a stopping worker returns its job to the queue without counting a failure', async () => {

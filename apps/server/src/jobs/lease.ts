@@ -14,18 +14,17 @@ export class LeaseLostError extends Error {
   override readonly name = 'LeaseLostError';
 
   constructor(jobId: string) {
-    super(`Job ${jobId} no longer exists`);
+    super(`Lease of job ${jobId} is not held by this worker`);
   }
 }
 
-/** Returns undefined if the lease is lost. */
-export async function renewLease(executor: Executor, jobId: string): Promise<JobRow | undefined> {
-  const [job] = await executor
+/** Returns false if the lease is lost. */
+export async function renewLease(executor: Executor, jobId: string): Promise<boolean> {
+  const { rowCount } = await executor
     .update(jobs)
     .set({ leaseExpiresAt: sql`clock_timestamp() + make_interval(secs => ${LEASE_DURATION_SEC})` })
-    .where(eq(jobs.id, jobId))
-    .returning();
-  return job;
+    .where(eq(jobs.id, jobId));
+  return rowCount === 1;
 }
 
 export function findExpiredJobs(executor: Executor, kind: JobKind): Promise<JobRow[]> {
@@ -43,7 +42,7 @@ export async function runWithLease<Result>(
 ): Promise<Result> {
   try {
     return await runWithSessionLock(services, { id: sessionId, userId }, async (locked) => {
-      const job = await renewLease(locked.transaction, id);
+      const [job] = await locked.transaction.select().from(jobs).where(eq(jobs.id, id));
       if (!job) throw new LeaseLostError(id);
       return callback(locked, job);
     });

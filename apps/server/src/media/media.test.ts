@@ -5,6 +5,8 @@ import { expectError } from '../../test/expect-error';
 import { TEST_VIDEO } from '../../test/test-client';
 import { setUpTestServer } from '../../test/test-server';
 import { waitUntil } from '../../test/wait-until';
+import { enqueueJob } from '../jobs/enqueue-job';
+import { runWithSessionLock } from '../sessions/session-lock';
 import { removeExpiredUploads } from '../uploads/upload-expiry';
 
 const server = await setUpTestServer();
@@ -108,7 +110,9 @@ test('the original stays until the analysis that reads it has ended', async () =
   const id = await user.uploadSet();
   await analysis.waitForRequest();
 
-  await user.post(`/api/sessions/${id}/playback-url`);
+  await runWithSessionLock(server.services, { id, userId: user.userId }, (locked) =>
+    enqueueJob(locked, 'playback'),
+  );
   await waitUntil(
     async () => (await server.queryRows(`select id from jobs where kind = 'playback'`)).length === 0,
   );

@@ -20,8 +20,10 @@ async function hasPlaybackCopy({ database }: Services, key: SessionKey): Promise
 }
 
 async function waitForPlaybackCopy(services: Services, key: SessionKey): Promise<void> {
-  // The job exists already, unless the analysis is still pending or the job's retries were exhausted.
-  await runWithSessionLock(services, key, (locked) => enqueueJob(locked, 'playback'));
+  await runWithSessionLock(services, key, async (locked) => {
+    // The end of an analysis queues the job. This replaces one whose retries were exhausted.
+    if (!locked.session.pendingAnalysis) await enqueueJob(locked, 'playback');
+  });
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
     await setTimeout(POLL_INTERVAL_MS);
     if (await hasPlaybackCopy(services, key)) return;

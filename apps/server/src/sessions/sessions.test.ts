@@ -1,7 +1,6 @@
 import { sessionSchema } from '@formcoach/contract';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { expectError } from '../../test/expect-error';
 import { SESSION_BODY } from '../../test/test-client';
 import { setUpTestServer, START_TIME } from '../../test/test-server';
 
