@@ -1,4 +1,4 @@
-/** Tests the `code` of a system error or a PostgreSQL error. */
+/** Tests the `code` of a system error. */
 export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return codes.includes((error as NodeJS.ErrnoException | undefined)?.code ?? '');
 }

@@ -1,21 +1,9 @@
 import type { ApiErrorBody } from '@formcoach/contract';
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasErrorCode } from '../error-code';
 import { RateLimitError } from '../rate-limits/rate-limit';
 import { ApiError, NotFoundError } from './api-error';
 import type { Api } from './api-type';
-
-/** Socket errors, and the SQLSTATEs of a server that is stopping, starting or out of connections. */
-const DATABASE_UNAVAILABLE_CODES = [
-  'ECONNREFUSED',
-  'ECONNRESET',
-  'EPIPE',
-  '57P01',
-  '57P02',
-  '57P03',
-  '53300',
-];
 
 /** Maps any error to a response that reveals no internals, and logs it if the fault is the server's. */
 export function convertToApiError(error: unknown, logger: FastifyBaseLogger): ApiError {
@@ -30,9 +18,6 @@ export function convertToApiError(error: unknown, logger: FastifyBaseLogger): Ap
   logger.error({ err: error }, 'Request failed');
   if (hasErrorCode(error, 'ENOSPC', 'EDQUOT')) {
     return new ApiError(507, 'storage_full', 'We can’t store your video right now. Try again later.');
-  }
-  if (hasErrorCode(error instanceof DrizzleQueryError ? error.cause : error, ...DATABASE_UNAVAILABLE_CODES)) {
-    return new ApiError(503, 'unavailable', 'The server is not available right now. Try again in a moment.');
   }
   return new ApiError(500, 'internal_error', 'Something went wrong on our side. Try again.');
 }
