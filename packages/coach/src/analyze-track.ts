@@ -14,6 +14,7 @@ import { createBodies } from './motion/create-bodies';
 import { getSampleTimeMs } from './motion/resample';
 import { resolveMovement } from './resolve-movement';
 import { findSegments } from './segmentation/find-segments';
+import { getRepBodies } from './segmentation/segment';
 import { createSignal, isSignalVisible } from './segmentation/signal';
 
 /** Increment whenever the same video and exercise can yield a different report. */
@@ -41,7 +42,7 @@ export function analyzeTrack(
   return {
     analyzerVersion: ANALYZER_VERSION,
     exerciseId: exercise.id,
-    view: detectView(segments.flatMap(({ positions }) => bodies.slice(positions.start, positions.end + 1))),
+    view: detectView(getRepBodies(segments)),
     ...summarizeReps({ exercise: exercise.name, movement, reps }, options.cueWriter),
   };
 }

@@ -75,7 +75,7 @@ export interface Criterion {
   tolerance: number;
   /** Views that can show it; all by default. */
   views?: readonly CameraView[];
-  /** Raises an `at_least` limit to the set's best reading minus this allowance. */
+  /** Tightens the limit to within this allowance of what the athlete's better reps show that they can reach. */
   allowanceFromBest?: number;
 }
 
@@ -138,6 +138,8 @@ export interface Movement {
   positions: PositionRule[];
   /** A cycle that violates one of these is not a rep. */
   requirements: MetricRule[];
+  /** Further requirements for a cycle of partial range, which everyday motion resembles more. */
+  partialRequirements: MetricRule[];
   /** A rep that violates one of these was not finished: an attempt. */
   completion: MetricRule[];
   /**
@@ -163,6 +165,7 @@ const MOVEMENT_DEFAULTS = {
   posture: [],
   positions: [],
   requirements: [],
+  partialRequirements: [],
   completion: [],
   unreturnedCycle: 'none',
   standards: [],

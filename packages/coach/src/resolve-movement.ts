@@ -36,6 +36,9 @@ export function resolveMovement({
   return {
     ...movement,
     canBeUnilateral: movement.canBeUnilateral && (equipment !== 'barbell' || settings.unilateral === true),
+    // Dumbbells are set down at the bottom after the last rep, which is not a failed lift.
+    unreturnedCycle:
+      equipment === 'dumbbell' && movement.unreturnedCycle === 'attempt' ? 'none' : movement.unreturnedCycle,
     standards: applySettings(movement.standards, settings),
     faults: applySettings(movement.faults, { barDrifts: equipment === 'barbell', ...settings }),
     range: adjustRange(movement, settings),

@@ -11,7 +11,8 @@ export const ANALYSIS_ERROR_MESSAGES = {
   video_unsupported: 'This file is not a video that we can read. Use MP4, MOV, WebM or AVI.',
   no_person: 'No reps detected. Check framing. Nobody could be seen in this video.',
   no_person_at_point: 'Nobody was found where you tapped. Tap the athlete’s body.',
-  joints_not_visible: 'The joints that this exercise needs are out of view. Keep your whole body in frame.',
+  joints_not_visible:
+    'No reps detected. Check framing. The joints that this exercise needs were never in view.',
   no_reps: 'No reps detected. Check framing.',
 } as const;
 export type AnalysisErrorCode = keyof typeof ANALYSIS_ERROR_MESSAGES;

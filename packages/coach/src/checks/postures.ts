@@ -15,8 +15,13 @@ export const FEET_PLANTED: MetricRule[] = [
   { metric: createMetric('spread', FOOT_SEPARATION, AROUND_TURN), max: 70 },
 ];
 
+export const FEET_STILL: MetricRule[] = [
+  { metric: createMetric('spread', FOOT_POSITION, WHOLE_REP), max: 35 },
+  { metric: createMetric('spread', FOOT_SEPARATION, WHOLE_REP), max: 30 },
+];
+
 /** Tells moving the body on fixed hands from waving the arms. */
 export const BODY_TRAVELS: MetricRule = {
   metric: createMetric('spread', SHOULDER_LEVEL, WHOLE_REP),
-  min: 14,
+  min: 6,
 };

@@ -1,5 +1,5 @@
 import type { Rep } from '@formcoach/contract';
-import { mean } from 'simple-statistics';
+
 import { getMargin } from '../judging/run-check';
 import { findMaximumBy } from '../math/series';
 import type { Check, Wording } from '../movement';
@@ -19,15 +19,13 @@ function createItem(
   if (!worst) return [];
   const repIndexes = findings.map(({ rep }) => rep.index);
   const { required, unit, atMs, result } = worst.measurement;
-  const measured = mean(
-    findings
-      .filter(({ measurement }) => measurement.unit === unit)
-      .map(({ measurement }) => measurement.measured ?? 0),
-  );
+  const measuredValues = findings
+    .filter(({ measurement }) => measurement.required === required)
+    .map(({ measurement }) => measurement.measured ?? 0);
   return [
     {
       title: wording.title,
-      detail: `${formatRepSubject(repIndexes, setRepCount)} ${formatFinding(wording.finding, measured, required, unit)}.`,
+      detail: `${formatRepSubject(repIndexes, setRepCount)} ${formatFinding(wording.finding, measuredValues, required, unit)}.`,
       cue: wording.cue,
       category: check.category,
       checkId: check.id,

@@ -1,22 +1,34 @@
 import type { MeasurementUnit } from '@formcoach/contract';
+import { extent } from 'simple-statistics';
 
 /** Beyond this many reps, a list of numbers is harder to read than a count. */
 const MAX_LISTED_REP_COUNT = 5;
+
+const MAX_ALIKE_SPREAD: Record<MeasurementUnit, number> = { deg: 8, percent: 10, sec: 0.3 };
 
 export function formatValue(value: number, unit: MeasurementUnit): string {
   if (unit === 'sec') return `${Math.abs(value).toFixed(1)} s`;
   return `${Math.round(Math.abs(value))}${unit === 'deg' ? '°' : '%'}`;
 }
 
+/** Their midpoint where the values are alike, otherwise their range, so that the text is true of each. */
+function formatValues(values: number[], unit: MeasurementUnit): string {
+  const [min, max] = extent(values.map(Math.abs));
+  return max - min <= MAX_ALIKE_SPREAD[unit]
+    ? formatValue((min + max) / 2, unit)
+    : `${formatValue(min, unit)} to ${formatValue(max, unit)}`;
+}
+
 export function formatFinding(
   template: string,
-  measured: number,
+  measuredValues: number[],
   required: number,
   unit: MeasurementUnit,
 ): string {
+  const margins = measuredValues.map((value) => value - required);
   return template
-    .replace('{measured}', formatValue(measured, unit))
-    .replace('{margin}', formatValue(measured - required, unit));
+    .replace('{measured}', formatValues(measuredValues, unit))
+    .replace('{margin}', formatValues(margins, unit));
 }
 
 /** The subject of a sentence about some reps, such as "Reps 2 and 4". */

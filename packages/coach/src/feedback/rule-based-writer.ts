@@ -2,6 +2,7 @@ import { MAX_REPORT_ITEM_COUNT, type Feedback, type ReportItem } from '@formcoac
 import { describeMisses, describePasses } from './check-items';
 import type { CueInput, CueWriter } from './cue-writer';
 import type { WeightedItem } from './findings';
+import { describeSet } from './set-items';
 
 function rankItems(items: WeightedItem[]): ReportItem[] {
   return items
@@ -12,9 +13,13 @@ function rankItems(items: WeightedItem[]): ReportItem[] {
 
 function writeFeedback({ movement, reps }: CueInput): Feedback {
   const checks = [...movement.standards, ...movement.faults];
+  const items = [
+    ...checks.flatMap((check) => [...describeMisses(check, reps), ...describePasses(check, reps)]),
+    ...describeSet(reps, movement),
+  ];
   return {
-    strengths: rankItems(checks.flatMap((check) => describePasses(check, reps))),
-    improvements: rankItems(checks.flatMap((check) => describeMisses(check, reps))),
+    strengths: rankItems(items.filter(({ evidence }) => evidence === null)),
+    improvements: rankItems(items.filter(({ evidence }) => evidence !== null)),
   };
 }
 

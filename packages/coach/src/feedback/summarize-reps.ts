@@ -6,12 +6,12 @@ import { RULE_BASED_CUE_WRITER } from './rule-based-writer';
 
 export type SetSummary = Omit<Analysis, 'analyzerVersion' | 'exerciseId' | 'view'>;
 
-const MIN_FADE_POINTS = 6;
+const MIN_FADE_POINTS = 10;
 const MIN_BASELINE_REP_COUNT = 2;
 /** An interval this many times the median is a break, not part of the rhythm. */
 const BREAK_INTERVAL_RATIO = 1.5;
 
-/** The first rep from which every score stays clearly under that of each earlier rep's mean. */
+/** The first rep from which every score stays under every earlier score, and clearly under their mean. */
 function findFormFadeRep(reps: Rep[]): Rep | undefined {
   const scores = reps.map(({ score }) => score);
   return reps.find((_, order) => {

@@ -1,10 +1,11 @@
-import type { Rep, TimedPoint } from '@formcoach/contract';
+import type { Rep, TimedPoint, Verdict } from '@formcoach/contract';
+import { UNFINISHED_REP_CUE } from '../feedback/set-items';
 import { getItem } from '../math/series';
 import { convertToPoint } from '../motion/body';
 import { getSampleTimeMs } from '../motion/resample';
-import type { Movement } from '../movement';
-import type { RepSegment } from '../segmentation/segment';
-import { runCheck, type SetContext } from './run-check';
+import type { Check, Movement } from '../movement';
+import { getRepBodies, type RepSegment } from '../segmentation/segment';
+import { runCheck, type CheckOutcome, type SetContext } from './run-check';
 import { calculateScore } from './score';
 import { calculateScoreParts } from './score-parts';
 import { getConcentricSpeed, getRepTiming } from './timing';
@@ -21,62 +22,74 @@ function getSignal({ progress, positions: { start, end } }: RepSegment): Rep['si
     .filter((_, offset) => offset % DRAWING_STRIDE === 0 || start + offset === end);
 }
 
-function getBarPath(
-  { bodies, positions: { start, end } }: RepSegment,
-  aspectRatio: number,
-): TimedPoint[] | null {
-  const repBodies = bodies.slice(start, end + 1);
+function getBarPath(segment: RepSegment, aspectRatio: number): TimedPoint[] | null {
+  const repBodies = getRepBodies([segment]);
   const points = repBodies.flatMap(({ plate, timeMs }) =>
     plate ? [{ ms: timeMs, ...convertToPoint(plate, aspectRatio) }] : [],
   );
   return points.length >= MIN_BAR_PATH_COVERAGE * repBodies.length ? points : null;
 }
 
+/** Per rep, the outcome of each check. */
+function runChecks(checks: Check[], set: SetContext): CheckOutcome[][] {
+  const results = checks.map((check) => ({ check, measurements: runCheck(check, set) }));
+  return set.segments.map((_, order) =>
+    results.map(({ check, measurements }) => ({ check, measurement: getItem(measurements, order) })),
+  );
+}
+
+/** Fault windows assume a whole rep, and durations also assume its full range. */
+function isFaultApplicable({ measurement }: CheckOutcome, segment: RepSegment, verdict: Verdict): boolean {
+  if (verdict === 'attempt' || measurement.result === 'unseen') return false;
+  return measurement.unit !== 'sec' || (verdict === 'valid' && segment.hasReturned);
+}
+
+/** What to fix, standards first; for a clean rep, what to keep. */
+function getRepCues(outcomes: CheckOutcome[], verdict: Verdict): string[] {
+  const corrections = outcomes
+    .filter(({ measurement }) => measurement.result === 'missed')
+    .map(({ check }) => check.missed.cue);
+  if (corrections.length > 0) return [...new Set(corrections)];
+  if (verdict === 'attempt') return [UNFINISHED_REP_CUE];
+  return outcomes
+    .flatMap(({ check, measurement }) => (check.met && measurement.result === 'met' ? [check.met.cue] : []))
+    .slice(0, 1);
+}
+
 export function judgeReps(set: SetContext, movement: Movement): Rep[] {
-  const standardResults = movement.standards.map((check) => ({ check, measurements: runCheck(check, set) }));
-  const faultResults = movement.faults.map((check) => ({ check, measurements: runCheck(check, set) }));
+  const standardOutcomes = runChecks(movement.standards, set);
+  const faultOutcomes = runChecks(movement.faults, set);
 
   const measuredReps = set.segments.map((segment, order) => {
-    const checks = standardResults.map(({ check, measurements }) => ({
-      standard: check.id,
-      ...getItem(measurements, order),
-    }));
+    const standards = getItem(standardOutcomes, order);
+    const checks = standards.map(({ check, measurement }) => ({ standard: check.id, ...measurement }));
     const rangeMetric = getRangeMetric(segment, movement.range, checks);
     const verdict = decideVerdict(segment, movement, rangeMetric, checks);
-    // Fault windows assume a whole rep, so an attempt is measured against the standards only.
-    const applicableFaults = verdict === 'attempt' ? [] : faultResults;
+    const faults = getItem(faultOutcomes, order).filter((outcome) =>
+      isFaultApplicable(outcome, segment, verdict),
+    );
     return {
       segment,
       rangeMetric,
       checks,
       verdict,
+      faultChecks: faults.map(({ check, measurement }) => ({ fault: check.id, ...measurement })),
+      outcomes: [...standards, ...faults],
       timing: getRepTiming(segment, movement),
       speed: verdict === 'attempt' ? 0 : getConcentricSpeed(segment, movement),
-      faultChecks: applicableFaults
-        .map(({ check, measurements }) => ({ fault: check.id, ...getItem(measurements, order) }))
-        .filter(({ result }) => result !== 'unseen'),
-      missedChecks: [...standardResults, ...applicableFaults]
-        .filter(({ measurements }) => getItem(measurements, order).result === 'missed')
-        .map(({ check }) => check),
     };
   });
 
   const fastestSpeed = Math.max(...measuredReps.map(({ speed }) => speed));
   return calculateScoreParts(measuredReps, movement).map((parts, order) => {
-    const { segment, timing, verdict, rangeMetric, checks, faultChecks, missedChecks, speed } = getItem(
-      measuredReps,
-      order,
-    );
+    const { segment, timing, outcomes, speed, ...judgement } = getItem(measuredReps, order);
     return {
       index: order + 1,
       ...timing,
-      score: calculateScore(parts, verdict),
-      verdict,
-      rangeMetric,
-      cues: [...new Set(missedChecks.map(({ missed }) => missed.cue))],
+      score: calculateScore(parts, judgement.verdict),
+      ...judgement,
+      cues: getRepCues(outcomes, judgement.verdict),
       parts,
-      checks,
-      faultChecks,
       signal: getSignal(segment),
       barPath: getBarPath(segment, set.aspectRatio),
       relativeSpeed: speed > 0 ? Number((speed / fastestSpeed).toFixed(2)) : null,

@@ -1,6 +1,7 @@
 import type { CameraView, CheckResult, Measurement, ProofShape } from '@formcoach/contract';
 import { formatFinding } from '../feedback/format';
-import { getItem } from '../math/series';
+import { clampValue } from '../math/geometry';
+import { getItem, getQuantile } from '../math/series';
 import { getMeasureShapes, type Shape } from '../measures/measure';
 import { convertToPoint } from '../motion/body';
 import { getSampleTimeMs } from '../motion/resample';
@@ -13,6 +14,14 @@ export interface SetContext {
   segments: RepSegment[];
   aspectRatio: number;
 }
+
+export interface CheckOutcome {
+  check: Check;
+  measurement: Measurement;
+}
+
+const BEST_REPS_QUANTILE = 0.75;
+const MAX_TIGHTENING_TOLERANCES = 2.5;
 
 const VIEW_ADVICE: Record<CameraView, string> = {
   side: 'Film from the side',
@@ -67,7 +76,7 @@ function createUnseenMeasurement(check: Check, segment: RepSegment): Measurement
     required: criterion.limit,
     unit,
     atMs: getSampleTimeMs(segment.positions.turn),
-    summary: `${check.label} was not checked. ${advice} to show it.`,
+    summary: `${check.label}: not checked. ${advice} to show it.`,
     proof: [],
   };
 }
@@ -101,11 +110,27 @@ function createMeasurement(
     required,
     unit: measure.unit,
     atMs: body.timeMs,
-    summary: formatFinding(getSummaryTemplate(check, result), measured, required, measure.unit),
+    summary: formatFinding(getSummaryTemplate(check, result), [measured], required, measure.unit),
     proof: getMeasureShapes(measure, body, segment.side, segment.context).map((shape) =>
       convertShape(shape, aspectRatio),
     ),
   };
+}
+
+/** The criterion's limit, tightened by `allowanceFromBest`. It is never loosened. */
+function getSetLimit(
+  { limit, comparison, tolerance, allowanceFromBest }: Criterion,
+  values: number[],
+): number {
+  if (allowanceFromBest === undefined || values.length === 0) return limit;
+  const direction = comparison === 'at_least' ? 1 : -1;
+  const bestMargin = getQuantile(
+    values.map((value) => direction * (value - limit)),
+    BEST_REPS_QUANTILE,
+  );
+  return (
+    limit + direction * clampValue(bestMargin - allowanceFromBest, 0, MAX_TIGHTENING_TOLERANCES * tolerance)
+  );
 }
 
 function readCriterion(
@@ -115,12 +140,8 @@ function readCriterion(
   const readings = segments.map((segment) =>
     isViewSupported(criterion, segment) ? readMetric(criterion.metric, segment) : undefined,
   );
-  if (criterion.allowanceFromBest === undefined) return { criterion, readings };
-  const bestValue = Math.max(...readings.map((reading) => reading?.value ?? -Infinity));
-  return {
-    criterion: { ...criterion, limit: Math.max(criterion.limit, bestValue - criterion.allowanceFromBest) },
-    readings,
-  };
+  const values = readings.flatMap((reading) => (reading ? [reading.value] : []));
+  return { criterion: { ...criterion, limit: getSetLimit(criterion, values) }, readings };
 }
 
 /** One measurement per segment. */

@@ -1,23 +1,25 @@
-import type { CueCategory, ScoreParts } from '@formcoach/contract';
+import type { CueCategory, ScoreParts, Verdict } from '@formcoach/contract';
 import { sum } from 'simple-statistics';
 import { clampValue } from '../math/geometry';
 import { getItem, getMedian, getQuantile } from '../math/series';
 import { TRUNK_TILT } from '../measures';
-import type { Check, Movement } from '../movement';
+import type { Movement } from '../movement';
 import { readMetric, readSamples } from '../segmentation/metric';
 import type { RepSegment } from '../segmentation/segment';
-import type { RepTiming } from './timing';
+import { getMargin, type CheckOutcome } from './run-check';
+import { getMovingSec, type RepTiming } from './timing';
 
 export interface MeasuredRep {
   segment: RepSegment;
   timing: RepTiming;
+  verdict: Verdict;
   rangeMetric: number;
-  missedChecks: Check[];
+  outcomes: CheckOutcome[];
 }
 
-const PENALTY_PER_SEVERITY = 10;
+const PENALTY_PER_SEVERITY = 18;
 const TRUNK_NOISE_DEG = 2;
-const PENALTY_PER_TRUNK_DEG = 1.5;
+const PENALTY_PER_TRUNK_DEG = 2.5;
 const MAX_TRUNK_PENALTY = 30;
 const DURATION_NOISE_SEC = 0.07;
 
@@ -25,15 +27,18 @@ function roundPart(value: number): number {
   return Math.round(clampValue(value, 0, 100));
 }
 
-function getCheckPenalty({ missedChecks }: MeasuredRep, category: CueCategory): number {
-  return (
-    PENALTY_PER_SEVERITY *
-    sum(missedChecks.filter((check) => check.category === category).map(({ severity }) => severity))
-  );
+/** 0 with a margin of half a tolerance or more, rising to 1 at two tolerances past the limit. */
+function getShortfall({ check, measurement }: CheckOutcome): number {
+  if (measurement.result === 'unseen') return 0;
+  return clampValue((0.5 - getMargin(measurement) / check.criteria[0].tolerance) / 2.5, 0, 1);
 }
 
-function getMovingSec({ timing }: MeasuredRep): number {
-  return timing.eccentricSec + timing.concentricSec;
+function getCheckPenalty({ outcomes }: MeasuredRep, category: CueCategory): number {
+  const categoryOutcomes = outcomes.filter(({ check }) => check.category === category);
+  return (
+    PENALTY_PER_SEVERITY *
+    sum(categoryOutcomes.map((outcome) => outcome.check.severity * getShortfall(outcome)))
+  );
 }
 
 function readTurnTiltDeg({ segment }: MeasuredRep): number {
@@ -78,32 +83,40 @@ function getUnevenness({
   return Math.min(1, imbalance / Math.max(1, end - start));
 }
 
+/** Relative deviation from `typicalSec`; where there is nothing to compare with, the rep's own unevenness. */
+function getTempoError({ segment, timing }: MeasuredRep, typicalSec: number): number {
+  if (Number.isNaN(typicalSec) || !segment.hasReturned) return getUnevenness(segment) / 2;
+  const movingSec = getMovingSec(timing);
+  const deviationSec = Math.max(0, Math.abs(movingSec - typicalSec) - DURATION_NOISE_SEC);
+  return deviationSec / Math.max(movingSec, typicalSec, DURATION_NOISE_SEC);
+}
+
+function getTrunkPenalty(rep: MeasuredRep, typicalTiltDeg: number): number {
+  const errorDeg = Number.isNaN(typicalTiltDeg)
+    ? getTrunkSwayDeg(rep)
+    : Math.abs(readTurnTiltDeg(rep) - typicalTiltDeg) || 0;
+  return clampValue(PENALTY_PER_TRUNK_DEG * (errorDeg - TRUNK_NOISE_DEG), 0, MAX_TRUNK_PENALTY);
+}
+
+/** The reps that define what is typical of the set: the valid ones if there are two. Empty for a single. */
+function selectReferenceReps(reps: MeasuredRep[]): MeasuredRep[] {
+  const wholeReps = reps.filter(({ segment, verdict }) => segment.hasReturned && verdict !== 'attempt');
+  return (
+    [wholeReps.filter(({ verdict }) => verdict === 'valid'), wholeReps].find(({ length }) => length >= 2) ??
+    []
+  );
+}
+
 /** The four parts of each rep's score, as docs/judging.md defines them. */
 export function calculateScoreParts(reps: MeasuredRep[], movement: Movement): ScoreParts[] {
-  const typicalTiltDeg = getMedian(reps.map(readTurnTiltDeg).filter(Number.isFinite));
-  const typicalSec = getMedian(reps.map(getMovingSec));
+  const referenceReps = selectReferenceReps(reps);
+  const typicalTiltDeg = getMedian(referenceReps.map(readTurnTiltDeg).filter(Number.isFinite));
+  const typicalSec = getMedian(referenceReps.map(({ timing }) => getMovingSec(timing)));
 
-  return reps.map((rep) => {
-    const isSingle = reps.length === 1;
-    const tiltErrorDeg = isSingle
-      ? getTrunkSwayDeg(rep)
-      : Math.abs(readTurnTiltDeg(rep) - typicalTiltDeg) || 0;
-    const trunkPenalty = clampValue(
-      PENALTY_PER_TRUNK_DEG * (tiltErrorDeg - TRUNK_NOISE_DEG),
-      0,
-      MAX_TRUNK_PENALTY,
-    );
-    const tempoError = isSingle
-      ? getUnevenness(rep.segment) / 2
-      : Math.max(0, Math.abs(getMovingSec(rep) - typicalSec) - DURATION_NOISE_SEC) /
-        Math.max(getMovingSec(rep), typicalSec, DURATION_NOISE_SEC);
-    return {
-      range: roundPart(Math.min(100 * rep.rangeMetric, 100 - getCheckPenalty(rep, 'range') / 2)),
-      postureStability: roundPart(100 - trunkPenalty - getCheckPenalty(rep, 'posture')),
-      tempoConsistency: roundPart(100 * (1 - tempoError) - getCheckPenalty(rep, 'tempo')),
-      control: roundPart(
-        100 * (1 - getUnsteadiness(rep.segment, movement)) - getCheckPenalty(rep, 'control'),
-      ),
-    };
-  });
+  return reps.map((rep) => ({
+    range: roundPart(Math.min(100 * rep.rangeMetric, 100 - getCheckPenalty(rep, 'range') / 2)),
+    postureStability: roundPart(100 - getTrunkPenalty(rep, typicalTiltDeg) - getCheckPenalty(rep, 'posture')),
+    tempoConsistency: roundPart(100 * (1 - getTempoError(rep, typicalSec)) - getCheckPenalty(rep, 'tempo')),
+    control: roundPart(100 * (1 - getUnsteadiness(rep.segment, movement)) - getCheckPenalty(rep, 'control')),
+  }));
 }

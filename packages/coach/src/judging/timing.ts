@@ -67,3 +67,11 @@ export function getConcentricSpeed(segment: RepSegment, movement: Movement): num
   );
   return (distance * SAMPLE_RATE_HZ) / Math.max(1, sum(ranges.map(({ first, last }) => last - first)));
 }
+
+/** The rep's duration without its pauses. */
+export function getMovingSec({
+  eccentricSec,
+  concentricSec,
+}: Pick<Rep, 'eccentricSec' | 'concentricSec'>): number {
+  return eccentricSec + concentricSec;
+}

@@ -78,7 +78,7 @@ export const ARM_FORWARD_TILT: Measure = {
   ],
 };
 
-/** The angle between the line through the hands and that through the shoulders, which cancels a tilted phone. */
+/** The angle between the line through the hands and that through the shoulders. */
 export const HAND_TILT: Measure = {
   ...HAND_SEPARATION,
   unit: 'deg',

@@ -57,11 +57,19 @@ function getKeypointName(side: Side, name: JointName): KeypointName {
   return name === 'nose' ? name : (`${side}${name.charAt(0).toUpperCase()}${name.slice(1)}` as KeypointName);
 }
 
+/** The model places joints beyond the frame's edge with a deceptively high confidence. */
+function isInsideFrame({ x, y }: Point): boolean {
+  return Math.min(x, y) >= 0 && Math.max(x, y) <= 1;
+}
+
 export function createSkeleton({ timeMs, keypoints }: PoseFrame, aspectRatio: number): Skeleton {
   const createSide = (side: Side): JointSet =>
     createJointSet((name) => {
       const keypoint = getItem(keypoints, KEYPOINT_INDEX[getKeypointName(side, name)]);
-      return { ...convertToVector(keypoint, aspectRatio), confidence: keypoint.confidence };
+      return {
+        ...convertToVector(keypoint, aspectRatio),
+        confidence: isInsideFrame(keypoint) ? keypoint.confidence : 0,
+      };
     });
   return { timeMs, left: createSide('left'), right: createSide('right') };
 }

@@ -18,7 +18,9 @@ export interface ViewContext {
 
 /** Shoulder width plus hip width, in trunk lengths; about 1.1 from straight ahead. */
 const MAX_SIDE_VIEW_WIDTH = 0.42;
-const MIN_FRONT_VIEW_WIDTH = 0.95;
+const MIN_FRONT_VIEW_WIDTH = 0.8;
+const MIDLINE_SPREAD_WEIGHT = 0.6;
+const MIDLINE_SPREAD_QUANTILE = 0.8;
 const FULL_LENGTH_QUANTILE = 0.85;
 const MIN_VERTICAL_RATIO = 0.75;
 const MIN_TYPICAL_LENGTH_RATIO = 0.75;
@@ -27,10 +29,19 @@ function getApparentWidth({ left, right, trunkLength }: Body): number {
   return (getDistance(left.shoulder, right.shoulder) + getDistance(left.hip, right.hip)) / trunkLength;
 }
 
+/** Horizontal extent of the body's midline, in trunk lengths; near 0 in any pose seen from straight ahead. */
+function getMidlineSpread({ center: { nose, shoulder, hip, knee }, trunkLength }: Body): number {
+  const xValues = [nose, shoulder, hip, knee]
+    .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
+    .map(({ x }) => x);
+  return xValues.length > 0 ? (Math.max(...xValues) - Math.min(...xValues)) / trunkLength : 0;
+}
+
 export function detectView(bodies: Body[]): CameraView {
   const width = getMedian(bodies.map(getApparentWidth));
   if (width <= MAX_SIDE_VIEW_WIDTH) return 'side';
-  return width >= MIN_FRONT_VIEW_WIDTH ? 'front' : 'oblique';
+  const midlineSpread = getQuantile(bodies.map(getMidlineSpread), MIDLINE_SPREAD_QUANTILE);
+  return width - MIDLINE_SPREAD_WEIGHT * midlineSpread >= MIN_FRONT_VIEW_WIDTH ? 'front' : 'oblique';
 }
 
 function getBendVote(from: Joint, vertex: Joint, to: Joint): number {

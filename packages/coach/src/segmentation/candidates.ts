@@ -1,37 +1,44 @@
-import { findMaximumBy, getItem, type IndexRange } from '../math/series';
+import { getItem, type IndexRange } from '../math/series';
 import type { Body } from '../motion/body';
-import { createViewContext } from '../motion/context';
 import { getSampleCount } from '../motion/resample';
-import type { Movement } from '../movement';
+import type { Movement, Position } from '../movement';
 import { findCycles, type Cycle } from './cycles';
 import { satisfiesAll } from './metric';
 import { applyPositionRules, findBasePositions } from './positions';
-import type { Positions, RepSegment } from './segment';
-import type { Signal } from './signal';
+import { createSegment, getAmplitude, getPeakProgress, getRepBodies, type RepSegment } from './segment';
+import { isSignalVisible, type Signal } from './signal';
 
-const MIN_HOLD_MS = 2000;
 const MIN_PEAK_PROGRESS = 0.22;
+const MIN_FULL_PEAK_PROGRESS = 0.65;
 /** A cycle that is further than this fraction along at a run's edge was only partly seen. */
 const MAX_EDGE_FRACTION = 0.45;
+/** The same at the clip's edge, where a standard is judged at that end of the rep. */
+const MAX_JUDGED_EDGE_FRACTION = 0.2;
+const CLIP_EDGE_MS = 200;
+/** For a cycle of full amplitude; anything quicker is a tracking glitch. */
+const MIN_DURATION_MS = { repetition: 450, cyclic: 150, hold: 0 };
+const MIN_VISIBLE_FRACTION = 0.4;
 
-function createSegment(
-  bodies: Body[],
-  { progress, side }: Signal,
-  positions: Positions,
-  hasReturned: boolean,
-): RepSegment {
-  const context = createViewContext(bodies.slice(positions.restStart, positions.restEnd + 1));
-  return { bodies, progress, positions, side, context, hasReturned };
+function isJudgedAt({ standards }: Movement, position: Position): boolean {
+  return standards.some(({ criteria }) => criteria[0].metric.window.includes(position));
 }
 
-function isNearStartPosition(progress: number[], cycle: Cycle, valley: number): boolean {
+/** Whether the outer end of a run's first or last cycle is close enough to the start position. */
+function isEndSeen(
+  progress: number[],
+  cycle: Cycle,
+  end: 'restStart' | 'restEnd',
+  movement: Movement,
+): boolean {
+  const valley = end === 'restStart' ? cycle.valleyBefore : cycle.valleyAfter;
+  const isAtClipEdge = Math.min(valley, progress.length - 1 - valley) <= getSampleCount(CLIP_EDGE_MS);
+  const maxFraction =
+    isAtClipEdge && isJudgedAt(movement, end) ? MAX_JUDGED_EDGE_FRACTION : MAX_EDGE_FRACTION;
   const baseValue = Math.max(
     0,
     Math.min(getItem(progress, cycle.valleyBefore), getItem(progress, cycle.valleyAfter)),
   );
-  return (
-    getItem(progress, valley) - baseValue <= MAX_EDGE_FRACTION * (getItem(progress, cycle.peak) - baseValue)
-  );
+  return getItem(progress, valley) - baseValue <= maxFraction * (getItem(progress, cycle.peak) - baseValue);
 }
 
 function findRunCandidates(
@@ -42,43 +49,29 @@ function findRunCandidates(
 ): RepSegment[] {
   const { progress } = signal;
   return findCycles(progress, run, movement.resetFraction).flatMap((cycle, order, cycles) => {
-    const isStartSeen = order > 0 || isNearStartPosition(progress, cycle, cycle.valleyBefore);
+    const isStartSeen = order > 0 || isEndSeen(progress, cycle, 'restStart', movement);
     if (!isStartSeen || getItem(progress, cycle.peak) < MIN_PEAK_PROGRESS) return [];
-    const hasReturned = order < cycles.length - 1 || isNearStartPosition(progress, cycle, cycle.valleyAfter);
+    const hasReturned = order < cycles.length - 1 || isEndSeen(progress, cycle, 'restEnd', movement);
     const positions = findBasePositions(progress, cycle, run, movement.maxRestMs);
     return [applyPositionRules(createSegment(bodies, signal, positions, hasReturned), movement.positions)];
   });
 }
 
-function createHoldCandidate(bodies: Body[], signal: Signal, { first, last }: IndexRange): RepSegment {
-  const turn = Math.round((first + last) / 2);
-  const positions = {
-    restStart: first,
-    start: first,
-    outbound: first,
-    arrival: first,
-    turn,
-    departure: last,
-    inbound: last,
-    end: last,
-    restEnd: last,
-  };
-  return createSegment(bodies, signal, positions, true);
+function isWellTracked(segment: RepSegment, movement: Movement): boolean {
+  const repBodies = getRepBodies([segment]);
+  const visibleCount = repBodies.filter((body) => isSignalVisible(body, movement, segment.side)).length;
+  const minSampleCount = Math.min(1, getAmplitude(segment)) * getSampleCount(MIN_DURATION_MS[movement.kind]);
+  return repBodies.length >= minSampleCount && visibleCount >= MIN_VISIBLE_FRACTION * repBodies.length;
 }
 
-/** The longest stretch in the hold's posture. */
-export function findHold(bodies: Body[], signal: Signal, movement: Movement): RepSegment[] {
-  const candidates = signal.runs
-    .filter(({ first, last }) => last - first >= getSampleCount(MIN_HOLD_MS))
-    .map((run) => createHoldCandidate(bodies, signal, run))
-    .filter((segment) => satisfiesAll(movement.requirements, segment));
-  const longest = findMaximumBy(candidates, ({ positions }) => positions.end - positions.start);
-  return longest ? [longest] : [];
+function meetsRequirements(segment: RepSegment, { requirements, partialRequirements }: Movement): boolean {
+  const isFull = getPeakProgress(segment) >= MIN_FULL_PEAK_PROGRESS;
+  return satisfiesAll(requirements, segment) && (isFull || satisfiesAll(partialRequirements, segment));
 }
 
 /** Every cycle of the signal that could be a rep when seen on its own. */
 export function findCandidates(bodies: Body[], signal: Signal, movement: Movement): RepSegment[] {
   return signal.runs
     .flatMap((run) => findRunCandidates(bodies, signal, run, movement))
-    .filter((segment) => satisfiesAll(movement.requirements, segment));
+    .filter((segment) => isWellTracked(segment, movement) && meetsRequirements(segment, movement));
 }

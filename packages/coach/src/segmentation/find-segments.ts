@@ -1,7 +1,10 @@
 import { clampValue } from '../math/geometry';
+import { getItem } from '../math/series';
 import type { Body } from '../motion/body';
+import { createViewContext, type ViewContext } from '../motion/context';
 import type { Movement } from '../movement';
-import { findCandidates, findHold } from './candidates';
+import { findCandidates } from './candidates';
+import { findHold } from './hold';
 import type { RepSegment } from './segment';
 import { filterByConsistency } from './set-consistency';
 import { filterUnreturnedCycles } from './unreturned-cycles';
@@ -22,12 +25,25 @@ function removeOverlaps(segments: RepSegment[]): RepSegment[] {
   });
 }
 
-/** The set's reps in time order, not yet judged. */
-export function findSegments(bodies: Body[], movement: Movement): RepSegment[] {
-  if (movement.kind === 'hold')
-    return findOnWorkingSides(bodies, movement, (signal) => findHold(bodies, signal, movement));
-  const candidates = findOnWorkingSides(bodies, movement, (signal) =>
+function findReps(bodies: Body[], movement: Movement, context: ViewContext): RepSegment[] {
+  const candidates = findOnWorkingSides(bodies, movement, context, (signal) =>
     findCandidates(bodies, signal, movement),
   );
-  return removeOverlaps(filterByConsistency(filterUnreturnedCycles(candidates, movement)));
+  return filterByConsistency(filterUnreturnedCycles(candidates, movement));
+}
+
+/** The set's reps in time order, not yet judged. */
+export function findSegments(bodies: Body[], movement: Movement): RepSegment[] {
+  const clipContext = createViewContext(bodies);
+  if (movement.kind === 'hold')
+    return findOnWorkingSides(bodies, movement, clipContext, (signal) => findHold(bodies, signal, movement));
+
+  // A walk-in shows the athlete from another side and distance, so a second pass calibrates on the set alone.
+  const roughSegments = findReps(bodies, movement, clipContext);
+  if (roughSegments.length === 0) return [];
+  const setBodies = bodies.slice(
+    getItem(roughSegments, 0).positions.restStart,
+    getItem(roughSegments, -1).positions.restEnd + 1,
+  );
+  return removeOverlaps(findReps(bodies, movement, createViewContext(setBodies)));
 }

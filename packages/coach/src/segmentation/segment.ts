@@ -1,8 +1,10 @@
 import type { WorkingSide } from '../measures/measure';
 import type { Body } from '../motion/body';
-import type { ViewContext } from '../motion/context';
+import { createViewContext, type ViewContext } from '../motion/context';
 import type { BasePosition, ExtraPosition, Position, Window } from '../movement';
 import { getItem, type IndexRange } from '../math/series';
+
+import type { Signal } from './signal';
 
 /** Sample index of each position. */
 export type Positions = Record<BasePosition, number> & Partial<Record<ExtraPosition, number>>;
@@ -16,6 +18,21 @@ export interface RepSegment {
   context: ViewContext;
   /** False if the athlete did not come back from the far position while in view. */
   hasReturned: boolean;
+}
+
+export function createSegment(
+  bodies: Body[],
+  { progress, side }: Signal,
+  positions: Positions,
+  hasReturned: boolean,
+): RepSegment {
+  const context = createViewContext(bodies.slice(positions.restStart, positions.restEnd + 1));
+  return { bodies, progress, positions, side, context, hasReturned };
+}
+
+/** The samples within the given reps, without the time before, between and after them. */
+export function getRepBodies(segments: RepSegment[]): Body[] {
+  return segments.flatMap(({ bodies, positions }) => bodies.slice(positions.start, positions.end + 1));
 }
 
 export function getPeakProgress({ progress, positions }: RepSegment): number {

@@ -1,12 +1,11 @@
-import { rootMeanSquare, sum } from 'simple-statistics';
-import { findMaximumBy, getItem, getMedian, getQuantile, scanToIndex } from '../math/series';
-import { MIN_CONFIDENCE, type Body, type JointName } from '../motion/body';
+import { sum } from 'simple-statistics';
+import { findMaximumBy, getItem, getMedian, getQuantile } from '../math/series';
 import { getSampleCount } from '../motion/resample';
-import { getAmplitude, getPeakProgress, type RepSegment } from './segment';
+import { getPathDistance } from './pose-distance';
+import { getAmplitude, type RepSegment } from './segment';
 
 // The reps of a set resemble each other; walking in, setting up and putting weights down do not.
 
-const COMPARED_JOINTS: JointName[] = ['elbow', 'wrist', 'hip', 'knee', 'ankle'];
 /** With no cycle this large, the clip holds no set. */
 const MIN_SET_AMPLITUDE = 0.35;
 /** Fractions of the set's typical amplitude. */
@@ -16,42 +15,10 @@ const MIN_PARTIAL_AMPLITUDE_RATIO = 0.2;
 const MAX_PARTIAL_POSE_DISTANCE = 0.25;
 const MAX_FULL_POSE_DISTANCE = 0.35;
 const MAX_PARTIAL_DISPLACEMENT = 0.7;
+const MAX_PARTIAL_SCALE_CHANGE = 0.25;
 const MAX_POSE_DISTANCE_RATIO = 3;
 const MAX_PARTIAL_GAP_MS = 6000;
 const MIN_PARTIAL_DURATION_RATIO = 0.22;
-
-/** Compares joint heights relative to the shoulders, which do not depend on the camera's azimuth. */
-function getPoseDistance(first: Body, second: Body): number {
-  const getHeight = ({ center, trunkLength }: Body, name: JointName): number =>
-    (center[name].y - center.shoulder.y) / trunkLength;
-  const differences = COMPARED_JOINTS.filter(
-    (name) => Math.min(first.center[name].confidence, second.center[name].confidence) >= MIN_CONFIDENCE,
-  ).map((name) => getHeight(first, name) - getHeight(second, name));
-  return differences.length > 0 ? rootMeanSquare(differences) : 0;
-}
-
-/** Mean distance between a cycle's key poses and the reference's poses at the same progress. */
-function getPathDistance(segment: RepSegment, reference: RepSegment): number {
-  const distances = (['start', 'outbound', 'arrival', 'departure', 'inbound', 'end'] as const).map(
-    (position, order) => {
-      const index = segment.positions[position];
-      const { start, arrival, departure, end } = reference.positions;
-      const [from, to] = order < 3 ? [start, arrival] : [end, departure];
-      const referenceIndex = scanToIndex(
-        reference.progress,
-        from,
-        to,
-        (value) => value >= getItem(segment.progress, index),
-      );
-      return Math.min(
-        ...[referenceIndex, reference.positions[position]].map((other) =>
-          getPoseDistance(getItem(segment.bodies, index), getItem(reference.bodies, other)),
-        ),
-      );
-    },
-  );
-  return rootMeanSquare(distances);
-}
 
 function getGapSampleCount(first: RepSegment, second: RepSegment): number {
   return Math.max(first.positions.start - second.positions.end, second.positions.start - first.positions.end);
@@ -61,12 +28,14 @@ function getDurationSampleCount({ positions }: RepSegment): number {
   return positions.end - positions.start - (positions.departure - positions.arrival);
 }
 
-function getHipDisplacement(first: RepSegment, second: RepSegment): number {
-  const [firstBody, secondBody] = [
-    getItem(first.bodies, first.positions.start),
-    getItem(second.bodies, second.positions.start),
-  ];
-  return Math.abs(firstBody.center.hip.x - secondBody.center.hip.x) / secondBody.trunkLength;
+function isAtSameLocation(first: RepSegment, second: RepSegment): boolean {
+  const firstBody = getItem(first.bodies, first.positions.start);
+  const secondBody = getItem(second.bodies, second.positions.start);
+  return (
+    Math.abs(firstBody.center.hip.x - secondBody.center.hip.x) <=
+      MAX_PARTIAL_DISPLACEMENT * secondBody.trunkLength &&
+    Math.abs(firstBody.trunkLength / secondBody.trunkLength - 1) <= MAX_PARTIAL_SCALE_CHANGE
+  );
 }
 
 function dropDissimilarCycles(segments: RepSegment[]): RepSegment[] {
@@ -90,7 +59,7 @@ function isPartialRep(segment: RepSegment, fullReps: RepSegment[]): boolean {
     getAmplitude(segment) >= MIN_PARTIAL_AMPLITUDE_RATIO * getAmplitude(nearest) &&
     getDurationSampleCount(segment) >= MIN_PARTIAL_DURATION_RATIO * getDurationSampleCount(nearest) &&
     getGapSampleCount(segment, nearest) <= getSampleCount(MAX_PARTIAL_GAP_MS) &&
-    getHipDisplacement(segment, nearest) <= MAX_PARTIAL_DISPLACEMENT &&
+    isAtSameLocation(segment, nearest) &&
     getPathDistance(segment, nearest) <= MAX_PARTIAL_POSE_DISTANCE
   );
 }

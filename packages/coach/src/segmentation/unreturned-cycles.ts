@@ -1,13 +1,16 @@
-import { getMedian } from '../math/series';
+import { getItem, getMedian } from '../math/series';
 import { getSampleCount } from '../motion/resample';
 import type { Movement } from '../movement';
+import { getPoseDistance } from './pose-distance';
 import { getPeakProgress, type RepSegment } from './segment';
 
 const MIN_PEAK_PROGRESS = 0.7;
 /** Time at the far position which shows that the athlete arrived there before the clip ended. */
 const MIN_ARRIVED_MS = 200;
 const MIN_STUCK_MS = 1500;
+const MIN_STUCK_FRACTION = 0.85;
 const MAX_PEAK_DIFFERENCE = 0.08;
+const MAX_POSE_DISTANCE = 0.09;
 const MIN_RISE_TIME_RATIO = 0.8;
 /** Lifting again takes a new set-up, while standing up follows the lowering at once. */
 const MIN_SETUP_MS = 700;
@@ -23,7 +26,19 @@ function repeatsEarlierReps(segment: RepSegment, earlierSegments: RepSegment[]):
     segment.positions.start - previous.positions.end >= getSampleCount(MIN_SETUP_MS) &&
     Math.abs(getPeakProgress(segment) - getMedian(earlierSegments.map(getPeakProgress))) <=
       MAX_PEAK_DIFFERENCE &&
+    getPoseDistance(
+      getItem(segment.bodies, segment.positions.turn),
+      getItem(previous.bodies, previous.positions.turn),
+    ) <= MAX_POSE_DISTANCE &&
     getRiseSampleCount(segment) >= MIN_RISE_TIME_RATIO * getMedian(earlierSegments.map(getRiseSampleCount))
+  );
+}
+
+/** As opposed to a rep that the clip's end cuts on its way back. */
+function isStuck({ progress, positions: { arrival, restEnd } }: RepSegment): boolean {
+  return (
+    restEnd - arrival >= getSampleCount(MIN_STUCK_MS) &&
+    getItem(progress, restEnd) >= MIN_STUCK_FRACTION * getItem(progress, arrival)
   );
 }
 
@@ -32,9 +47,9 @@ export function filterUnreturnedCycles(segments: RepSegment[], { unreturnedCycle
   return segments.filter((segment, order) => {
     if (segment.hasReturned) return true;
     if (unreturnedCycle === 'none' || getPeakProgress(segment) < MIN_PEAK_PROGRESS) return false;
-    const staySampleCount = segment.positions.restEnd - segment.positions.arrival;
-    if (unreturnedCycle === 'attempt') return staySampleCount >= getSampleCount(MIN_STUCK_MS);
-    if (staySampleCount < getSampleCount(MIN_ARRIVED_MS)) return false;
+
+    if (unreturnedCycle === 'attempt') return isStuck(segment);
+    if (segment.positions.restEnd - segment.positions.arrival < getSampleCount(MIN_ARRIVED_MS)) return false;
     return unreturnedCycle === 'rep' || repeatsEarlierReps(segment, segments.slice(0, order));
   });
 }

@@ -2,7 +2,7 @@ import { sampleCorrelation, standardDeviation } from 'simple-statistics';
 import { getItem } from '../math/series';
 import { getMeasureConfidence } from '../measures/measure';
 import type { Body } from '../motion/body';
-import { createViewContext } from '../motion/context';
+import type { ViewContext } from '../motion/context';
 import type { Movement } from '../movement';
 import { getAmplitude, type RepSegment } from './segment';
 import { createSignal, type Signal } from './signal';
@@ -38,9 +38,9 @@ function dropSimultaneousCycles(segments: RepSegment[], { signal }: Movement): R
 export function findOnWorkingSides(
   bodies: Body[],
   movement: Movement,
+  context: ViewContext,
   findInSignal: (signal: Signal) => RepSegment[],
 ): RepSegment[] {
-  const context = createViewContext(bodies);
   if (movement.canBeUnilateral) {
     const left = createSignal(bodies, movement, 'left', context);
     const right = createSignal(bodies, movement, 'right', context);

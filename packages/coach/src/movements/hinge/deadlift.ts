@@ -1,6 +1,8 @@
 import {
   AROUND_TURN,
+  AT_START,
   SIDE_OR_OBLIQUE_VIEW,
+  SIDE_VIEW,
   WAY_OUT,
   createBarDriftFault,
   createConcentricFirstPhases,
@@ -61,6 +63,20 @@ export const DEADLIFT = defineMovement({
       ['start', 'outbound'],
       'Push the floor away, and let your chest and hips rise together.',
     ),
+    {
+      id: 'hipsTooHigh',
+      label: 'Start position',
+      category: 'posture',
+      severity: 2,
+      criteria: [
+        requireAtMost(82, createMetric('median', TRUNK_TILT, AT_START), { tolerance: 6, views: SIDE_VIEW }),
+      ],
+      missed: {
+        title: 'Start with your chest higher',
+        finding: 'started with the trunk {measured} from upright, the shoulders no higher than the hips',
+        cue: 'Bend your knees and lift your chest before the weight leaves the floor.',
+      },
+    },
     createLeanBackFault(20, AROUND_TURN, 'Finish tall with your glutes; don’t lean back past upright.'),
     {
       id: 'armsBend',

@@ -3,6 +3,7 @@ import {
   AROUND_TURN,
   AT_TURN,
   FEET_PLANTED,
+  FEET_STILL,
   SIDE_OR_OBLIQUE_VIEW,
   SIDE_VIEW,
   TO_TURN,
@@ -44,6 +45,7 @@ export const ROMANIAN_DEADLIFT = defineMovement({
   testedOnRealFootage: true,
   signal: [{ measure: TRUNK_TILT, start: 8, target: 70 }],
   requirements: FEET_PLANTED,
+  partialRequirements: FEET_STILL,
   range: createRangeToStandard(DEPTH, 0),
   phases: createEccentricFirstPhases('hinge', 'stand'),
   standards: [DEPTH, { ...createHipExtensionStandard(AFTER_REP), severity: 4 }],
@@ -90,6 +92,7 @@ export const SINGLE_LEG_DEADLIFT = defineMovement({
   ...ROMANIAN_DEADLIFT,
   testedOnRealFootage: false,
   requirements: [],
+  partialRequirements: [],
   standards: [
     DEPTH,
     {

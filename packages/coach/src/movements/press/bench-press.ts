@@ -30,7 +30,12 @@ const DEPTH: Standard = {
   requirement: 'Weight lowered to the chest',
   category: 'range',
   severity: 5,
-  criteria: [requireAtMost(50, createMetric('min', WRIST_OVER_SHOULDER, AROUND_TURN), { tolerance: 10 })],
+  criteria: [
+    requireAtMost(50, createMetric('min', WRIST_OVER_SHOULDER, AROUND_TURN), {
+      tolerance: 10,
+      allowanceFromBest: 18,
+    }),
+  ],
   missed: {
     title: 'Reach full depth',
     finding: 'turned around about {margin} of an arm’s length too high',
@@ -52,6 +57,8 @@ export const BENCH_PRESS = defineMovement({
     { measure: TRUNK_TILT, min: 25 },
     { measure: WRIST_OVER_ELBOW, min: 0 },
   ],
+  // Unracking and re-gripping move the elbows while the weight stays level.
+  partialRequirements: [{ metric: createMetric('fall', WRIST_OVER_SHOULDER, TO_TURN), min: 14 }],
   unreturnedCycle: 'attempt',
   range: createRangeToStandard(DEPTH, 110),
   phases: createEccentricFirstPhases('lowering', 'press'),

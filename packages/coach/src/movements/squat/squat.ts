@@ -3,6 +3,7 @@ import {
   AROUND_TURN,
   AT_TURN,
   FEET_PLANTED,
+  FEET_STILL,
   LOST_BALANCE,
   NOT_INVERTED,
   PAUSE_STANDARD,
@@ -42,9 +43,10 @@ export const SQUAT = defineMovement({
   posture: [NOT_INVERTED],
   requirements: [
     ...FEET_PLANTED,
-    { metric: createMetric('max', SHALLOWER_THIGH_DEPTH, AT_TURN), min: 22 },
+    { metric: createMetric('max', SHALLOWER_THIGH_DEPTH, AT_TURN), min: 18 },
     { metric: createMetric('median', KNEE_HEIGHT_DIFFERENCE, AT_TURN), max: 45 },
   ],
+  partialRequirements: FEET_STILL,
   unreturnedCycle: 'attempt',
   range: {
     metric: createMetric('max', THIGH_ELEVATION, AROUND_TURN),
