@@ -113,3 +113,17 @@ test('an unknown format is rejected', async () => {
   const user = await server.createUser();
   expectError(await user.get('/api/export?format=xlsx'), 400, 'invalid_request');
 });
+
+test.each(['identity', 'gzip', 'br'])(
+  'a failure during a download with encoding %s does not look like a complete file',
+  async (encoding) => {
+    const { user } = await createEditedSet();
+    await user.createSession({ recordedAt: '2026-01-01T00:00:00.000Z' });
+    await server.queryRows(`update reports set analysis = '{}'`);
+    const isComplete = await user.get('/api/export?format=csv', { 'accept-encoding': encoding }).then(
+      (response) => response.status === 200,
+      () => false,
+    );
+    expect(isComplete).toBe(false);
+  },
+);
