@@ -18,6 +18,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     // The service worker downloads the whole app into each new context. Tests of an offline start allow it.
     serviceWorkers: 'block',
+    // Saves the server from compressing the bundle and CanvasKit again for each test.
+    extraHTTPHeaders: { 'x-no-compression': '1' },
   },
   // E2E_APP_URL selects a running `npm run dev` instead.
   webServer: process.env.E2E_APP_URL

@@ -17,6 +17,21 @@ const NO_BACKGROUND_NETWORKING_ARGS = [
   '--no-first-run',
 ];
 
+/** Chromium reads only the last --disable-features, so this repeats the entries of Playwright's that apply here. */
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  // Each context would otherwise spend over a second of CPU time on its address bar.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 function findChromiumPath(): string {
   const configuredPath = process.env.CHROMIUM_PATH;
   for (const candidate of configuredPath ? [configuredPath] : CHROMIUM_CANDIDATES) {
@@ -32,5 +47,8 @@ function findChromiumPath(): string {
 
 /** Returns Playwright launch options for the Chromium that is installed on this system. */
 export function getChromiumLaunchOptions(): { executablePath: string; args: string[] } {
-  return { executablePath: findChromiumPath(), args: [...NO_BACKGROUND_NETWORKING_ARGS] };
+  return {
+    executablePath: findChromiumPath(),
+    args: [...NO_BACKGROUND_NETWORKING_ARGS, `--disable-features=${DISABLED_FEATURES.join(',')}`],
+  };
 }
