@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { createPoseEstimator, type PoseEstimator } from '@formcoach/vision';
 import { analyzeClip } from './analyze-clip';
@@ -9,7 +10,7 @@ import type { VisionCacheOptions } from './vision-cache';
 let estimatorPromise: Promise<PoseEstimator> | undefined;
 const cacheOptions: VisionCacheOptions = {
   cacheDirectory: fileURLToPath(new URL('../../.cache/eval', import.meta.url)),
-  getEstimator: () => (estimatorPromise ??= createPoseEstimator()),
+  getEstimator: () => (estimatorPromise ??= createPoseEstimator({ threadCount: availableParallelism() })),
 };
 
 const command = createEvalCommand((clips, outputDirectory) =>

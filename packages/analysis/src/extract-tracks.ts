@@ -8,6 +8,7 @@ import {
 import { encodePoseTrack, type Exercise, type PoseTrack, type TimedPoint } from '@formcoach/contract';
 import {
   getSampleTimes,
+  getStepOptions,
   type PassOptions,
   type PoseEstimator,
   roundPoseTrack,
@@ -19,8 +20,8 @@ import {
 import { STORED_TRACKS_FORMAT_VERSION, type StoredTracks } from './stored-tracks';
 
 /** Overall progress at the end of each pass, from its typical share of the time. */
-const PEOPLE_PROGRESS = 0.2;
-const BASE_POSES_PROGRESS = 0.75;
+const PEOPLE_PROGRESS = 0.15;
+const BASE_POSES_PROGRESS = 0.8;
 const REFINED_POSES_PROGRESS = 0.95;
 
 export interface TrackRequest extends PassOptions {
@@ -37,12 +38,7 @@ export async function extractTracks(
   plateTracker: typeof trackPlate = trackPlate,
 ): Promise<StoredTracks> {
   const { video, exercise, athletePoint, signal, onProgress } = request;
-  const getPassOptions = (start: number, end: number): PassOptions => ({
-    signal,
-    onProgress: (fraction) => onProgress?.(start + (end - start) * fraction),
-  });
-
-  const people = await estimator.findPeople(video, getPassOptions(0, PEOPLE_PROGRESS));
+  const people = await estimator.findPeople(video, getStepOptions(request, 0, PEOPLE_PROGRESS));
   const athlete = selectAthlete(people, exercise, athletePoint);
 
   async function addPoses(track: PoseTrack, timesMs: number[], options: PassOptions): Promise<PoseTrack> {
@@ -56,12 +52,12 @@ export async function extractTracks(
   const baseTrack = await addPoses(
     { ...athlete, frames: [] },
     getSampleTimes(video, getSampleRateHz(exercise)),
-    getPassOptions(PEOPLE_PROGRESS, BASE_POSES_PROGRESS),
+    getStepOptions(request, PEOPLE_PROGRESS, BASE_POSES_PROGRESS),
   );
   const poseTrack = await addPoses(
     baseTrack,
     planRefinementTimes(baseTrack, exercise),
-    getPassOptions(BASE_POSES_PROGRESS, REFINED_POSES_PROGRESS),
+    getStepOptions(request, BASE_POSES_PROGRESS, REFINED_POSES_PROGRESS),
   );
   const plateTrack = await plateTracker(video, poseTrack, planPlateIntervals(poseTrack, exercise), {
     signal,

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ANALYZER_VERSION } from '@formcoach/coach';
 import { decodePoseTrack, type EncodedPoseTrack, type Exercise, type TimedPoint } from '@formcoach/contract';
-import { type PoseEstimator, TRACKER_VERSION } from '@formcoach/vision';
+import type { PoseEstimator } from '@formcoach/vision';
 
 export const STORED_TRACKS_FORMAT_VERSION = 1;
 
@@ -20,14 +20,13 @@ export interface StoredTracks {
   plateTrack: TimedPoint[];
 }
 
-/** Whether extracting the tracks again would reproduce `tracks`. */
+/** Whether the coach would request the same person and times as it did for `tracks`. */
 export function areTracksCurrent(
   tracks: StoredTracks,
   exercise: Exercise,
   athletePoint?: TimedPoint,
 ): boolean {
   return (
-    tracks.trackerVersion === TRACKER_VERSION &&
     tracks.analyzerVersion === ANALYZER_VERSION &&
     tracks.exerciseId === exercise.id &&
     isDeepStrictEqual(tracks.athletePoint, athletePoint ?? null)
@@ -35,8 +34,7 @@ export function areTracksCurrent(
 }
 
 /** Returns an estimator that answers from `tracks`, and runs `estimator` only for poses that they lack. */
-export function reuseStoredPoses(estimator: PoseEstimator, tracks?: StoredTracks): PoseEstimator {
-  if (tracks?.trackerVersion !== TRACKER_VERSION) return estimator;
+export function reuseStoredPoses(estimator: PoseEstimator, tracks: StoredTracks): PoseEstimator {
   const people = tracks.people.map(decodePoseTrack);
   const storedFrames = new Map(
     decodePoseTrack(tracks.poseTrack).frames.map((frame) => [frame.timeMs, frame]),

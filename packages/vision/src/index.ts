@@ -1,6 +1,7 @@
 export { decodeFrames, type VideoFrame } from './frames/decode-frames';
 export { findFrameIndexes, getSampleTimes, snapToFrameTimes } from './frames/frame-times';
-export type { PassOptions } from './frames/map-frames';
+export { getStepOptions, type PassOptions } from './frames/pass-options';
+export { runWithVideoProxy } from './frames/video-proxy';
 export * from './media';
 export { trackPlate } from './plate';
 export {

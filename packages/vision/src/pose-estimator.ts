@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import type { PoseFrame, PoseTrack } from '@formcoach/contract';
-import type { PassOptions } from './frames/map-frames';
+import type { PassOptions } from './frames/pass-options';
 import type { VideoInfo } from './media';
 import { createInferencePool } from './model/inference-pool';
 import { getBundledModelDirectory } from './model/model-files';
@@ -8,10 +8,10 @@ import { findPeople } from './people/find-people';
 import { estimatePoses } from './poses/estimate-poses';
 
 /** Increment with any change that alters poses: it invalidates stored and cached tracks. */
-export const TRACKER_VERSION = 2;
+export const TRACKER_VERSION = 3;
 
-/** Each thread holds its own copy of both models. */
-const MAX_DEFAULT_THREAD_COUNT = 4;
+/** Each thread takes about 150 MB. Further cores are used by FFmpeg and the main thread. */
+const MAX_DEFAULT_THREAD_COUNT = 2;
 
 export interface PoseEstimator {
   /** Returns a sparse, coarse track for each person in the video, the most prominent first. */
@@ -31,7 +31,7 @@ export interface PoseEstimator {
 }
 
 export interface PoseEstimatorOptions {
-  /** Defaults to the core count, up to 4. Poses are identical for any value. */
+  /** Defaults to the core count, up to 2. Poses are identical for any value. */
   threadCount?: number;
   /** Holds `movenet-{thunder,multipose}.{json,bin}`. Defaults to the npm package that ships them. */
   modelDirectory?: string;

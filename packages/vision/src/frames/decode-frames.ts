@@ -1,10 +1,9 @@
-import { buildPictureFilters, type FrameSize, streamRawFrames, type VideoInfo } from '../media';
+import { buildPictureFilters, type FrameSize, streamRawFrames } from '../media';
 import { getFrameTimeMs } from './frame-times';
+import { buildProxyFilters, getProxySize, type ProxiedVideo } from './video-proxy';
 
 /** FFmpeg's expression parser limits recursion depth, and each term of a sum is one level. */
 const MAX_SUM_TERM_COUNT = 16;
-/** Above the pixel rate of 720p60, a single decoder thread cannot keep the inference threads busy. */
-const MAX_SINGLE_THREAD_PIXEL_RATE = 1280 * 720 * 61;
 
 /** An upright RGB frame with square pixels. */
 export interface VideoFrame extends FrameSize {
@@ -14,24 +13,23 @@ export interface VideoFrame extends FrameSize {
 
 /** Streams the frames at `frameIndexes`, which must be ascending and distinct. */
 export async function* decodeFrames(
-  video: VideoInfo,
+  video: ProxiedVideo,
   frameIndexes: number[],
   size: FrameSize,
   signal?: AbortSignal,
 ): AsyncGenerator<VideoFrame> {
   if (frameIndexes.length === 0) return;
+  const source = selectSource(video, size);
   const filters = [
     `select='${buildSelectExpression(frameIndexes)}'`,
-    ...buildPictureFilters(video, size, 'yuv420p'),
+    ...source.filters,
     // A separate conversion without scaling takes FFmpeg's SIMD path.
     'format=rgb24',
   ];
-  const pixelRate = video.widthPx * video.heightPx * video.frameRate;
-  const threadCount = pixelRate > MAX_SINGLE_THREAD_PIXEL_RATE ? 2 : 1;
   const job = {
-    inputPath: video.path,
+    inputPath: source.path,
     // Reinitializing the filters at a resolution change would reset the frame counter.
-    inputArgs: ['-threads', String(threadCount), '-filter_threads', '1', '-reinit_filter', '0'],
+    inputArgs: ['-threads', '2', '-filter_threads', '1', '-reinit_filter', '0'],
     outputArgs: [
       ['-vf', filters.join(',')],
       ['-fps_mode', 'passthrough', '-frames:v', String(frameIndexes.length)],
@@ -43,6 +41,18 @@ export async function* decodeFrames(
   for await (const pixels of streamRawFrames(job, size.widthPx * size.heightPx * 3)) {
     yield { ...size, timeMs: getFrameTimeMs(video, pendingIndexes.next().value ?? NaN), pixels };
   }
+}
+
+/** Returns the file to read, and the filters that produce yuv420p frames of `size` from it. */
+function selectSource(video: ProxiedVideo, size: FrameSize): { path: string; filters: string[] } {
+  if (size.widthPx > getProxySize(video).widthPx) {
+    return { path: video.path, filters: buildPictureFilters(video, size, 'yuv420p') };
+  }
+  const filters = buildPictureFilters({ isHdr: false }, size, 'yuv420p');
+  // Without a proxy, the same two scaling steps give the same pixels.
+  return video.proxyPath
+    ? { path: video.proxyPath, filters }
+    : { path: video.path, filters: [...buildProxyFilters(video), ...filters] };
 }
 
 /** Builds a binary search over the frame counter `n`. */

@@ -2,12 +2,7 @@ import pMap from 'p-map';
 import type { FrameSize, VideoInfo } from '../media';
 import { decodeFrames, type VideoFrame } from './decode-frames';
 import { findFrameIndexes } from './frame-times';
-
-export interface PassOptions {
-  signal?: AbortSignal;
-  /** Receives the completed fraction, in (0, 1]. */
-  onProgress?: (fraction: number) => void;
-}
+import type { PassOptions } from './pass-options';
 
 interface FramePass extends PassOptions {
   video: VideoInfo;

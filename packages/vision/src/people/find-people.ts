@@ -1,8 +1,10 @@
 import type { PoseTrack } from '@formcoach/contract';
 import { getSampleTimes } from '../frames/frame-times';
-import { mapFrames, type PassOptions } from '../frames/map-frames';
+import { mapFrames } from '../frames/map-frames';
+import type { PassOptions } from '../frames/pass-options';
+import { getProxySize } from '../frames/video-proxy';
 import { convertToNormalized, getMedianBodyLength } from '../keypoints';
-import { fitFrameSize, type FrameSize, type VideoInfo } from '../media';
+import type { FrameSize, VideoInfo } from '../media';
 import type { InferencePool } from '../model/inference-pool';
 import { roundPoseTrack } from '../round-pose-track';
 import { detectPeople } from './detect-people';
@@ -10,7 +12,6 @@ import { identifyPeople } from './identify-people';
 import type { Tracklet } from './tracklet';
 
 const DETECTION_RATE_HZ = 2;
-const FRAME_LONG_SIDE_PX = 640;
 const COARSE_INPUT_PIXEL_COUNT = 256 * 160;
 const FINE_INPUT_PIXEL_COUNT = 512 * 320;
 /** Body length as a fraction of the frame's long side, below which the coarse input is unreliable. */
@@ -23,7 +24,7 @@ export async function findPeople(
   video: VideoInfo,
   options: PassOptions,
 ): Promise<PoseTrack[]> {
-  const frameSize = fitFrameSize(video, { maxLongSidePx: FRAME_LONG_SIDE_PX });
+  const frameSize = getProxySize(video);
   const pass = {
     video,
     frameSize,

@@ -1,16 +1,16 @@
 import { KEYPOINT_NAMES, type PoseFrame, type PoseTrack } from '@formcoach/contract';
-import { mapFrames, type PassOptions } from '../frames/map-frames';
+import { mapFrames } from '../frames/map-frames';
+import type { PassOptions } from '../frames/pass-options';
+import { getProxySize } from '../frames/video-proxy';
 import { convertToNormalized, convertToPixels, getMedianBodyLength } from '../keypoints';
-import { clamp } from '../math';
 import { fitFrameSize, type FrameSize, type VideoInfo } from '../media';
 import type { InferencePool } from '../model/inference-pool';
 import { estimatePose } from './estimate-pose';
 import { locatePerson } from './locate-person';
 
-/** Frames are decoded at the size that gives the body about as many pixels as Thunder's input has for it. */
-const TARGET_BODY_LENGTH_PX = 240;
-const MIN_FRAME_LONG_SIDE_PX = 512;
-const MAX_FRAME_LONG_SIDE_PX = 1280;
+/** A body that is shorter in the proxy is read from the original, which has more detail. */
+const MIN_PROXY_BODY_LENGTH_PX = 150;
+const DETAILED_LONG_SIDE_PX = 1280;
 
 /** Implements `PoseEstimator.estimatePoses`. */
 export async function estimatePoses(
@@ -35,14 +35,9 @@ export async function estimatePoses(
 }
 
 function chooseFrameSize(video: VideoInfo, person: PoseTrack): FrameSize {
-  const bodyFraction =
-    getMedianBodyLength(getPixelFrames(person, video)) / Math.max(video.widthPx, video.heightPx);
-  const maxLongSidePx = clamp(
-    TARGET_BODY_LENGTH_PX / bodyFraction,
-    MIN_FRAME_LONG_SIDE_PX,
-    MAX_FRAME_LONG_SIDE_PX,
-  );
-  return fitFrameSize(video, { maxLongSidePx });
+  const proxySize = getProxySize(video);
+  const isSmall = getMedianBodyLength(getPixelFrames(person, proxySize)) < MIN_PROXY_BODY_LENGTH_PX;
+  return isSmall ? fitFrameSize(video, { maxLongSidePx: DETAILED_LONG_SIDE_PX }) : proxySize;
 }
 
 function getPixelFrames({ frames }: PoseTrack, frameSize: FrameSize): PoseFrame[] {
