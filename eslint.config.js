@@ -8,7 +8,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const reactConfigs = expoConfig.filter((config) => config.plugins?.react || config.plugins?.['react-hooks']);
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '.data/', '**/test-results/', '**/public/']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '.data/', '**/test-results/', 'dev/app/public/']),
   eslint.configs.recommended,
   typescriptEslint.configs.recommended,
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },

@@ -39,6 +39,21 @@ async function recordSet(page: Page, durationSec: number): Promise<void> {
 }
 
 test(
+  '3. a denied camera is explained, and import stays available',
+  { tag: '@acceptance' },
+  async ({ page, context }) => {
+    await context.clearPermissions();
+    // Granting no permission denies all of them.
+    await context.grantPermissions([]);
+    await page.goto(CAPTURE_URL);
+    await expect(page.getByText('Form Coach needs the camera to film your set.')).toBeVisible();
+    await expect(getButton(page, 'Open settings')).toBeEnabled();
+    await expect(getButton(page, 'Import from gallery')).toBeEnabled();
+    await expectAccessible(page);
+  },
+);
+
+test(
   '5. five recorded air squats become a report and use one analysis',
   { tag: '@acceptance' },
   async ({ page }) => {

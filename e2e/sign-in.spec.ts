@@ -19,7 +19,9 @@ async function signInLocally(page: Page, email: string): Promise<void> {
 async function signOut(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: /^Sign out/ }).click();
+  const revocation = page.waitForResponse('**/api/auth/token');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await revocation;
   await expect(getButton(page, 'Sign in')).toBeVisible();
 }
 

@@ -5,21 +5,31 @@ const CACHE_NAME = 'app-files-v1';
 /** Every route of the single-page app is served this same document. */
 const SHELL_URL = '/';
 const SHELL_TIMEOUT_MS = 3000;
-/** Exported scripts and assets have a content hash in their name, so a cached copy is never outdated. */
-const HASHED_FILE_PATTERN = /^\/(_expo\/static|assets)\/.*[0-9a-f]{32}/;
+const APP_FILE_PATTERN = /\.(js|bundle|css|wasm|ttf|png|ico|wav)\b/;
+const CONTENT_HASH_PATTERN = /[0-9a-f]{32}/;
 
-function isHashedFile(url) {
+function isAppFile(url) {
   const { origin, pathname } = new URL(url);
-  return origin === self.location.origin && HASHED_FILE_PATTERN.test(pathname);
+  return origin === self.location.origin && !pathname.startsWith('/api/') && APP_FILE_PATTERN.test(url);
 }
 
-async function loadHashedFile(url) {
+/** A file with a content hash in its name never changes. For any other, the cache is only the offline copy. */
+async function loadAppFile(url) {
   const cache = await caches.open(CACHE_NAME);
   const cachedResponse = await cache.match(url, { ignoreVary: true });
-  if (cachedResponse) return cachedResponse;
-  const response = await fetch(url);
-  if (response.ok) void cache.put(url, response.clone());
-  return response;
+  if (cachedResponse && CONTENT_HASH_PATTERN.test(new URL(url).pathname)) return cachedResponse;
+  try {
+    const response = await fetch(url);
+    if (response.ok) void cache.put(url, response.clone());
+    return response;
+  } catch {
+    return cachedResponse ?? Response.error();
+  }
+}
+
+async function cacheIfMissing(url) {
+  const cache = await caches.open(CACHE_NAME);
+  if (!(await cache.match(url, { ignoreVary: true }))) await cache.add(url);
 }
 
 /** A changed document means a new release, so the previous release's files are deleted. */
@@ -55,13 +65,13 @@ self.addEventListener('fetch', (event) => {
   if (request.mode === 'navigate' && !new URL(request.url).pathname.startsWith('/api/')) {
     event.respondWith(loadDocument(request));
     event.waitUntil(Promise.allSettled([updateShell()]));
-  } else if (isHashedFile(request.url)) {
-    event.respondWith(loadHashedFile(request.url));
+  } else if (isAppFile(request.url)) {
+    event.respondWith(loadAppFile(request.url));
   }
 });
 
 self.addEventListener('message', (event) => {
-  event.waitUntil(Promise.allSettled(event.data.loadedUrls.filter(isHashedFile).map(loadHashedFile)));
+  event.waitUntil(Promise.allSettled(event.data.loadedUrls.filter(isAppFile).map(cacheIfMissing)));
 });
 
 self.addEventListener('notificationclick', (event) => {

@@ -1,4 +1,5 @@
 // The whole app with its phone implementations. One file, because loading the routes dominates the run time.
+import * as Audio from 'expo-audio';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
@@ -120,6 +121,31 @@ describe('capture', () => {
     await act(async () => reportAppState('active'));
     expect(await screen.findByRole('button', { name: 'Analyze' })).toBeVisible();
     expect(listStoredVideos()).toHaveLength(1);
+  });
+
+  test('a recording that a phone call interrupts is kept', async () => {
+    await startRecording();
+    await advanceTime(5000);
+    await act(async () => fakeCamera.interruptRecording());
+    expect(await screen.findByRole('button', { name: 'Analyze' })).toBeVisible();
+  });
+
+  test('a recording is kept if the sign-in expires while it runs', async () => {
+    await startRecording();
+    api.interceptRequest = () => ({ status: 401 });
+    await advanceTime(60_000);
+    await screen.findByText(/You were signed out/);
+    await waitFor(() => expect(listStoredVideos()).toHaveLength(1));
+  });
+
+  test('the countdown beeps without stopping the user’s music', async () => {
+    await renderApp(api, { initialUrl: CAPTURE_URL });
+    await pressButton('Record');
+    await screen.findByRole('button', { name: 'Stop recording' });
+    expect(Audio.player.play).toHaveBeenCalledTimes(4);
+    expect(Audio.setAudioModeAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ interruptionMode: 'mixWithOthers' }),
+    );
   });
 
   test('Retake deletes the recording', async () => {

@@ -80,6 +80,10 @@ export class AccountCache {
     void deleteDocuments(this.userId, sessionId);
   }
 
+  isSessionDeleted(sessionId: string): boolean {
+    return this.deletedSessionIds.has(sessionId);
+  }
+
   /** Undefined until the first synchronization. */
   getSyncRevision(): number | undefined {
     return readJsonRow<number>(this.store, SINGLETONS_TABLE, 'syncRevision');

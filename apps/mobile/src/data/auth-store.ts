@@ -45,7 +45,11 @@ export function createAuthStore({ apiUrl, auth }: Pick<Services, 'apiUrl' | 'aut
   }
 
   async function deleteLocalData(scope: AccountScope): Promise<void> {
-    await Promise.all([deleteCredentials(), scope.close()]);
+    await scope.close();
+    // Another browser tab may have signed in since, and the stored data is then its own.
+    const storedCredentials = await readCredentials();
+    if (storedCredentials && storedCredentials.token !== scope.token) return;
+    await deleteCredentials();
     await keyValueStorage.deleteByPrefix(CACHE_KEY_PREFIX);
   }
 

@@ -24,7 +24,8 @@ export function observeDeviceState(): void {
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') void refreshNetworkState();
-      setFocused(appState === 'active');
+      // iOS reports `inactive` under a system alert or the control center, which must not stop a recording.
+      setFocused(appState !== 'background');
     });
     return () => subscription.remove();
   });

@@ -1,7 +1,7 @@
 import { getAthleteLabelKey } from '@formcoach/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
-import { isNotFound } from '../api/errors';
+import { isNotFound, UserFacingError } from '../api/errors';
 import { useAccountScope } from './auth-context';
 import { useObservable } from './observable';
 import { type Resource, toResource } from './resource';
@@ -31,6 +31,7 @@ export function useSession(sessionId: string): Resource<SessionView> {
   const query = useQuery({
     queryKey: ['session', sessionId],
     async queryFn() {
+      if (cache.isSessionDeleted(sessionId)) throw new UserFacingError('This set was deleted.');
       try {
         const session = await api.getSession(sessionId);
         cache.saveSession(session);

@@ -2,20 +2,22 @@ import { useEffect } from 'react';
 import { createTemporaryVideo } from './device';
 
 function createRecorder() {
+  // VisionCamera reports a path, not a URI.
+  const filePath = createTemporaryVideo().uri.replace('file://', '');
   let onRecordingFinished;
   return {
-    async startRecording(onFinished) {
+    filePath,
+    async startRecording(onFinished, onError) {
       onRecordingFinished = onFinished;
+      fakeCamera.interruptRecording = () => onError(new Error('Session was interrupted'));
     },
-    async stopRecording() {
-      // VisionCamera reports a path, not a URI.
-      onRecordingFinished(createTemporaryVideo().uri.replace('file://', ''), 'stopped');
-    },
+    stopRecording: async () => onRecordingFinished(filePath, 'stopped'),
   };
 }
 
 export const fakeCamera = {
   hasPermission: true,
+  interruptRecording: () => undefined,
   videoOutput: {
     getSupportedVideoCodecs: () => ['h264', 'h265'],
     setOutputSettings: jest.fn(),

@@ -36,6 +36,11 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1 },
 }));
 
+jest.mock('expo-audio', () => {
+  const player = { isLoaded: true, seekTo: jest.fn(), play: jest.fn() };
+  return { setAudioModeAsync: jest.fn(), useAudioPlayer: () => player, player };
+});
+
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -105,3 +110,4 @@ jest.mock('react-native-vision-camera', () => require('./fake-camera').visionCam
 
 // axios and tus-js-client both send through XMLHttpRequest, which FakeApi answers.
 globalThis.XMLHttpRequest = require('mock-xmlhttprequest').newMockXhr();
+XMLHttpRequest.timeoutEnabled = false;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../ui';
+import { Button, EmptyState, SPACING } from '../../ui';
 import { CameraSettingsButton } from './camera-settings-button';
 
 const DENIED_TEXT = {
@@ -9,20 +9,30 @@ const DENIED_TEXT = {
 };
 const UNAVAILABLE_TEXT = {
   title: 'No camera available',
-  message: 'This device has no camera, or another app is using it. You can still import a video.',
+  message:
+    'Form Coach needs the camera to film, but it is missing, in use or blocked in settings. You can still import a video.',
 };
 
-export function CameraProblem({ isDenied }: { isDenied: boolean }): ReactElement {
+interface CameraProblemProps {
+  isDenied: boolean;
+  onRetry: () => void;
+}
+
+export function CameraProblem({ isDenied, onRetry }: CameraProblemProps): ReactElement {
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       <View>
         <EmptyState icon="camera-off-outline" {...(isDenied ? DENIED_TEXT : UNAVAILABLE_TEXT)} />
       </View>
-      {isDenied && <CameraSettingsButton />}
+      <View style={styles.actions}>
+        {!isDenied && <Button variant="secondary" icon="refresh" label="Try again" onPress={onRetry} />}
+        <CameraSettingsButton />
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
 });

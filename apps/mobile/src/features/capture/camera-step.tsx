@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMachine } from '@xstate/react';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getErrorMessage, useIsAppActive } from '../../data';
-import type { SelectedVideo, VideoSource } from '../../services/services';
 import { IconButton, Notice, Screen, SPACING } from '../../ui';
 import { ExerciseDetailsDialog } from '../catalog/exercise-details-dialog';
 import { getMaxFrameRate } from '../upload/compression-plan';
@@ -13,11 +12,13 @@ import { CameraControls } from './camera-controls';
 import { CameraProblem } from './camera-problem';
 import { CameraView } from './camera-view';
 import type { CameraHandle, CameraStatus } from './camera-view.types';
-import { type CaptureContext, type CapturedVideo, createCapturedVideo, storeDraft } from './captured-video';
+import type { CaptureContext, CapturedVideo } from './captured-video';
 import { FramingGuide } from './framing-guide';
 import { PreviousSetCue } from './previous-set-cue';
+import { recordingMachine } from './recording-machine';
 import { useCameraPreferences } from './use-camera-preferences';
-import { useRecording } from './use-recording';
+import { useCountdownBeeps } from './use-countdown-beeps';
+import { useVideoCapture } from './use-video-capture';
 import { VideoSourceButtons } from './video-source-buttons';
 
 /** A window lower than this is a phone held sideways, where the controls move beside the picture. */
@@ -39,27 +40,26 @@ export function CameraStep({ context, onCaptured }: CameraStepProps): ReactEleme
   const isVisible = useIsFocused() && isAppActive;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  const capture = useMutation({ mutationFn: (captureVideo: () => Promise<void>) => captureVideo() });
+  const capture = useVideoCapture(context, onCaptured);
+  const [recording, send] = useMachine(recordingMachine);
+  const isRecording = recording.matches('recording');
+  useCountdownBeeps(recording, preferences.countdownSec > 0);
 
-  async function acceptRecording(video: SelectedVideo): Promise<void> {
-    const capturedVideo = createCapturedVideo(video, context);
-    await storeDraft(capturedVideo);
-    onCaptured(capturedVideo);
-  }
-
-  async function importVideo(source: VideoSource): Promise<void> {
-    const video = await source.selectVideo();
-    if (video) onCaptured(createCapturedVideo(video, context));
-  }
-
-  const recording = useRecording(isVisible, (video) => capture.mutate(() => acceptRecording(video)));
-  const isRecording = recording.snapshot.matches('recording');
-  // Back stops the recording and opens its preview, instead of discarding it.
-  usePreventRemove(isRecording, recording.stop);
+  // Going back or leaving the app stops the recording and opens its preview, so the video is kept.
+  usePreventRemove(isRecording, () => send({ type: 'stop' }));
+  useEffect(() => {
+    if (!isVisible) send({ type: 'stop' });
+  }, [isVisible, send]);
 
   function startRecording(): void {
-    capture.reset();
-    if (cameraRef.current) recording.start(cameraRef.current, preferences.countdownSec);
+    const camera = cameraRef.current;
+    if (!camera) return;
+    capture.clearError();
+    send({
+      type: 'start',
+      countdownSec: preferences.countdownSec,
+      recordSet: (options) => capture.recordVideo(camera, options),
+    });
   }
 
   const hasCamera = isRecording || cameraStatus === 'starting' || cameraStatus === 'ready';
@@ -77,45 +77,41 @@ export function CameraStep({ context, onCaptured }: CameraStepProps): ReactEleme
     >
       <View style={[styles.fill, isSideBySide && styles.row]}>
         <View style={styles.viewfinder}>
-          <CameraView
-            ref={cameraRef}
-            facing={preferences.facing}
-            frameRate={getMaxFrameRate(exercise)}
-            isActive={isVisible || isRecording}
-            onStatusChange={setCameraStatus}
-          />
+          {cameraStatus !== 'unavailable' && (
+            <CameraView
+              ref={cameraRef}
+              facing={preferences.facing}
+              frameRate={getMaxFrameRate(exercise)}
+              isActive={isVisible || isRecording}
+              onStatusChange={setCameraStatus}
+            />
+          )}
           {previousSession?.summary && <PreviousSetCue session={previousSession} />}
           {hasCamera ? (
-            <FramingGuide exercise={exercise} recording={recording.snapshot} />
+            <FramingGuide exercise={exercise} recording={recording} />
           ) : (
-            <CameraProblem isDenied={cameraStatus === 'denied'} />
+            <CameraProblem isDenied={cameraStatus === 'denied'} onRetry={() => setCameraStatus('starting')} />
           )}
-          {capture.isError && (
+          {capture.error && (
             <Notice tone="error" message={getErrorMessage(capture.error)} style={styles.notice} />
-          )}
-          {recording.snapshot.matches({ idle: 'failed' }) && (
-            <Notice
-              tone="error"
-              message="The recording failed. Check your free space, then try again."
-              style={styles.notice}
-            />
           )}
         </View>
         <View style={[styles.controls, isSideBySide && styles.sideControls]}>
           {hasCamera && (
             <CameraControls
-              recording={recording.snapshot}
-              canStart={cameraStatus === 'ready' && !capture.isPending}
+              recording={recording}
+              canStart={cameraStatus === 'ready' && !capture.pendingSource}
               preferences={preferences}
               onPreferencesChange={savePreferences}
               onStart={startRecording}
-              onStop={recording.stop}
+              onStop={() => send({ type: 'stop' })}
             />
           )}
           <VideoSourceButtons
             isPrimary={!hasCamera}
-            disabled={capture.isPending || !recording.snapshot.matches('idle')}
-            onSelect={(source) => capture.mutate(() => importVideo(source))}
+            pendingSource={capture.pendingSource}
+            disabled={!recording.matches('idle')}
+            onSelect={capture.importVideo}
           />
         </View>
       </View>

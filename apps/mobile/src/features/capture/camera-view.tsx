@@ -1,4 +1,5 @@
 import { MAX_VIDEO_DURATION_SEC } from '@formcoach/contract';
+import { File } from 'expo-file-system';
 import { type ReactElement, useEffect, useImperativeHandle } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import {
@@ -26,14 +27,20 @@ async function recordVideo(
     recorder.stopRecording().catch((error) => console.warn('stopRecording failed.', error));
   }
 
-  const filePath = await new Promise<string>((resolve, reject) => {
-    recorder.startRecording(resolve, reject).then(() => {
-      onStarted();
-      if (stopSignal.aborted) stopRecording();
-      else stopSignal.addEventListener('abort', stopRecording);
-    }, reject);
-  });
-  return `file://${filePath}`;
+  const file = new File(`file://${recorder.filePath}`);
+  try {
+    await new Promise((resolve, reject) => {
+      recorder.startRecording(resolve, reject).then(() => {
+        onStarted();
+        if (stopSignal.aborted) stopRecording();
+        else stopSignal.addEventListener('abort', stopRecording);
+      }, reject);
+    });
+  } catch (error) {
+    // An interruption, such as a phone call, is reported as an error although the file holds the set so far.
+    if (!file.exists || file.size === 0) throw error;
+  }
+  return file.uri;
 }
 
 export function CameraView({

@@ -30,9 +30,13 @@ const GUIDES: Record<
     side: require('../../../assets/guide-overhead-side.png'),
     front: require('../../../assets/guide-overhead-front.png'),
   },
-  horizontal: {
+  prone: {
     tip: 'Turn the phone sideways and set it low',
-    side: require('../../../assets/guide-horizontal-side.png'),
+    side: require('../../../assets/guide-prone-side.png'),
+  },
+  supine: {
+    tip: 'Turn the phone sideways, level with you',
+    side: require('../../../assets/guide-supine-side.png'),
   },
 };
 
@@ -44,7 +48,7 @@ interface FramingGuideProps {
 /** Drawn over the camera: how to stand, then the countdown, then the elapsed time. */
 export function FramingGuide({ exercise, recording }: FramingGuideProps): ReactElement {
   const palette = usePalette();
-  const guide = GUIDES[getFramingPosture(exercise)];
+  const guide = GUIDES[getFramingPosture(exercise.movement)];
   const figure = (exercise.bestView !== 'side' && guide.front) || guide.side;
   const cornerColor = recording.matches('recording') ? palette.accent : palette.ink;
   const captionStyle = [styles.caption, { backgroundColor: palette.scrim }];

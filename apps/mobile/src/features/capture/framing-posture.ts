@@ -1,12 +1,15 @@
-import type { Exercise } from '@formcoach/contract';
-
 /** The shape of the space that an exercise needs in the frame. */
-export type FramingPosture = 'upright' | 'overhead' | 'horizontal';
+export type FramingPosture = 'upright' | 'overhead' | 'prone' | 'supine';
 
-const OVERHEAD_MOVEMENTS = ['overhead-press', 'pull-up'];
-const HORIZONTAL_MOVEMENTS = ['push-up'];
+/** The first entry with a keyword that occurs in the movement's id applies. */
+const POSTURE_KEYWORDS: [FramingPosture, RegExp][] = [
+  ['overhead', /overhead|snatch|jerk|push-press|devil-press|thruster|wall-ball|slam|get-up|ski-erg/],
+  ['overhead', /pull-up|pulldown|muscle-up|hanging|dead-hang|toes-to-bar|handstand|jump|burpee/],
+  ['prone', /push-up|plank|superman|arch-hold|rollout|mountain-climber|lying-leg-curl/],
+  ['supine', /bench-press|lying|pullover|bridge|inverted-row|sit-up|v-up|hollow|dead-bug|flutter/],
+  ['supine', /^crunch|bicycle-crunch|knee-tuck/],
+];
 
-export function getFramingPosture({ movement }: Exercise): FramingPosture {
-  if (OVERHEAD_MOVEMENTS.includes(movement)) return 'overhead';
-  return HORIZONTAL_MOVEMENTS.includes(movement) ? 'horizontal' : 'upright';
+export function getFramingPosture(movementId: string): FramingPosture {
+  return POSTURE_KEYWORDS.find(([, keywords]) => keywords.test(movementId))?.[0] ?? 'upright';
 }

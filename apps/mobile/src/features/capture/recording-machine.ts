@@ -1,76 +1,57 @@
 import { MAX_VIDEO_DURATION_SEC } from '@formcoach/contract';
-import { assign, emit, fromCallback, sendTo, setup, type SnapshotFrom } from 'xstate';
-import type { SelectedVideo } from '../../services/services';
-import type { CameraHandle } from './camera-view.types';
+import { assign, fromCallback, sendTo, setup, type SnapshotFrom } from 'xstate';
+import type { RecordingOptions } from './camera-view.types';
 
 const TICK_INTERVAL_MS = 200;
 
+/** Records a video and delivers it. It runs to completion even if the machine is stopped. */
+type RecordSet = (options: RecordingOptions) => Promise<void>;
+
 interface RecordingContext {
-  camera: CameraHandle | null;
+  recordSet: RecordSet | null;
   countdownSec: number;
   startedAtMs: number | null;
   elapsedSec: number;
 }
 
 type RecordingEvent =
-  | { type: 'start'; camera: CameraHandle; countdownSec: number }
+  | { type: 'start'; recordSet: RecordSet; countdownSec: number }
   | { type: 'stop' }
   | { type: 'recorder.started' }
-  | { type: 'recorder.finished'; uri: string }
-  | { type: 'recorder.failed' };
+  | { type: 'recorder.finished' };
 
-interface RecordedEvent {
-  type: 'recorded';
-  video: SelectedVideo;
-}
-
-const recorder = fromCallback<{ type: 'stop' }, CameraHandle | null>(
-  ({ input: camera, sendBack, receive }) => {
+const recorder = fromCallback<{ type: 'stop' }, RecordingContext>(
+  ({ input: { recordSet }, sendBack, receive }) => {
     const controller = new AbortController();
+    const onStarted = (): void => sendBack({ type: 'recorder.started' });
+    const onFinished = (): void => sendBack({ type: 'recorder.finished' });
     receive(() => controller.abort());
-    camera
-      ?.recordVideo({
-        stopSignal: controller.signal,
-        onStarted: () => sendBack({ type: 'recorder.started' }),
-      })
-      .then(
-        (uri) => sendBack({ type: 'recorder.finished', uri }),
-        (error) => {
-          console.warn('Recording failed.', error);
-          sendBack({ type: 'recorder.failed' });
-        },
-      );
+    recordSet?.({ stopSignal: controller.signal, onStarted }).then(onFinished, onFinished);
     return () => controller.abort();
   },
 );
 
-/** Countdown, recording and the stop at the maximum duration. Emits `recorded` with each video. */
+/** Times the countdown, the recording and the stop at the maximum duration. */
 export const recordingMachine = setup({
-  types: { context: {} as RecordingContext, events: {} as RecordingEvent, emitted: {} as RecordedEvent },
+  types: { context: {} as RecordingContext, events: {} as RecordingEvent },
   actors: { recorder },
   actions: {
     updateElapsedTime: assign({
-      elapsedSec: ({ context }) =>
-        Math.min(MAX_VIDEO_DURATION_SEC, (Date.now() - (context.startedAtMs ?? Date.now())) / 1000),
+      elapsedSec: ({ context: { startedAtMs } }) =>
+        startedAtMs === null ? 0 : (Date.now() - startedAtMs) / 1000,
     }),
   },
 }).createMachine({
   id: 'recording',
-  context: { camera: null, countdownSec: 0, startedAtMs: null, elapsedSec: 0 },
+  context: { recordSet: null, countdownSec: 0, startedAtMs: null, elapsedSec: 0 },
   initial: 'idle',
   states: {
     idle: {
-      initial: 'ready',
-      states: { ready: {}, failed: {} },
+      entry: assign({ startedAtMs: null, elapsedSec: 0 }),
       on: {
         start: {
           target: 'countdown',
-          actions: assign(({ event }) => ({
-            camera: event.camera,
-            countdownSec: event.countdownSec,
-            startedAtMs: null,
-            elapsedSec: 0,
-          })),
+          actions: assign(({ event: { recordSet, countdownSec } }) => ({ recordSet, countdownSec })),
         },
       },
     },
@@ -86,30 +67,22 @@ export const recordingMachine = setup({
       on: { stop: 'idle' },
     },
     recording: {
-      invoke: { id: 'recorder', src: 'recorder', input: ({ context }) => context.camera },
+      invoke: { id: 'recorder', src: 'recorder', input: ({ context }) => context },
       initial: 'running',
       states: {
         running: {
-          exit: 'updateElapsedTime',
           always: {
             guard: ({ context }) => context.elapsedSec >= MAX_VIDEO_DURATION_SEC,
             target: 'stopping',
           },
-          after: { [TICK_INTERVAL_MS]: { target: 'running', reenter: true } },
+          after: { [TICK_INTERVAL_MS]: { target: 'running', reenter: true, actions: 'updateElapsedTime' } },
           on: { stop: 'stopping' },
         },
         stopping: { entry: sendTo('recorder', { type: 'stop' }) },
       },
       on: {
         'recorder.started': { actions: assign({ startedAtMs: () => Date.now() }) },
-        'recorder.finished': {
-          target: 'idle',
-          actions: emit(({ context, event }) => ({
-            type: 'recorded',
-            video: { uri: event.uri, durationSec: context.elapsedSec },
-          })),
-        },
-        'recorder.failed': 'idle.failed',
+        'recorder.finished': 'idle',
       },
     },
   },

@@ -7,11 +7,17 @@ import { Button, SPACING } from '../../ui';
 interface VideoSourceButtonsProps {
   /** Without a camera, the first source is the screen's primary action. */
   isPrimary: boolean;
+  pendingSource: VideoSource | undefined;
   disabled: boolean;
   onSelect: (source: VideoSource) => void;
 }
 
-export function VideoSourceButtons({ isPrimary, disabled, onSelect }: VideoSourceButtonsProps): ReactElement {
+export function VideoSourceButtons({
+  isPrimary,
+  pendingSource,
+  disabled,
+  onSelect,
+}: VideoSourceButtonsProps): ReactElement {
   const { videoSources } = useServices();
   return (
     <View style={isPrimary ? styles.stacked : styles.inline}>
@@ -21,7 +27,8 @@ export function VideoSourceButtons({ isPrimary, disabled, onSelect }: VideoSourc
           variant={isPrimary && index === 0 ? 'primary' : 'neutral'}
           icon={source.icon}
           label={source.label}
-          disabled={disabled}
+          loading={source === pendingSource}
+          disabled={disabled || pendingSource !== undefined}
           onPress={() => onSelect(source)}
         />
       ))}

@@ -21,6 +21,9 @@ interface UploadQueueOptions {
 }
 
 function summarizeSnapshot(snapshot: UploadSnapshot): UploadSummary {
+  if (snapshot.matches('draft')) {
+    return { status: 'pending_upload', errorCode: 'draft', errorMessage: 'Open it to analyze or delete it.' };
+  }
   if (snapshot.matches('rejected')) {
     const errorMessage = getErrorMessage(snapshot.context.error);
     return { status: 'pending_upload', errorCode: 'upload_rejected', errorMessage };
