@@ -8,6 +8,7 @@ import {
 } from '@formcoach/contract';
 import type { CueWriter } from './feedback/cue-writer';
 import { summarizeReps } from './feedback/summarize-reps';
+import { dropCutRep } from './judging/cut-reps';
 import { judgeReps } from './judging/judge-reps';
 import { createViewContext, detectView } from './motion/context';
 import { createBodies } from './motion/create-bodies';
@@ -32,17 +33,20 @@ export function analyzeTrack(
 ): Analysis {
   const movement = resolveMovement(exercise);
   const bodies = createBodies(track, options.plateTrack);
-  const segments = findSegments(bodies, movement);
-  if (segments.length === 0) {
+  const set = dropCutRep(
+    { segments: findSegments(bodies, movement), aspectRatio: track.aspectRatio },
+    movement,
+  );
+  if (set.segments.length === 0) {
     const areJointsSeen = bodies.some((body) => isSignalVisible(body, movement, 'both'));
     throw new AnalysisError(areJointsSeen ? 'no_reps' : 'joints_not_visible');
   }
 
-  const reps = judgeReps({ segments, aspectRatio: track.aspectRatio }, movement);
+  const reps = judgeReps(set, movement);
   return {
     analyzerVersion: ANALYZER_VERSION,
     exerciseId: exercise.id,
-    view: detectView(getRepBodies(segments)),
+    view: detectView(getRepBodies(set.segments)),
     ...summarizeReps({ exercise: exercise.name, movement, reps }, options.cueWriter),
   };
 }

@@ -1,4 +1,11 @@
-import { FOOT_POSITION, FOOT_SEPARATION, SHOULDER_LEVEL, TRUNK_TILT, WRIST_OVER_SHOULDER } from '../measures';
+import {
+  ELBOW_ANGLE,
+  FOOT_POSITION,
+  FOOT_SEPARATION,
+  SHOULDER_LEVEL,
+  TRUNK_TILT,
+  WRIST_OVER_SHOULDER,
+} from '../measures';
 import type { MetricRule, PostureRule } from '../movement';
 import { createMetric } from './criteria';
 import { AROUND_TURN, WHOLE_REP } from './windows';
@@ -25,3 +32,6 @@ export const BODY_TRAVELS: MetricRule = {
   metric: createMetric('spread', SHOULDER_LEVEL, WHOLE_REP),
   min: 6,
 };
+
+/** Tells a short rep from shifting position on straight arms. */
+export const ELBOWS_BEND: MetricRule = { metric: createMetric('spread', ELBOW_ANGLE, WHOLE_REP), min: 20 };

@@ -110,7 +110,7 @@ export function createHipSagFault(statistic: Extract<Statistic, 'max' | 'median'
     category: 'posture',
     severity: 3,
     criteria: [
-      requireAtMost(14, createMetric(statistic, HIP_SAG, WHOLE_REP), {
+      requireAtMost(9, createMetric(statistic, HIP_SAG, WHOLE_REP), {
         tolerance: 4,
         views: SIDE_OR_OBLIQUE_VIEW,
       }),
@@ -143,7 +143,7 @@ export const HEAD_DROP: Check = {
   category: 'posture',
   severity: 1,
   criteria: [
-    requireAtLeast(-30, createMetric('median', HEAD_LIFT, WHOLE_REP), { tolerance: 8, views: SIDE_VIEW }),
+    requireAtLeast(-38, createMetric('median', HEAD_LIFT, WHOLE_REP), { tolerance: 8, views: SIDE_VIEW }),
   ],
   missed: {
     title: 'Keep your head in line',

@@ -1,4 +1,4 @@
-import { KEYPOINT_INDEX, type KeypointName, type Point, type PoseFrame } from '@formcoach/contract';
+import { KEYPOINT_INDEX, type Point, type PoseFrame } from '@formcoach/contract';
 import { interpolateVector, type Vector } from '../math/geometry';
 import { getItem } from '../math/series';
 
@@ -53,9 +53,20 @@ export function convertToPoint(vector: Vector, aspectRatio: number): Point {
   return { x: Number((vector.x / aspectRatio).toFixed(4)), y: Number((1 - vector.y).toFixed(4)) };
 }
 
-function getKeypointName(side: Side, name: JointName): KeypointName {
-  return name === 'nose' ? name : (`${side}${name.charAt(0).toUpperCase()}${name.slice(1)}` as KeypointName);
+function getKeypointIndexes(side: Side): Record<JointName, number> {
+  return {
+    nose: KEYPOINT_INDEX.nose,
+    ear: KEYPOINT_INDEX[`${side}Ear`],
+    shoulder: KEYPOINT_INDEX[`${side}Shoulder`],
+    elbow: KEYPOINT_INDEX[`${side}Elbow`],
+    wrist: KEYPOINT_INDEX[`${side}Wrist`],
+    hip: KEYPOINT_INDEX[`${side}Hip`],
+    knee: KEYPOINT_INDEX[`${side}Knee`],
+    ankle: KEYPOINT_INDEX[`${side}Ankle`],
+  };
 }
+
+const KEYPOINT_INDEXES = { left: getKeypointIndexes('left'), right: getKeypointIndexes('right') };
 
 /** The model places joints beyond the frame's edge with a deceptively high confidence. */
 function isInsideFrame({ x, y }: Point): boolean {
@@ -65,11 +76,9 @@ function isInsideFrame({ x, y }: Point): boolean {
 export function createSkeleton({ timeMs, keypoints }: PoseFrame, aspectRatio: number): Skeleton {
   const createSide = (side: Side): JointSet =>
     createJointSet((name) => {
-      const keypoint = getItem(keypoints, KEYPOINT_INDEX[getKeypointName(side, name)]);
-      return {
-        ...convertToVector(keypoint, aspectRatio),
-        confidence: isInsideFrame(keypoint) ? keypoint.confidence : 0,
-      };
+      const keypoint = getItem(keypoints, KEYPOINT_INDEXES[side][name]);
+      const { x, y } = convertToVector(keypoint, aspectRatio);
+      return { x, y, confidence: isInsideFrame(keypoint) ? keypoint.confidence : 0 };
     });
   return { timeMs, left: createSide('left'), right: createSide('right') };
 }

@@ -21,6 +21,7 @@ const MAX_SIDE_VIEW_WIDTH = 0.42;
 const MIN_FRONT_VIEW_WIDTH = 0.8;
 const MIDLINE_SPREAD_WEIGHT = 0.6;
 const MIDLINE_SPREAD_QUANTILE = 0.8;
+const MAX_CONTEXT_SAMPLE_COUNT = 300;
 const FULL_LENGTH_QUANTILE = 0.85;
 const MIN_VERTICAL_RATIO = 0.75;
 const MIN_TYPICAL_LENGTH_RATIO = 0.75;
@@ -73,7 +74,9 @@ function estimateSegmentLength(bodies: Body[], { from, to, typicalLength }: Segm
   return Math.max(estimate, MIN_TYPICAL_LENGTH_RATIO * typicalLength);
 }
 
-export function createViewContext(bodies: Body[]): ViewContext {
+export function createViewContext(allBodies: Body[]): ViewContext {
+  const stride = Math.ceil(allBodies.length / MAX_CONTEXT_SAMPLE_COUNT);
+  const bodies = allBodies.filter((_, index) => index % stride === 0);
   return {
     view: detectView(bodies),
     facing: sum(bodies.map(getFacingVote)) < 0 ? -1 : 1,

@@ -13,7 +13,7 @@ import {
   type Skeleton,
 } from './body';
 import { filterJoint } from './joint-filter';
-import { SAMPLE_RATE_HZ, findBrackets, getSampleTimeMs } from './resample';
+import { findBrackets, getSampleCount, getSampleTimeMs } from './resample';
 import { estimateTrunkLengths } from './scale';
 import { correctSideSwaps } from './side-swaps';
 
@@ -24,11 +24,10 @@ type ScaledSkeleton = Skeleton & { trunkLength: number };
 function filterSide(skeletons: ScaledSkeleton[], side: Side, sampleCount: number): JointSet[] {
   const jointSeries = JOINT_NAMES.map((name) =>
     filterJoint(
-      skeletons.map((skeleton) => ({
-        ...skeleton[side][name],
-        timeMs: skeleton.timeMs,
-        trunkLength: skeleton.trunkLength,
-      })),
+      skeletons.map((skeleton) => {
+        const { x, y, confidence } = skeleton[side][name];
+        return { x, y, confidence, timeMs: skeleton.timeMs, trunkLength: skeleton.trunkLength };
+      }),
       sampleCount,
     ),
   );
@@ -52,7 +51,7 @@ function resamplePlate(
 /** Cleans a pose track and resamples it at `SAMPLE_RATE_HZ`, starting at time 0. */
 export function createBodies(track: PoseTrack, plateTrack: TimedPoint[] = []): Body[] {
   if (track.frames.length === 0) return [];
-  const sampleCount = Math.ceil((track.durationMs * SAMPLE_RATE_HZ) / 1000);
+  const sampleCount = getSampleCount(getItem(track.frames, -1).timeMs) + 1;
   const skeletons = correctSideSwaps(track.frames.map((frame) => createSkeleton(frame, track.aspectRatio)));
   const scaledSkeletons = estimateTrunkLengths(skeletons).map((trunkLength, index) => ({
     ...getItem(skeletons, index),

@@ -58,10 +58,20 @@ function isPartialRep(segment: RepSegment, fullReps: RepSegment[]): boolean {
     nearest !== undefined &&
     getAmplitude(segment) >= MIN_PARTIAL_AMPLITUDE_RATIO * getAmplitude(nearest) &&
     getDurationSampleCount(segment) >= MIN_PARTIAL_DURATION_RATIO * getDurationSampleCount(nearest) &&
-    getGapSampleCount(segment, nearest) <= getSampleCount(MAX_PARTIAL_GAP_MS) &&
     isAtSameLocation(segment, nearest) &&
     getPathDistance(segment, nearest) <= MAX_PARTIAL_POSE_DISTANCE
   );
+}
+
+function splitAtLongGaps(segments: RepSegment[]): RepSegment[][] {
+  const groups: RepSegment[][] = [];
+  for (const segment of segments) {
+    const group = groups.at(-1);
+    if (group && getGapSampleCount(getItem(group, -1), segment) <= getSampleCount(MAX_PARTIAL_GAP_MS))
+      group.push(segment);
+    else groups.push([segment]);
+  }
+  return groups;
 }
 
 /** Keeps the full cycles that resemble each other, and the partial ones that follow the same path near them. */
@@ -73,7 +83,10 @@ export function filterByConsistency(segments: RepSegment[]): RepSegment[] {
   const minFullAmplitude = MIN_FULL_AMPLITUDE_RATIO * Math.min(typicalAmplitude, 1.2);
   const largeCycles = segments.filter((segment) => getAmplitude(segment) >= minFullAmplitude);
   const fullReps = dropDissimilarCycles(largeCycles);
-  return segments.filter((segment) =>
+  const reps = segments.filter((segment) =>
     largeCycles.includes(segment) ? fullReps.includes(segment) : isPartialRep(segment, fullReps),
   );
+  return splitAtLongGaps(reps)
+    .filter((group) => group.some((segment) => fullReps.includes(segment)))
+    .flat();
 }

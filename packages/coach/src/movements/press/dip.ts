@@ -1,6 +1,7 @@
 import {
   AFTER_REP,
   AROUND_TURN,
+  ELBOWS_BEND,
   FROM_TURN,
   HANDS_BELOW_SHOULDERS,
   SIDE_VIEW,
@@ -53,6 +54,7 @@ export const DIP = defineMovement({
   ],
   posture: [{ measure: TRUNK_TILT, max: 75 }, HANDS_BELOW_SHOULDERS],
   requirements: [{ metric: createMetric('fall', SHOULDER_LEVEL, TO_TURN), min: 12 }],
+  partialRequirements: [ELBOWS_BEND],
   range: createRangeToStandard(DEPTH, 10),
   phases: createEccentricFirstPhases('descent', 'press'),
   standards: [DEPTH, createArmLockoutStandard(AFTER_REP, 'Press down until your elbows are straight.')],

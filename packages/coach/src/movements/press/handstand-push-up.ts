@@ -1,6 +1,7 @@
 import {
   AFTER_REP,
   AROUND_TURN,
+  ELBOWS_BEND,
   SIDE_OR_OBLIQUE_VIEW,
   SIDE_VIEW,
   TO_TURN,
@@ -44,6 +45,7 @@ export const HANDSTAND_PUSH_UP = defineMovement({
     { measure: UPPER_ARM_ELEVATION, start: 15, target: 80 },
   ],
   posture: [{ measure: TRUNK_TILT, min: 110 }],
+  partialRequirements: [ELBOWS_BEND],
   range: createRangeToStandard(DEPTH, -110),
   phases: createEccentricFirstPhases('descent', 'press'),
   standards: [

@@ -2,6 +2,7 @@ import {
   AFTER_REP,
   AROUND_TURN,
   BODY_TRAVELS,
+  ELBOWS_BEND,
   HEAD_DROP,
   HORIZONTAL,
   SIDE_VIEW,
@@ -47,6 +48,7 @@ export const PUSH_UP = defineMovement({
   ],
   posture: [HORIZONTAL],
   requirements: [BODY_TRAVELS],
+  partialRequirements: [ELBOWS_BEND],
   range: createRangeToStandard(DEPTH, 10),
   phases: createEccentricFirstPhases('descent', 'press'),
   standards: [
@@ -63,7 +65,7 @@ export const PUSH_UP = defineMovement({
       category: 'posture',
       severity: 3,
       criteria: [
-        requireAtLeast(155, createMetric('median', STRAIGHTER_KNEE_ANGLE, WAY_BACK), {
+        requireAtLeast(152, createMetric('median', STRAIGHTER_KNEE_ANGLE, WAY_BACK), {
           tolerance: 6,
           views: SIDE_VIEW,
         }),

@@ -1,6 +1,7 @@
 import {
   AROUND_TURN,
   BEFORE_REP,
+  ELBOWS_BEND,
   FROM_TURN,
   SIDE_OR_OBLIQUE_VIEW,
   SIDE_VIEW,
@@ -78,6 +79,7 @@ export const PULL_UP = defineMovement({
   ],
   requirements: [{ metric: createMetric('rise', SHOULDER_LEVEL, TO_TURN), min: 14 }],
   unreturnedCycle: 'rep',
+  partialRequirements: [ELBOWS_BEND],
   range: createRangeToStandard(HEIGHT, 100),
   phases: createConcentricFirstPhases('pull', 'lowering'),
   standards: [

@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+import { applyRepEdits } from '../src';
+import { AIR_SQUAT, analyzeSquats } from './support/tracks';
+
+const analysis = analyzeSquats(['valid', 'no_rep', 'valid']);
+
+function editShallowRep(verdict, offsetMs = 0) {
+  return applyRepEdits(analysis, [{ turnMs: analysis.reps[1].turnMs + offsetMs, verdict }], AIR_SQUAT);
+}
+
+test('an overruled rep keeps the machine verdict beside the edit', () => {
+  expect(editShallowRep('valid').reps[1]).toMatchObject({
+    verdict: 'valid',
+    edit: { struck: false, machineVerdict: 'no_rep', machineScore: 59 },
+  });
+});
+
+test('overruling to valid lifts the score cap', () => {
+  expect(editShallowRep('valid').reps[1].score).toBeGreaterThan(59);
+});
+
+test('counts and improvements follow an overruled verdict', () => {
+  expect(editShallowRep('valid')).toMatchObject({ validCount: 3, noRepCount: 0, improvements: [] });
+});
+
+test('a struck rep counts nowhere', () => {
+  const expectedAverage = (analysis.reps[0].score + analysis.reps[2].score) / 2;
+  expect(editShallowRep('struck')).toMatchObject({
+    validCount: 2,
+    noRepCount: 0,
+    avgScore: expectedAverage,
+    improvements: [],
+  });
+});
+
+test('an edit still applies when a re-analysis shifts the turn', () => {
+  expect(editShallowRep('valid', 300).validCount).toBe(3);
+});
+
+test('an edit outside every rep changes nothing', () => {
+  expect(applyRepEdits(analysis, [{ turnMs: 0, verdict: 'struck' }], AIR_SQUAT)).toEqual(analysis);
+});
