@@ -66,4 +66,31 @@ export const FULL_BODY: ExerciseGroup[] = [
       { name: 'Burpee tuck jump', standards: { noReach: false } },
     ],
   },
+  {
+    movement: 'squat-thrust',
+    category: 'conditioning',
+    equipment: 'bodyweight',
+    exercises: [{ name: 'Squat thrust', aliases: ['up-down', 'sprawl', 'no-push-up burpee'] }],
+  },
+  {
+    movement: 'devil-press',
+    category: 'functional',
+    equipment: 'dumbbell',
+    exercises: [{ name: 'Devil press' }],
+  },
+  {
+    movement: 'ball-slam',
+    category: 'functional',
+    equipment: 'other',
+    exercises: [{ name: 'Ball slam', aliases: ['medicine ball slam', 'slam ball', 'overhead slam'] }],
+  },
+  {
+    movement: 'get-up',
+    category: 'functional',
+    equipment: 'kettlebell',
+    exercises: [
+      { name: 'Turkish get-up', aliases: ['TGU', 'get-up'] },
+      { name: 'Dumbbell Turkish get-up', aliases: ['dumbbell get-up'], equipment: 'dumbbell' },
+    ],
+  },
 ];

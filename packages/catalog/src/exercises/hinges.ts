@@ -182,4 +182,13 @@ export const HINGES: ExerciseGroup[] = [
       { name: 'Dumbbell swing', equipment: 'dumbbell' },
     ],
   },
+  {
+    movement: 'single-leg-bridge',
+    category: 'strength',
+    equipment: 'bodyweight',
+    exercises: [
+      { name: 'Single-leg glute bridge', aliases: ['single-leg bridge'] },
+      { name: 'Single-leg hip thrust' },
+    ],
+  },
 ];

@@ -7,9 +7,11 @@ import { FULL_BODY } from './full-body';
 import { HINGES } from './hinges';
 import { HOLDS } from './holds';
 import { JUMPS } from './jumps';
+import { LEGS } from './legs';
 import { OLYMPIC_LIFTS } from './olympic-lifts';
 import { OVERHEAD_PRESSES } from './overhead-presses';
 import { ROWS } from './rows';
+import { SHOULDERS } from './shoulders';
 import { SINGLE_LEG } from './single-leg';
 import { SQUATS } from './squats';
 import { VERTICAL_PULLS } from './vertical-pulls';
@@ -30,4 +32,6 @@ export const EXERCISE_GROUPS: ExerciseGroup[] = [
   ...FULL_BODY,
   ...JUMPS,
   ...CONDITIONING,
+  ...LEGS,
+  ...SHOULDERS,
 ];

@@ -166,4 +166,14 @@ export const OVERHEAD_PRESSES: ExerciseGroup[] = [
       },
     ],
   },
+  {
+    movement: 'landmine-press',
+    category: 'strength',
+    equipment: 'other',
+    exercises: [
+      { name: 'Landmine press', aliases: ['single-arm landmine press', 'landmine shoulder press'] },
+      { name: 'Half-kneeling landmine press', aliases: ['kneeling landmine press'] },
+      { name: 'Landmine push press', category: 'functional', standards: EXPLOSIVE },
+    ],
+  },
 ];

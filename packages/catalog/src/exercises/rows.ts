@@ -54,4 +54,35 @@ export const ROWS: ExerciseGroup[] = [
       { name: 'Banded bent-over row', equipment: 'band' },
     ],
   },
+  {
+    movement: 'seated-row',
+    category: 'strength',
+    equipment: 'cable',
+    exercises: [
+      { name: 'Seated cable row', aliases: ['seated row', 'cable row', 'low row'] },
+      { name: 'Wide-grip cable row', aliases: ['wide-grip seated row'] },
+      { name: 'Close-grip cable row', aliases: ['V-bar row', 'close-grip seated row'] },
+      { name: 'Single-arm cable row', aliases: ['single-arm seated row'] },
+      { name: 'Standing cable row' },
+      { name: 'Machine row', aliases: ['seated machine row', 'iso-lateral row'], equipment: 'machine' },
+      { name: 'Banded row', aliases: ['seated banded row'], equipment: 'band' },
+    ],
+  },
+  {
+    movement: 'inverted-row',
+    category: 'gymnastics',
+    equipment: 'bodyweight',
+    exercises: [
+      {
+        name: 'Inverted row',
+        aliases: ['bodyweight row', 'Australian pull-up', 'body row', 'horizontal pull-up'],
+      },
+      { name: 'Ring row', equipment: 'other' },
+      { name: 'Suspension row', aliases: ['TRX row'], equipment: 'other', category: 'functional' },
+      { name: 'Feet-elevated inverted row' },
+      { name: 'Feet-elevated ring row', equipment: 'other' },
+      { name: 'Underhand inverted row', aliases: ['Australian chin-up'] },
+      { name: 'Bent-knee inverted row' },
+    ],
+  },
 ];

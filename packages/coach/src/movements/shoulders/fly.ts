@@ -1,0 +1,230 @@
+import {
+  AFTER_REP,
+  AROUND_TURN,
+  AT_TURN,
+  BEFORE_REP,
+  FRONT_OR_OBLIQUE_VIEW,
+  FRONT_VIEW,
+  SIDE_OR_OBLIQUE_VIEW,
+  TO_TURN,
+  blendTermsByView,
+  createBentArmsFault,
+  createConcentricFirstPhases,
+  createEccentricFirstPhases,
+  createFastLoweringFault,
+  createFastReturnFault,
+  createMetric,
+  createRangeToStandard,
+  createShortStretchFault,
+  createTrunkSwingFault,
+  createUnevenArmsFault,
+  replaceCue,
+  requireAtLeast,
+  requireAtMost,
+  reverseTerm,
+} from '../../checks';
+import {
+  ELBOW_AHEAD_OF_SHOULDER,
+  ELBOW_OVER_SHOULDER,
+  ELBOW_SEPARATION,
+  FOREARM_ELEVATION,
+  HAND_SEPARATION,
+  TRUNK_TILT,
+  UPPER_ARM_ELEVATION,
+  WRIST_AHEAD_OF_SHOULDER,
+  WRIST_OVER_SHOULDER,
+} from '../../measures';
+import { defineMovement, type Check, type Standard } from '../../movement';
+
+const STRETCH: Standard = {
+  id: 'fullDepthRequired',
+  label: 'Depth',
+  requirement: 'Upper arms lowered close to level',
+  category: 'range',
+  severity: 5,
+  criteria: [requireAtMost(116, createMetric('min', UPPER_ARM_ELEVATION, AROUND_TURN), { tolerance: 10 })],
+  missed: {
+    title: 'Lower further',
+    finding: 'stopped with the arms about {margin} too high',
+    cue: 'Open your arms until your elbows are level with your chest.',
+  },
+  met: {
+    title: 'Full stretch',
+    finding: 'lowered the arms into a full stretch',
+    cue: 'Keep using that whole range.',
+  },
+};
+
+const RETURN: Standard = {
+  id: 'fullReturnRequired',
+  label: 'Finish',
+  requirement: 'Hands back up above the chest',
+  category: 'range',
+  severity: 4,
+  criteria: [requireAtLeast(138, createMetric('max', UPPER_ARM_ELEVATION, AFTER_REP), { tolerance: 10 })],
+  missed: {
+    title: 'Come all the way up',
+    finding: 'finished with the arms about {margin} too low',
+    cue: 'Finish each rep with the weight over your chest.',
+  },
+};
+
+export const LYING_FLY = defineMovement({
+  pattern: 'press',
+  bestView: 'oblique',
+  signal: [
+    { measure: WRIST_OVER_SHOULDER, start: 95, target: 20 },
+    { measure: UPPER_ARM_ELEVATION, start: 160, target: 90 },
+  ],
+  posture: [
+    { measure: TRUNK_TILT, min: 25 },
+    { measure: WRIST_OVER_SHOULDER, min: -60 },
+  ],
+  range: createRangeToStandard(STRETCH, 185),
+  phases: createEccentricFirstPhases('lowering', 'squeeze'),
+  standards: [STRETCH, RETURN],
+  faults: [
+    {
+      id: 'armsBend',
+      label: 'Wide arc',
+      category: 'control',
+      severity: 2,
+      criteria: [
+        requireAtMost(155, createMetric('median', FOREARM_ELEVATION, AT_TURN), {
+          tolerance: 10,
+          views: FRONT_OR_OBLIQUE_VIEW,
+        }),
+      ],
+      missed: {
+        title: 'Fly, don’t press',
+        finding: 'folded the forearms about {margin} too far in',
+        cue: 'Keep a slight, fixed bend, as if hugging a barrel.',
+      },
+      met: { title: 'Wide arc', finding: 'kept the arms long at the bottom', cue: 'Keep that wide arc.' },
+    },
+    createUnevenArmsFault(AT_TURN, 'Lower both arms to the same depth.'),
+    createFastLoweringFault(TO_TURN, 'Take two seconds to open your arms.'),
+  ],
+});
+
+export const PULLOVER = defineMovement({
+  ...LYING_FLY,
+  pattern: 'pull',
+  bestView: 'side',
+  phases: createEccentricFirstPhases('lowering', 'pull'),
+  standards: [replaceCue(STRETCH, 'Reach back until your arms are beside your ears.'), RETURN],
+  faults: [
+    createBentArmsFault(115, AT_TURN, 'Keep a slight, fixed bend and move from your shoulders.'),
+    createFastLoweringFault(TO_TURN, 'Ease the weight back into the stretch.'),
+  ],
+});
+
+const HANDS_CLOSING = blendTermsByView({
+  side: { measure: WRIST_AHEAD_OF_SHOULDER, start: 15, target: 85 },
+  front: { measure: HAND_SEPARATION, start: 220, target: 45 },
+});
+export const ELBOWS_CLOSING = blendTermsByView({
+  side: { measure: ELBOW_AHEAD_OF_SHOULDER, start: 0, target: 45 },
+  front: { measure: ELBOW_SEPARATION, start: 160, target: 80 },
+});
+
+const HANDS_TOGETHER: Standard = {
+  id: 'handsTogetherRequired',
+  label: 'Finish',
+  requirement: 'Hands brought together in front',
+  category: 'range',
+  severity: 5,
+  criteria: [
+    requireAtMost(85, createMetric('min', HAND_SEPARATION, AROUND_TURN), {
+      tolerance: 20,
+      views: FRONT_OR_OBLIQUE_VIEW,
+    }),
+  ],
+  missed: {
+    title: 'Bring your hands together',
+    finding: 'stopped with the hands {measured} of your torso’s length apart',
+    cue: 'Squeeze until your hands almost touch.',
+  },
+  met: { title: 'Full squeeze', finding: 'brought the hands together', cue: 'Keep squeezing at the finish.' },
+};
+
+/** Cable, band and machine flies. */
+export const UPRIGHT_FLY = defineMovement({
+  pattern: 'press',
+  bestView: 'front',
+  signal: [HANDS_CLOSING, ELBOWS_CLOSING],
+  posture: [{ measure: TRUNK_TILT, max: 75 }],
+  range: createRangeToStandard(HANDS_TOGETHER, 270),
+  phases: createConcentricFirstPhases('squeeze', 'return'),
+  standards: [HANDS_TOGETHER],
+  faults: [
+    createShortStretchFault(
+      requireAtLeast(140, createMetric('max', ELBOW_SEPARATION, BEFORE_REP), {
+        tolerance: 12,
+        views: FRONT_VIEW,
+      }),
+      'started with the elbows only {measured} of your torso’s length apart',
+      'Let your arms open until you feel your chest stretch.',
+    ),
+    createTrunkSwingFault(15, 'Hold your trunk still instead of throwing it forward.'),
+    createFastReturnFault('Open your arms slowly against the pull.'),
+  ],
+});
+
+export const ELBOWS_BACK: Standard = {
+  id: 'fullPullRequired',
+  label: 'Pull length',
+  requirement: 'Elbows pulled back close to the line of the shoulders',
+  category: 'range',
+  severity: 5,
+  criteria: [
+    requireAtMost(22, createMetric('min', ELBOW_AHEAD_OF_SHOULDER, AROUND_TURN), {
+      tolerance: 8,
+      views: SIDE_OR_OBLIQUE_VIEW,
+    }),
+    requireAtLeast(140, createMetric('max', ELBOW_SEPARATION, AROUND_TURN), {
+      tolerance: 15,
+      views: FRONT_VIEW,
+    }),
+  ],
+  missed: {
+    title: 'Pull all the way back',
+    finding: 'stopped with the elbows short by {margin} of your torso’s length',
+    cue: 'Pull until your elbows are in line with your shoulders.',
+  },
+  met: {
+    title: 'Full pull',
+    finding: 'brought the elbows all the way back',
+    cue: 'Keep squeezing your shoulder blades.',
+  },
+};
+
+export const ELBOWS_SINK: Check = {
+  id: 'elbowsSink',
+  label: 'Elbow height',
+  category: 'posture',
+  severity: 2,
+  criteria: [requireAtLeast(-30, createMetric('median', ELBOW_OVER_SHOULDER, AT_TURN), { tolerance: 8 })],
+  missed: {
+    title: 'Keep your elbows high',
+    finding: 'finished with the elbows {measured} of your torso’s length below the shoulders',
+    cue: 'Pull with your elbows wide, at shoulder height.',
+  },
+  met: { title: 'High elbows', finding: 'kept the elbows near shoulder height', cue: 'Keep pulling wide.' },
+};
+
+/** Reverse pec deck, cable reverse fly and band pull-apart. */
+export const UPRIGHT_REVERSE_FLY = defineMovement({
+  ...UPRIGHT_FLY,
+  pattern: 'pull',
+  bestView: 'oblique',
+  signal: [reverseTerm(HANDS_CLOSING), reverseTerm(ELBOWS_CLOSING)],
+  range: createRangeToStandard(ELBOWS_BACK, 75),
+  phases: createConcentricFirstPhases('pull', 'return'),
+  standards: [ELBOWS_BACK],
+  faults: [
+    ELBOWS_SINK,
+    createTrunkSwingFault(15, 'Keep your ribs down and don’t lean back to finish.'),
+    createFastReturnFault('Let your arms travel forward slowly.'),
+  ],
+});
