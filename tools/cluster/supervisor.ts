@@ -1,7 +1,10 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
+import pRetry from 'p-retry';
 import type { ProcessMessage } from './messages';
 import { waitUntil } from './wait-until';
+
+const MAX_START_RETRY_COUNT = 4;
 
 export type ProcessRole = 'api' | 'worker';
 
@@ -92,8 +95,12 @@ export class Supervisor extends EventEmitter<SupervisorEvents> {
     if (this.#isStopping) return;
 
     this.restartCounts[role]++;
-    this.#startProcess(role).catch((error: Error) => {
-      if (!this.#isStopping) this.unexpectedExits.push(error.message);
-    });
+    // A process exits if its database connection is dropped while it starts.
+    const retryOptions = { retries: MAX_START_RETRY_COUNT, factor: 1 };
+    pRetry(() => (this.#isStopping ? undefined : this.#startProcess(role)), retryOptions).catch(
+      (error: Error) => {
+        if (!this.#isStopping) this.unexpectedExits.push(error.message);
+      },
+    );
   }
 }
