@@ -2,8 +2,8 @@ import type { Point } from '@formcoach/contract';
 import { median } from 'simple-statistics';
 import type { VideoFrame } from '../frames/decode-frames';
 import { getBoundingBox, getDistance } from '../geometry';
-import { findMaximum } from '../math';
-import { findPeak, interpolatePeak } from './find-peak';
+import { findMaximum, interpolate } from '../math';
+import { findPeak, interpolatePeak } from './pixel-search';
 import { findNearestInTime, type TimedPosition } from './lifter';
 import type { RepClip } from './rep-clips';
 import { sampleTemplate, scoreTemplate, type Template } from './template';
@@ -11,6 +11,7 @@ import { sampleTemplate, scoreTemplate, type Template } from './template';
 const GRID_SIZE = 7;
 const PATCH_RADIUS_PX = 4;
 const PATCH_OFFSETS = [-4, -2, 0, 2, 4].flatMap((y) => [-4, -2, 0, 2, 4].map((x) => ({ x, y })));
+const PATCH_NOISE_LEVEL = 3;
 const PROBE_SHIFTS = [
   { x: 2, y: 0 },
   { x: 0, y: 2 },
@@ -18,16 +19,17 @@ const PROBE_SHIFTS = [
   { x: 2, y: -2 },
 ];
 /** A patch that still matches itself this well after a small shift is flat or a straight edge. */
-const MAX_SELF_SIMILARITY = 0.7;
-const MIN_MATCH_SCORE = 0.7;
+const MAX_SELF_SIMILARITY = 0.8;
+/** A match must close this fraction of the gap from the self-similarity to 1; a patch of sensor noise cannot. */
+const MIN_MATCH_MARGIN = 0.4;
 const SEARCH_RANGE_PX = 4;
 const MIN_MATCH_COUNT = 4;
+/** As a fraction of the hands' vertical travel. Vertical sway stretches the path, but does not bend it. */
+const MAX_VERTICAL_SWAY_FRACTION = 0.4;
 // The following lengths are in trunk lengths (about 50 cm).
 const MIN_DISTANCE_FROM_LIFTER = 0.5;
 /** Half of this is how far the corrected path can lie beside the plate in the picture. */
 const MAX_HORIZONTAL_SWAY = 0.25;
-/** Vertical sway stretches the path, but does not bend it. */
-const MAX_VERTICAL_SWAY = 0.35;
 /** Patches disagree when the camera zooms, rolls or walks, which no shift can correct. */
 const MAX_PATCH_DISAGREEMENT = 0.08;
 
@@ -38,7 +40,7 @@ interface BackgroundPatch {
 }
 
 function createPatch(frame: VideoFrame, origin: Point): BackgroundPatch {
-  const template = sampleTemplate(frame, origin, PATCH_OFFSETS);
+  const template = sampleTemplate(frame, origin, PATCH_OFFSETS, PATCH_NOISE_LEVEL);
   const scores = PROBE_SHIFTS.map(({ x, y }) => scoreTemplate(frame, template, origin.x + x, origin.y + y));
   return { origin, template, selfSimilarity: Math.max(...scores) };
 }
@@ -70,14 +72,14 @@ function selectPatches(frame: VideoFrame, isBackground: (point: Point) => boolea
 
 /** Returns the displacement of each patch that is still visible near its predicted position. */
 function matchPatches(frame: VideoFrame, patches: BackgroundPatch[], predictedShift: Point): Point[] {
-  return patches.flatMap(({ origin, template }) => {
+  return patches.flatMap(({ origin, template, selfSimilarity }) => {
     const getScore = (x: number, y: number): number => scoreTemplate(frame, template, x, y);
     const peak = findPeak(
       getScore,
       { x: origin.x + predictedShift.x, y: origin.y + predictedShift.y },
       SEARCH_RANGE_PX,
     );
-    if (getScore(peak.x, peak.y) < MIN_MATCH_SCORE) return [];
+    if (getScore(peak.x, peak.y) < interpolate(selfSimilarity, 1, MIN_MATCH_MARGIN)) return [];
     const { x, y } = interpolatePeak(getScore, peak);
     return [{ x: x - origin.x, y: y - origin.y }];
   });
@@ -103,9 +105,11 @@ export function measureCameraMotion({ frames, poses, trunkLengthPx }: RepClip): 
     if (disagreementPx > MAX_PATCH_DISAGREEMENT * trunkLengthPx) return undefined;
     shifts.push({ ...shift, timeMs: frame.timeMs });
   }
+  const handTravel = getBoundingBox(poses.map(({ hands }) => hands));
   const sway = getBoundingBox(shifts);
   const isSteady =
-    sway.width <= MAX_HORIZONTAL_SWAY * trunkLengthPx && sway.height <= MAX_VERTICAL_SWAY * trunkLengthPx;
+    sway.width <= MAX_HORIZONTAL_SWAY * trunkLengthPx &&
+    sway.height <= MAX_VERTICAL_SWAY_FRACTION * handTravel.height;
   return isSteady ? shifts : undefined;
 }
 

@@ -1,7 +1,7 @@
 import type { VideoFrame } from '../frames/decode-frames';
 
 /** Squared gradient, summed over R, G and B, at which an edge has half its full weight. */
-const HALF_WEIGHT_ENERGY = 3 * 6 ** 2;
+const HALF_WEIGHT_ENERGY = 3 * 4 ** 2;
 export const EDGE_SCALE = 127;
 
 export interface EdgeFrame extends VideoFrame {
@@ -12,8 +12,7 @@ export interface EdgeFrame extends VideoFrame {
   edges: Int8Array;
 }
 
-export function addEdgeMap(frame: VideoFrame): EdgeFrame {
-  const { pixels, widthPx, heightPx } = frame;
+export function addEdgeMap({ timeMs, widthPx, heightPx, pixels }: VideoFrame): EdgeFrame {
   const rowStride = widthPx * 3;
   const edges = new Int8Array(widthPx * heightPx * 2);
   for (let y = 1; y < heightPx - 1; y++) {
@@ -23,8 +22,8 @@ export function addEdgeMap(frame: VideoFrame): EdgeFrame {
       let yy = 0;
       let xy = 0;
       for (let offset = pixelIndex * 3; offset < pixelIndex * 3 + 3; offset++) {
-        const gradientX = (pixels[offset + 3] ?? 0) - (pixels[offset - 3] ?? 0);
-        const gradientY = (pixels[offset + rowStride] ?? 0) - (pixels[offset - rowStride] ?? 0);
+        const gradientX = pixels[offset + 3]! - pixels[offset - 3]!;
+        const gradientY = pixels[offset + rowStride]! - pixels[offset - rowStride]!;
         xx += gradientX * gradientX;
         yy += gradientY * gradientY;
         xy += gradientX * gradientY;
@@ -34,5 +33,5 @@ export function addEdgeMap(frame: VideoFrame): EdgeFrame {
       edges[pixelIndex * 2 + 1] = 2 * xy * scale;
     }
   }
-  return { ...frame, edges };
+  return { timeMs, widthPx, heightPx, pixels, edges };
 }

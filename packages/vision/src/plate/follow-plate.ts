@@ -1,12 +1,12 @@
 import type { Point } from '@formcoach/contract';
-import { FINE_SAMPLE_COUNT, type PlateDetection } from './detect-plates';
 import type { EdgeFrame } from './edge-map';
-import { findPeak, interpolatePeak } from './find-peak';
+import { findPeak, interpolatePeak, type PixelScorer, roundToPixel } from './pixel-search';
 import type { TimedPosition } from './lifter';
-import { createRim, type PlateShape, scoreRim } from './rim';
+import { createRim, getVisibleFraction, type PlateDetection, type PlateShape, scoreRim } from './rim';
 import { sampleTemplate, scoreTemplate, updateTemplate } from './template';
 
 const FACE_SAMPLE_COUNT = 96;
+const FACE_NOISE_LEVEL = 8;
 /** Keeps the face samples off the background. */
 const FACE_RADIUS_FRACTION = 0.92;
 const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
@@ -14,7 +14,14 @@ const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
 const TEMPLATE_UPDATE_FRACTION = 0.25;
 /** In trunk lengths per second, between two frames: a bar that hits the floor. */
 const MAX_VELOCITY_CHANGE = 4.5;
-const MIN_MATCH_SCORE = 0.65;
+/** Score per trunk length. Keeps the track from hopping between the rims of stacked plates. */
+const SIDEWAYS_JUMP_PENALTY = 1.5;
+/** An overhead lockout often pushes half of the plate out of the frame. */
+const MIN_VISIBLE_RIM_FRACTION = 0.4;
+/** Rim score plus template score. */
+const MIN_MATCH_SCORE = 0.9;
+/** Accepts a plate whose face is partly hidden or blurred. */
+const SUFFICIENT_RIM_SCORE = 0.45;
 const MAX_WEAK_FRAME_COUNT = 2;
 
 export interface PlatePosition extends TimedPosition {
@@ -26,8 +33,8 @@ function listFaceOffsets({ radiusXPx, radiusYPx }: PlateShape): Point[] {
   return Array.from({ length: FACE_SAMPLE_COUNT }, (_, index) => {
     const fraction = FACE_RADIUS_FRACTION * Math.sqrt(index / FACE_SAMPLE_COUNT);
     return {
-      x: Math.round(fraction * radiusXPx * Math.cos(index * GOLDEN_ANGLE_RAD)) | 0,
-      y: Math.round(fraction * radiusYPx * Math.sin(index * GOLDEN_ANGLE_RAD)) | 0,
+      x: roundToPixel(fraction * radiusXPx * Math.cos(index * GOLDEN_ANGLE_RAD)),
+      y: roundToPixel(fraction * radiusYPx * Math.sin(index * GOLDEN_ANGLE_RAD)),
     };
   });
 }
@@ -43,29 +50,32 @@ export function followPlate(
 ): PlatePosition[] {
   const [firstFrame] = frames;
   if (!firstFrame) return [];
-  const rim = createRim(detection.shape, FINE_SAMPLE_COUNT);
-  let face = sampleTemplate(firstFrame, detection.center, listFaceOffsets(detection.shape));
+  const rim = createRim(detection.shape);
+  let face = sampleTemplate(firstFrame, detection.center, listFaceOffsets(detection.shape), FACE_NOISE_LEVEL);
   const positions: PlatePosition[] = [];
   let weakFrameCount = 0;
 
   for (const frame of frames) {
     const previous = positions.at(-1) ?? { ...detection.center, timeMs: frame.timeMs };
     const rangePx = (MAX_VELOCITY_CHANGE * trunkLengthPx * Math.abs(frame.timeMs - previous.timeMs)) / 1000;
-    const getScore = (x: number, y: number): number =>
-      scoreRim(frame, rim, x, y) + scoreTemplate(frame, face, x, y);
+    const getRimScore: PixelScorer = (x, y) => scoreRim(frame, rim, x, y, MIN_VISIBLE_RIM_FRACTION);
+    const getScore: PixelScorer = (x, y) => getRimScore(x, y) + scoreTemplate(frame, face, x, y);
+    const prediction = predictCenter(positions, frame.timeMs) ?? previous;
+    const getJumpPenalty = (x: number): number =>
+      (SIDEWAYS_JUMP_PENALTY * Math.abs(x - prediction.x)) / trunkLengthPx;
     const peak = findPeak(
-      getScore,
-      predictCenter(positions, frame.timeMs) ?? previous,
+      (x, y) => getScore(x, y) - getJumpPenalty(x),
+      prediction,
       Math.min(rangePx, trunkLengthPx),
     );
-    const matchScore = getScore(peak.x, peak.y);
-    if (matchScore < MIN_MATCH_SCORE) {
+    const rimScore = getRimScore(peak.x, peak.y);
+    const isMatch = rimScore >= SUFFICIENT_RIM_SCORE || getScore(peak.x, peak.y) >= MIN_MATCH_SCORE;
+    if (!isMatch || getVisibleFraction(frame, rim, peak) < MIN_VISIBLE_RIM_FRACTION) {
       weakFrameCount += 1;
       if (weakFrameCount > MAX_WEAK_FRAME_COUNT) break;
       continue;
     }
     weakFrameCount = 0;
-    const rimScore = scoreRim(frame, rim, peak.x, peak.y);
     positions.push({ ...interpolatePeak(getScore, peak), timeMs: frame.timeMs, rimScore });
     face = updateTemplate(face, frame, peak, TEMPLATE_UPDATE_FRACTION);
   }

@@ -4,6 +4,11 @@ import { getDistance } from '../geometry';
 import { getKeypoint, getMidpoint } from '../keypoints';
 import { findMaximum, interpolate } from '../math';
 
+/** Below this median confidence, the wrists are guesses. */
+const MIN_HAND_CONFIDENCE = 0.35;
+
+export type BarLandmark = 'hands' | 'shoulders';
+
 /** In pixels, measured from the frame's top left corner. */
 export interface TimedPosition extends Point {
   timeMs: number;
@@ -34,6 +39,12 @@ export function getLifterPoses(poses: PoseFrame[]): LifterPose[] {
     shoulders: getMidpoint(keypoints, 'Shoulder'),
     head: mergeSides(getKeypoint(keypoints, 'leftEar'), getKeypoint(keypoints, 'rightEar')),
   }));
+}
+
+/** A plate on the back hides the hands; the shoulders then say more about where the bar is. */
+export function listBarLandmarks(poses: LifterPose[]): BarLandmark[] {
+  const areHandsHidden = median(poses.map(({ hands }) => hands.confidence)) < MIN_HAND_CONFIDENCE;
+  return areHandsHidden ? ['hands', 'shoulders'] : ['hands'];
 }
 
 /** The upper quartile, because foreshortening and hidden shoulders only ever shorten the trunk. */

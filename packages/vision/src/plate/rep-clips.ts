@@ -7,6 +7,8 @@ import { estimateTrunkLength, getLifterPoses, type LifterPose } from './lifter';
 
 /** Frames are scaled to this trunk length, at which a full-size plate is about 35 px wide. */
 const TRUNK_LENGTH_PX = 34;
+/** A more distant lifter's plate is too small to recognize. */
+const MIN_TRUNK_LENGTH_PX = 15;
 const MAX_LONG_SIDE_PX = 420;
 const SAMPLE_RATE_HZ = 15;
 /** Adds a frame at each end, so that the path covers the whole interval. */
@@ -55,6 +57,7 @@ export async function* decodeRepClips(
   signal?: AbortSignal,
 ): AsyncGenerator<RepClip> {
   const intervals = repIntervals
+    .toSorted((a, b) => a.startMs - b.startMs)
     .flatMap(splitInterval)
     .filter((interval) => selectPoses(track, [interval], video).length >= MIN_POSE_COUNT);
   if (intervals.length === 0) return;
@@ -63,6 +66,7 @@ export async function* decodeRepClips(
   const longSidePx = scale * Math.max(video.widthPx, video.heightPx);
   const size = fitFrameSize(video, { maxLongSidePx: Math.min(longSidePx, MAX_LONG_SIDE_PX) });
   const trunkLengthPx = estimateTrunkLength(selectPoses(track, intervals, size));
+  if (trunkLengthPx < MIN_TRUNK_LENGTH_PX) return;
   const timesMs = getSampleTimes(video, SAMPLE_RATE_HZ).filter((timeMs) =>
     intervals.some((interval) => isInInterval(timeMs, interval)),
   );

@@ -1,9 +1,7 @@
 import type { Point } from '@formcoach/contract';
 import type { VideoFrame } from '../frames/decode-frames';
-import { clamp, interpolate } from '../math';
-
-/** Squared RGB difference that compression noise alone causes. */
-const NOISE_ENERGY = 3 * 8 ** 2;
+import { interpolate } from '../math';
+import { isInFrame } from './pixel-search';
 
 interface TemplateSample {
   dx: number;
@@ -18,34 +16,34 @@ export interface Template {
   samples: TemplateSample[];
   /** Summed over R, G and B. */
   variance: number;
+  /** The difference per channel that is tolerated where the template has no contrast. */
+  noiseLevel: number;
 }
 
-function getByteOffset({ widthPx, heightPx }: VideoFrame, x: number, y: number): number {
-  return (clamp(y, 0, heightPx - 1) * widthPx + clamp(x, 0, widthPx - 1)) * 3;
+function readSample({ pixels, widthPx }: VideoFrame, center: Point, dx: number, dy: number): TemplateSample {
+  const offset = ((center.y + dy) * widthPx + center.x + dx) * 3;
+  return { dx, dy, red: pixels[offset]!, green: pixels[offset + 1]!, blue: pixels[offset + 2]! };
 }
 
-function createTemplate(samples: TemplateSample[]): Template {
+function createTemplate(samples: TemplateSample[], noiseLevel: number): Template {
   let variance = 0;
   for (const channel of ['red', 'green', 'blue'] as const) {
     const mean = samples.reduce((sum, sample) => sum + sample[channel], 0) / samples.length;
     variance += samples.reduce((sum, sample) => sum + (sample[channel] - mean) ** 2, 0) / samples.length;
   }
-  return { samples, variance };
+  return { samples, variance, noiseLevel };
 }
 
-export function sampleTemplate(frame: VideoFrame, center: Point, offsets: Point[]): Template {
-  const { pixels } = frame;
+export function sampleTemplate(
+  frame: VideoFrame,
+  center: Point,
+  offsets: Point[],
+  noiseLevel: number,
+): Template {
+  const visibleOffsets = offsets.filter(({ x, y }) => isInFrame(frame, center.x + x, center.y + y));
   return createTemplate(
-    offsets.map(({ x: dx, y: dy }) => {
-      const offset = getByteOffset(frame, center.x + dx, center.y + dy);
-      return {
-        dx,
-        dy,
-        red: pixels[offset] ?? 0,
-        green: pixels[offset + 1] ?? 0,
-        blue: pixels[offset + 2] ?? 0,
-      };
-    }),
+    visibleOffsets.map(({ x, y }) => readSample(frame, center, x, y)),
+    noiseLevel,
   );
 }
 
@@ -56,36 +54,42 @@ export function updateTemplate(
   center: Point,
   fraction: number,
 ): Template {
-  const { pixels } = frame;
+  const blendChannel = (previous: number, current: number): number =>
+    Math.round(interpolate(previous, current, fraction));
   return createTemplate(
-    template.samples.map(({ dx, dy, red, green, blue }) => {
-      const offset = getByteOffset(frame, center.x + dx, center.y + dy);
+    template.samples.map((sample) => {
+      if (!isInFrame(frame, center.x + sample.dx, center.y + sample.dy)) return sample;
+      const { dx, dy, red, green, blue } = readSample(frame, center, sample.dx, sample.dy);
       return {
         dx,
         dy,
-        red: interpolate(red, pixels[offset] ?? 0, fraction),
-        green: interpolate(green, pixels[offset + 1] ?? 0, fraction),
-        blue: interpolate(blue, pixels[offset + 2] ?? 0, fraction),
+        red: blendChannel(sample.red, red),
+        green: blendChannel(sample.green, green),
+        blue: blendChannel(sample.blue, blue),
       };
     }),
+    template.noiseLevel,
   );
 }
 
 /** Scores the match around the pixel (x, y): 1 if identical, about 1/3 for unrelated texture of equal contrast. */
 export function scoreTemplate(
   frame: VideoFrame,
-  { samples, variance }: Template,
+  { samples, variance, noiseLevel }: Template,
   x: number,
   y: number,
 ): number {
-  const { pixels } = frame;
+  const { pixels, widthPx } = frame;
   let squaredError = 0;
+  let visibleCount = 0;
   for (const { dx, dy, red, green, blue } of samples) {
-    const offset = getByteOffset(frame, x + dx, y + dy);
-    const redError = (pixels[offset] ?? 0) - red;
-    const greenError = (pixels[offset + 1] ?? 0) - green;
-    const blueError = (pixels[offset + 2] ?? 0) - blue;
+    if (!isInFrame(frame, x + dx, y + dy)) continue;
+    const offset = ((y + dy) * widthPx + x + dx) * 3;
+    const redError = pixels[offset]! - red;
+    const greenError = pixels[offset + 1]! - green;
+    const blueError = pixels[offset + 2]! - blue;
     squaredError += redError * redError + greenError * greenError + blueError * blueError;
+    visibleCount += 1;
   }
-  return 1 / (1 + squaredError / samples.length / (variance + NOISE_ENERGY));
+  return visibleCount === 0 ? 0 : 1 / (1 + squaredError / visibleCount / (variance + 3 * noiseLevel ** 2));
 }

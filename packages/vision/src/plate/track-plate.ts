@@ -13,7 +13,7 @@ const MAX_FULL_SEARCH_COUNT = 3;
 const COORDINATE_DECIMAL_COUNT = 4;
 
 /**
- * Returns the bar's position, sorted by time, in those `intervals` (one per rep, ascending) in which it can be
+ * Returns the bar's position, sorted by time, in those `intervals` (one per rep) in which it can be
  * trusted. The position is the plate's center or, if no interval shows a plate, the wrists.
  */
 export async function trackPlate(

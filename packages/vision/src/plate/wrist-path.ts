@@ -2,10 +2,10 @@ import { quantile, rootMeanSquare } from 'simple-statistics';
 import type { TimedPosition } from './lifter';
 import type { RepClip } from './rep-clips';
 
-/** Required of nine poses in ten. */
-const MIN_WRIST_CONFIDENCE = 0.3;
-/** In trunk lengths, about 1.5 cm. Wrists hidden by a plate jump far more. */
-const MAX_HORIZONTAL_JITTER = 0.03;
+/** Required of nine poses in ten. The model gives wrists behind a plate up to about 0.45. */
+const MIN_WRIST_CONFIDENCE = 0.5;
+/** In trunk lengths, about 1 cm. */
+const MAX_HORIZONTAL_JITTER = 0.02;
 
 /** Returns the wrists' path if they are plainly visible throughout, as on an empty bar; otherwise nothing. */
 export function findWristPath({

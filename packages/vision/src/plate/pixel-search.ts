@@ -1,10 +1,20 @@
 import type { Point } from '@formcoach/contract';
 import { clamp } from '../math';
+import type { FrameSize } from '../media';
 
 export type PixelScorer = (x: number, y: number) => number;
 
+export function isInFrame({ widthPx, heightPx }: FrameSize, x: number, y: number): boolean {
+  return x >= 0 && x < widthPx && y >= 0 && y < heightPx;
+}
+
+/** Unlike Math.round, never returns -0, which would slow index arithmetic down to floating point. */
+export function roundToPixel(value: number): number {
+  return Math.round(value) | 0;
+}
+
 function searchGrid(getScore: PixelScorer, center: Point, rangePx: number, stepPx: number): Point {
-  const [centerX, centerY] = [Math.round(center.x) | 0, Math.round(center.y) | 0];
+  const [centerX, centerY] = [roundToPixel(center.x), roundToPixel(center.y)];
   let best = { x: centerX, y: centerY };
   let bestScore = getScore(centerX, centerY);
   for (let y = centerY - rangePx; y <= centerY + rangePx; y += stepPx) {
