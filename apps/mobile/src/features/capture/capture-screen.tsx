@@ -1,8 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useAccount, useCachedSession, useCatalog, useExercise } from '../../data';
+import type { AccountScope } from '../../data/account-scope';
+import { useAccountScope } from '../../data/auth-context';
 import { videoStorage } from '../../platform/video-storage';
 import { DarkThemeProvider, ErrorState, ResourceStatus, Screen } from '../../ui';
+import { readUnsentSets } from '../upload/unsent-sets';
 import { CameraStep } from './camera-step';
 import type { CaptureContext, CapturedVideo } from './captured-video';
 import { PreviewStep } from './preview-step';
@@ -19,11 +22,20 @@ export function CaptureScreen(): ReactElement {
   );
 }
 
+/** A browser's Back button closes the preview without a prompt. The recording is then listed on Home. */
+async function enqueueAbandonedDrafts({ userId, uploadQueue }: AccountScope): Promise<void> {
+  const unsentSets = await readUnsentSets(userId);
+  uploadQueue.add(...unsentSets.filter(({ id, isDraft }) => isDraft && !uploadQueue.find(id)));
+}
+
 function CaptureSteps({ context }: { context: CaptureContext }): ReactElement {
   const [video, setVideo] = useState<CapturedVideo | null>(null);
   useEffect(() => {
     if (video) return () => videoStorage.releaseTemporaryCopy(video.uri);
   }, [video]);
+
+  const scope = useAccountScope();
+  useEffect(() => () => void enqueueAbandonedDrafts(scope), [scope]);
 
   return video ? (
     <PreviewStep video={video} onRetake={() => setVideo(null)} />

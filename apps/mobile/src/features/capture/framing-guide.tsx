@@ -48,7 +48,9 @@ interface FramingGuideProps {
 /** Drawn over the camera: how to stand, then the countdown, then the elapsed time. */
 export function FramingGuide({ exercise, recording }: FramingGuideProps): ReactElement {
   const palette = usePalette();
-  const guide = GUIDES[getFramingPosture(exercise.movement)];
+  const posture = getFramingPosture(exercise.movement);
+  const guide = GUIDES[posture];
+  const isLying = posture === 'prone' || posture === 'supine';
   const figure = (exercise.bestView !== 'side' && guide.front) || guide.side;
   const cornerColor = recording.matches('recording') ? palette.accent : palette.ink;
   const captionStyle = [styles.caption, { backgroundColor: palette.scrim }];
@@ -60,7 +62,12 @@ export function FramingGuide({ exercise, recording }: FramingGuideProps): ReactE
       ))}
       {recording.matches('idle') && (
         <>
-          <Image aria-hidden source={figure} resizeMode="contain" style={styles.figure} />
+          <Image
+            aria-hidden
+            source={figure}
+            resizeMode="contain"
+            style={[styles.figure, isLying && styles.lyingFigure]}
+          />
           <View style={captionStyle}>
             <Text variant="strong" style={styles.centeredText}>
               Whole body in frame, {CAMERA_VIEW_TEXT[exercise.bestView].name.toLowerCase()}
@@ -103,7 +110,9 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   corner: { position: 'absolute', width: CORNER_SIZE, height: CORNER_SIZE },
-  figure: { flex: 1, width: '100%', height: 'auto', opacity: 0.8 },
+  // The images are square, so a standing figure's transparent sides overflow in order for it to fill the height.
+  figure: { flex: 1, width: '200%', height: 'auto', opacity: 0.8 },
+  lyingFigure: { width: '100%' },
   caption: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md, borderRadius: BORDER_RADIUS },
   centeredText: { textAlign: 'center' },
   countdown: { minWidth: 200, alignItems: 'center', marginVertical: 'auto', paddingTop: SPACING.lg },

@@ -43,14 +43,14 @@ export function PreviewStep({ video, onRetake }: PreviewStepProps): ReactElement
     if (submission.isSuccess) openSubmittedSet(draft.id);
   }, [submission.isSuccess, draft.id]);
 
-  function retakeVideo(): void {
-    void deleteUnsentSet(draft);
+  async function retakeVideo(): Promise<void> {
+    await deleteUnsentSet(draft);
     onRetake();
   }
 
-  function discardAndLeave(): void {
-    void deleteUnsentSet(draft);
+  async function discardAndLeave(): Promise<void> {
     setBlockedAction(null);
+    await deleteUnsentSet(draft);
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
