@@ -30,7 +30,8 @@ export function measureAppearance(frame: VideoFrame, keypoints: Keypoint[]): App
   });
 }
 
-export function getMedianAppearance(appearances: Appearance[]): Appearance {
+export function getMedianAppearance(detections: { appearance: Appearance }[]): Appearance {
+  const appearances = detections.map(({ appearance }) => appearance);
   const [first = []] = appearances;
   return first.map((_, index) => median(appearances.map((appearance) => appearance[index]!)));
 }

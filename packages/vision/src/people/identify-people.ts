@@ -70,10 +70,7 @@ function hasSamePosition(person: Tracklet, tracklet: Tracklet): boolean {
 
 /** Matches a person who returns to the frame elsewhere. */
 function hasSameAppearance(a: Tracklet, b: Tracklet): boolean {
-  const appearanceDistance = getAppearanceDistance(
-    getMedianAppearance(a.map(({ appearance }) => appearance)),
-    getMedianAppearance(b.map(({ appearance }) => appearance)),
-  );
+  const appearanceDistance = getAppearanceDistance(getMedianAppearance(a), getMedianAppearance(b));
   const sizes = [a, b].map(getMedianBodyLength);
   return (
     appearanceDistance <= MAX_APPEARANCE_DISTANCE && Math.max(...sizes) <= MAX_SIZE_RATIO * Math.min(...sizes)

@@ -1,4 +1,6 @@
-import { getAppearanceDistance } from './appearance';
+import { mean, median } from 'simple-statistics';
+import { getMidpoint } from '../keypoints';
+import { getAppearanceDistance, getMedianAppearance } from './appearance';
 import type { Detection } from './detect-people';
 import { getPositionCost, type Tracklet } from './tracklet';
 
@@ -6,9 +8,11 @@ const MAX_LINK_GAP_MS = 2000;
 /** One unit of cost is a displacement of one body length. */
 const MAX_LINK_COST = 1.2;
 const APPEARANCE_COST_WEIGHT = 2;
-const GAP_COST_PER_MS = 0.2 / 1000;
-/** A detection may continue any of this many recent ones, so that one outlier does not end a tracklet. */
-const RECENT_DETECTION_COUNT = 3;
+const SCORE_COST_WEIGHT = 0.5;
+const GAP_COST_PER_MS = 0.1 / 1000;
+/** Numbers of recent detections that a link is compared with, so that one outlier cannot redirect a tracklet. */
+const POSITION_HISTORY_LENGTH = 3;
+const APPEARANCE_HISTORY_LENGTH = 9;
 
 /** Chains detections from frame to frame. A person who is lost for a while gets several tracklets. */
 export function linkDetections(detectionsByFrame: Detection[][]): Tracklet[] {
@@ -38,14 +42,31 @@ function extendTracklets(tracklets: Tracklet[], detections: Detection[]): void {
 }
 
 function getLinkCost(tracklet: Tracklet, detection: Detection): number {
-  const costs = tracklet
-    .slice(-RECENT_DETECTION_COUNT)
-    .filter(({ timeMs }) => detection.timeMs - timeMs <= MAX_LINK_GAP_MS)
-    .map(
-      (previous) =>
-        getPositionCost(previous, detection) +
-        APPEARANCE_COST_WEIGHT * getAppearanceDistance(previous.appearance, detection.appearance) +
-        GAP_COST_PER_MS * (detection.timeMs - previous.timeMs),
-    );
-  return Math.min(...costs);
+  const latest = tracklet.at(-1)!;
+  const gapMs = detection.timeMs - latest.timeMs;
+  if (gapMs > MAX_LINK_GAP_MS) return Infinity;
+
+  const recentDetections = tracklet.slice(-POSITION_HISTORY_LENGTH);
+  const stationaryCost = mean(recentDetections.map((recent) => getPositionCost(recent, detection)));
+  const walkingCost = getPositionCost(extrapolateWalk(recentDetections, detection.timeMs), detection);
+  const history = tracklet.slice(-APPEARANCE_HISTORY_LENGTH);
+  const appearance = getMedianAppearance(history);
+  return (
+    Math.min(stationaryCost, walkingCost) +
+    APPEARANCE_COST_WEIGHT * getAppearanceDistance(appearance, detection.appearance) +
+    SCORE_COST_WEIGHT * Math.abs(median(history.map(({ score }) => score)) - detection.score) +
+    GAP_COST_PER_MS * gapMs
+  );
+}
+
+/** Moves the latest detection on to `timeMs`, at the hips' mean horizontal velocity. */
+function extrapolateWalk(detections: Tracklet, timeMs: number): Detection {
+  const [first, latest] = [detections[0]!, detections.at(-1)!];
+  if (first === latest) return latest;
+  const travelPx = getMidpoint(latest.keypoints, 'Hip').x - getMidpoint(first.keypoints, 'Hip').x;
+  const shiftPx = (travelPx * (timeMs - latest.timeMs)) / (latest.timeMs - first.timeMs);
+  return {
+    ...latest,
+    keypoints: latest.keypoints.map((keypoint) => ({ ...keypoint, x: keypoint.x + shiftPx })),
+  };
 }
