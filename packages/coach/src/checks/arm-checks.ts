@@ -86,7 +86,7 @@ export function createUnevenArmsFault(window: Window, cue: string): Check {
     category: 'control',
     severity: 2,
     criteria: [
-      requireAtMost(8, createMetric('median', HAND_TILT, window), { tolerance: 4, views: FRONT_VIEW }),
+      requireAtMost(12, createMetric('median', HAND_TILT, window), { tolerance: 5, views: FRONT_VIEW }),
     ],
     missed: {
       title: 'Work both arms evenly',

@@ -1,5 +1,5 @@
 import {
-  FOOT_POSITION,
+  FOOT_SEPARATION,
   KNEE_ANGLE,
   KNEE_TRACKING,
   SQUAT_DEPTH,
@@ -120,11 +120,11 @@ export const LOST_BALANCE: Check = {
   category: 'control',
   severity: 3,
   criteria: [
-    requireAtMost(22, createMetric('spread', FOOT_POSITION, WHOLE_REP), { tolerance: 6, views: SIDE_VIEW }),
+    requireAtMost(14, createMetric('change', FOOT_SEPARATION, WHOLE_REP), { tolerance: 5, views: SIDE_VIEW }),
   ],
   missed: {
     title: 'Stay balanced',
-    finding: 'moved the feet by about {measured} of your torso’s length',
+    finding: 'took a step of about {measured} of your torso’s length',
     cue: 'Grip the floor and keep your weight over mid-foot.',
   },
 };

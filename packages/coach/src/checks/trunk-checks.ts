@@ -38,7 +38,7 @@ export function createHipsRiseFirstFault(window: Window, cue: string): Check {
     category: 'posture',
     severity: 3,
     criteria: [
-      requireAtMost(10, createMetric('rise', TRUNK_TILT, window), { tolerance: 4, views: SIDE_VIEW }),
+      requireAtMost(12, createMetric('rise', TRUNK_TILT, window), { tolerance: 4, views: SIDE_VIEW }),
     ],
     missed: {
       title: 'Rise with hips and chest together',

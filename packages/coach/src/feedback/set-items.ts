@@ -63,21 +63,27 @@ function describeUnfinishedReps(reps: Rep[]): WeightedItem[] {
 }
 
 /** Only valid reps are compared, since a short rep is quicker for that reason alone. */
-function describeTempo(reps: Rep[], { kind }: Movement): WeightedItem[] {
+function describeTempo(reps: Rep[], { kind, faults }: Movement): WeightedItem[] {
   const validReps = reps.filter(({ verdict }) => verdict === 'valid');
   const hasTempoFault = reps.some(({ faultChecks }) =>
     faultChecks.some(({ unit, result }) => unit === 'sec' && result === 'missed'),
   );
   if (validReps.length < MIN_REP_COUNT_FOR_TEMPO || hasTempoFault) return [];
   const noun = kind === 'cyclic' ? 'rhythm' : 'tempo';
-  const typicalDuration = formatValue(getMedian(validReps.map(getMovingSec)), 'sec');
+  const typicalSec = getMedian(validReps.map(getMovingSec));
+  const typicalDuration = formatValue(typicalSec, 'sec');
   const formatSubject = (subset: Rep[]): string =>
     formatRepSubject(
       subset.map(({ index }) => index),
       reps.length,
     );
 
-  const unevenReps = validReps.filter(({ parts }) => parts.tempoConsistency <= MAX_UNEVEN_TEMPO_PART);
+  // An explosive movement has no lowering-speed check, and is never told to slow down.
+  const canBeTooFast = faults.some(({ id }) => id === 'fastLowering');
+  const unevenReps = validReps.filter(
+    (rep) =>
+      rep.parts.tempoConsistency <= MAX_UNEVEN_TEMPO_PART && (canBeTooFast || getMovingSec(rep) > typicalSec),
+  );
   const worstRep = findMaximumBy(unevenReps, ({ parts }) => -parts.tempoConsistency);
   if (worstRep) {
     const text: ItemText = {

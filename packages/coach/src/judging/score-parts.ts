@@ -91,10 +91,9 @@ function getTempoError({ segment, timing }: MeasuredRep, typicalSec: number): nu
   return deviationSec / Math.max(movingSec, typicalSec, DURATION_NOISE_SEC);
 }
 
-function getTrunkPenalty(rep: MeasuredRep, typicalTiltDeg: number): number {
-  const errorDeg = Number.isNaN(typicalTiltDeg)
-    ? getTrunkSwayDeg(rep)
-    : Math.abs(readTurnTiltDeg(rep) - typicalTiltDeg) || 0;
+function getTrunkPenalty(rep: MeasuredRep, typicalTiltDeg: number, { kind }: Movement): number {
+  const errorDeg =
+    kind === 'hold' ? getTrunkSwayDeg(rep) : Math.abs(readTurnTiltDeg(rep) - typicalTiltDeg) || 0;
   return clampValue(PENALTY_PER_TRUNK_DEG * (errorDeg - TRUNK_NOISE_DEG), 0, MAX_TRUNK_PENALTY);
 }
 
@@ -115,7 +114,9 @@ export function calculateScoreParts(reps: MeasuredRep[], movement: Movement): Sc
 
   return reps.map((rep) => ({
     range: roundPart(Math.min(100 * rep.rangeMetric, 100 - getCheckPenalty(rep, 'range') / 2)),
-    postureStability: roundPart(100 - getTrunkPenalty(rep, typicalTiltDeg) - getCheckPenalty(rep, 'posture')),
+    postureStability: roundPart(
+      100 - getTrunkPenalty(rep, typicalTiltDeg, movement) - getCheckPenalty(rep, 'posture'),
+    ),
     tempoConsistency: roundPart(100 * (1 - getTempoError(rep, typicalSec)) - getCheckPenalty(rep, 'tempo')),
     control: roundPart(100 * (1 - getUnsteadiness(rep.segment, movement)) - getCheckPenalty(rep, 'control')),
   }));

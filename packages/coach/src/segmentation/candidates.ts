@@ -1,12 +1,12 @@
-import { getItem, type IndexRange } from '../math/series';
-import type { Body } from '../motion/body';
+import { getItem, getQuantile, type IndexRange } from '../math/series';
+import { MIN_CONFIDENCE, type Body } from '../motion/body';
 import { getSampleCount } from '../motion/resample';
 import type { Movement, Position } from '../movement';
 import { findCycles, type Cycle } from './cycles';
 import { satisfiesAll } from './metric';
 import { applyPositionRules, findBasePositions } from './positions';
 import { createSegment, getAmplitude, getPeakProgress, getRepBodies, type RepSegment } from './segment';
-import { isSignalVisible, type Signal } from './signal';
+import { getSignalConfidence, type Signal } from './signal';
 
 const MIN_PEAK_PROGRESS = 0.22;
 const MIN_FULL_PEAK_PROGRESS = 0.65;
@@ -17,7 +17,10 @@ const MAX_JUDGED_EDGE_FRACTION = 0.2;
 const CLIP_EDGE_MS = 200;
 /** For a cycle of full amplitude; anything quicker is a tracking glitch. */
 const MIN_DURATION_MS = { repetition: 450, cyclic: 150, hold: 0 };
-const MIN_VISIBLE_FRACTION = 0.4;
+const CONFIDENCE_QUANTILE = 0.6;
+const MIN_SIGNAL_CONFIDENCE = 0.28;
+/** In a close-up the model invents limbs with moderate confidence. */
+const MIN_CLOSE_UP_SIGNAL_CONFIDENCE = 0.45;
 
 function isJudgedAt({ standards }: Movement, position: Position): boolean {
   return standards.some(({ criteria }) => criteria[0].metric.window.includes(position));
@@ -59,9 +62,20 @@ function findRunCandidates(
 
 function isWellTracked(segment: RepSegment, movement: Movement): boolean {
   const repBodies = getRepBodies([segment]);
-  const visibleCount = repBodies.filter((body) => isSignalVisible(body, movement, segment.side)).length;
+  const confidence = getQuantile(
+    repBodies.map((body) => getSignalConfidence(body, movement, segment.side)),
+    CONFIDENCE_QUANTILE,
+  );
+  const areHipsVisible =
+    getQuantile(
+      repBodies.map(({ center }) => center.hip.confidence),
+      CONFIDENCE_QUANTILE,
+    ) >= MIN_CONFIDENCE;
   const minSampleCount = Math.min(1, getAmplitude(segment)) * getSampleCount(MIN_DURATION_MS[movement.kind]);
-  return repBodies.length >= minSampleCount && visibleCount >= MIN_VISIBLE_FRACTION * repBodies.length;
+  return (
+    repBodies.length >= minSampleCount &&
+    confidence >= (areHipsVisible ? MIN_SIGNAL_CONFIDENCE : MIN_CLOSE_UP_SIGNAL_CONFIDENCE)
+  );
 }
 
 function meetsRequirements(segment: RepSegment, { requirements, partialRequirements }: Movement): boolean {

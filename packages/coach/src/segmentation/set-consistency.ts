@@ -19,6 +19,7 @@ const MAX_PARTIAL_SCALE_CHANGE = 0.25;
 const MAX_POSE_DISTANCE_RATIO = 3;
 const MAX_PARTIAL_GAP_MS = 6000;
 const MIN_PARTIAL_DURATION_RATIO = 0.22;
+const SUFFICIENT_PARTIAL_DURATION_MS = 600;
 
 function getGapSampleCount(first: RepSegment, second: RepSegment): number {
   return Math.max(first.positions.start - second.positions.end, second.positions.start - first.positions.end);
@@ -57,7 +58,11 @@ function isPartialRep(segment: RepSegment, fullReps: RepSegment[]): boolean {
   return (
     nearest !== undefined &&
     getAmplitude(segment) >= MIN_PARTIAL_AMPLITUDE_RATIO * getAmplitude(nearest) &&
-    getDurationSampleCount(segment) >= MIN_PARTIAL_DURATION_RATIO * getDurationSampleCount(nearest) &&
+    getDurationSampleCount(segment) >=
+      Math.min(
+        MIN_PARTIAL_DURATION_RATIO * getDurationSampleCount(nearest),
+        getSampleCount(SUFFICIENT_PARTIAL_DURATION_MS),
+      ) &&
     isAtSameLocation(segment, nearest) &&
     getPathDistance(segment, nearest) <= MAX_PARTIAL_POSE_DISTANCE
   );

@@ -38,8 +38,12 @@ function getTermWeight({ measure }: SignalTerm, body: Body, side: WorkingSide): 
   return Math.max(0, getMeasureConfidence(measure, body, side) - MIN_CONFIDENCE);
 }
 
-export function isSignalVisible(body: Body, { signal }: Movement, side: WorkingSide): boolean {
-  return signal.some((term) => getTermWeight(term, body, side) > 0);
+export function getSignalConfidence(body: Body, { signal }: Movement, side: WorkingSide): number {
+  return Math.max(...signal.map(({ measure }) => getMeasureConfidence(measure, body, side)));
+}
+
+export function isSignalVisible(body: Body, movement: Movement, side: WorkingSide): boolean {
+  return getSignalConfidence(body, movement, side) > MIN_CONFIDENCE;
 }
 
 /** Interpolated across samples that show no term. */

@@ -1,5 +1,6 @@
 import {
   AROUND_TURN,
+  AT_TURN,
   FROM_TURN,
   createArmLockoutStandard,
   createConcentricFirstPhases,
@@ -21,7 +22,7 @@ import { defineMovement, type Standard } from '../../movement';
 
 const LOCKOUT: Standard = {
   ...createArmLockoutStandard(AROUND_TURN, 'Push until your arms are straight, and squeeze.'),
-  criteria: [requireAtLeast(148, createMetric('max', ELBOW_ANGLE, AROUND_TURN), { tolerance: 10 })],
+  criteria: [requireAtLeast(148, createMetric('max', ELBOW_ANGLE, AT_TURN), { tolerance: 10 })],
 };
 
 export const PUSHDOWN = defineMovement({

@@ -38,7 +38,7 @@ export const DEADLIFT = defineMovement({
   resetFraction: 0.5,
   posture: [{ measure: LOWER_WRIST_OVER_SHOULDER, max: -30 }],
   // Setting the hips moves the trunk while the hands stay on a bar that does not.
-  requirements: [{ metric: createMetric('rise', WRIST_OVER_ANKLE, ['start', 'departure']), min: 28 }],
+  requirements: [{ metric: createMetric('rise', WRIST_OVER_ANKLE, ['start', 'departure']), min: 20 }],
   unreturnedCycle: 'rep_if_similar',
   range: createRangeToStandard(LOCKOUT, 60),
   phases: createConcentricFirstPhases('pull', 'lowering'),

@@ -49,7 +49,7 @@ export const SWING = defineMovement({
   ],
   maxRestMs: 500,
   requirements: [
-    { metric: createMetric('max', ARM_ELEVATION, AROUND_TURN), min: 35 },
+    { metric: createMetric('max', ARM_ELEVATION, AROUND_TURN), min: 28 },
     { metric: createMetric('change', ELAPSED_TIME, AT_TURN), max: 1.5 },
   ],
   range: createRangeToStandard(HEIGHT, -20),

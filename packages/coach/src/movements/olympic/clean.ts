@@ -6,6 +6,7 @@ import {
   FLOOR_LIFT_PHASES,
   HANG_LIFT_PHASES,
   HIPS_RISE_IN_FIRST_PULL,
+  MUSCLE_LIFT_POSITIONS,
   NO_REBEND,
   PULL_POSITIONS,
   SECOND_PULL_FAULTS,
@@ -13,13 +14,14 @@ import {
   STARTS_BELOW_KNEE,
   STARTS_WITH_HIP_DRIVE,
   createCatchPositions,
+  omitCatchPhases,
 } from './lift-parts';
 import { createStandUpStandard } from '../press/push-press';
 
 const FINISH = createStandUpStandard(['turn', 'inbound']);
 export const SLOW_ELBOWS = createLowElbowsFault(
   ['turn', 'stand'],
-  'Whip your elbows around and up as you meet the bar.',
+  'Whip your elbows around and up as you meet the weight.',
 );
 const REACHES_CHEST: MetricRule = { metric: createMetric('max', WRIST_OVER_HIP, AROUND_TURN), min: 45 };
 
@@ -51,4 +53,9 @@ export const HANG_CLEAN = defineMovement({
   faults: [...SECOND_PULL_FAULTS, SLOW_ELBOWS],
 });
 
-export const MUSCLE_CLEAN = defineMovement({ ...CLEAN, standards: [NO_REBEND] });
+export const MUSCLE_CLEAN = defineMovement({
+  ...CLEAN,
+  positions: MUSCLE_LIFT_POSITIONS,
+  phases: omitCatchPhases(FLOOR_LIFT_PHASES),
+  standards: [NO_REBEND],
+});

@@ -1,4 +1,5 @@
 import {
+  AT_TURN,
   SIDE_VIEW,
   TO_TURN,
   WAY_OUT,
@@ -20,6 +21,7 @@ import {
   THIGH_ELEVATION,
   WRIST_OVER_ANKLE,
   WRIST_OVER_KNEE,
+  WRIST_OVER_SHOULDER,
 } from '../../measures';
 import type { Check, Standard, PositionRule, PhaseRule, MetricRule } from '../../movement';
 
@@ -60,6 +62,15 @@ export function createCatchPositions(until: 'departure' | 'dip'): PositionRule[]
   ];
 }
 
+const BAR_HEIGHT = createMetric('max', WRIST_OVER_SHOULDER, AT_TURN);
+
+/** A muscle variant has no catch to find, so `turn` and `stand` bound the time at the bar's full height. */
+export const MUSCLE_LIFT_POSITIONS: PositionRule[] = [
+  ...PULL_POSITIONS,
+  { position: 'turn', metric: BAR_HEIGHT, pick: 'first', match: 12 },
+  { position: 'stand', metric: BAR_HEIGHT, pick: 'last', match: 12 },
+];
+
 const RECEIVING_PHASES: PhaseRule[] = [
   { name: 'turnover', window: ['extension', 'arrival'], action: 'concentric' },
   { name: 'catch', window: ['arrival', 'turn'], action: 'eccentric' },
@@ -76,6 +87,14 @@ export const HANG_LIFT_PHASES: PhaseRule[] = [
   { name: 'second pull', window: ['start', 'extension'], action: 'concentric' },
   ...RECEIVING_PHASES,
 ];
+
+/** `phases` of a muscle variant, whose turnover lasts until the bar is at its full height. */
+export function omitCatchPhases(phases: PhaseRule[]): PhaseRule[] {
+  return [
+    ...phases.filter((phase) => !RECEIVING_PHASES.includes(phase)),
+    { name: 'turnover', window: ['extension', 'turn'], action: 'concentric' },
+  ];
+}
 
 export const STARTS_BELOW_KNEE: MetricRule = {
   metric: createMetric('min', WRIST_OVER_KNEE, ['restStart', 'extension']),
@@ -154,7 +173,7 @@ export const SECOND_PULL_FAULTS: Check[] = [
     missed: {
       title: 'Finish the pull',
       finding: 'opened the hips to only about {measured} before going under',
-      cue: 'Stand all the way up through the bar before you pull under.',
+      cue: 'Stand all the way up before you pull under.',
     },
     met: {
       title: 'Full extension',

@@ -13,6 +13,7 @@ import {
   FLOOR_LIFT_PHASES,
   HANG_LIFT_PHASES,
   HIPS_RISE_IN_FIRST_PULL,
+  MUSCLE_LIFT_POSITIONS,
   NO_REBEND,
   PULL_POSITIONS,
   SECOND_PULL_FAULTS,
@@ -20,10 +21,11 @@ import {
   STARTS_BELOW_KNEE,
   STARTS_WITH_HIP_DRIVE,
   createCatchPositions,
+  omitCatchPhases,
 } from './lift-parts';
 import { createStandUpStandard } from '../press/push-press';
 
-const LOCKOUT = createOverheadLockoutStandard(AROUND_TURN, 'Punch up into the bar as your feet land.');
+const LOCKOUT = createOverheadLockoutStandard(AROUND_TURN, 'Punch up into the weight as your feet land.');
 const FINISH = createStandUpStandard(['turn', 'inbound']);
 
 const RECEIVING_FAULTS: Check[] = [
@@ -90,4 +92,11 @@ export const HANG_SNATCH = defineMovement({
   faults: [...SECOND_PULL_FAULTS, ...RECEIVING_FAULTS],
 });
 
-export const MUSCLE_SNATCH = defineMovement({ ...SNATCH, standards: [LOCKOUT, NO_REBEND] });
+export const MUSCLE_SNATCH = defineMovement({
+  ...SNATCH,
+  positions: MUSCLE_LIFT_POSITIONS,
+  phases: omitCatchPhases(FLOOR_LIFT_PHASES),
+  standards: [LOCKOUT, NO_REBEND],
+  // The finish is a press.
+  faults: SNATCH.faults.filter(({ id }) => id !== 'softCatch'),
+});

@@ -53,7 +53,7 @@ export const DIP = defineMovement({
     { measure: UPPER_ARM_ELEVATION, start: 15, target: 85 },
   ],
   posture: [{ measure: TRUNK_TILT, max: 75 }, HANDS_BELOW_SHOULDERS],
-  requirements: [{ metric: createMetric('fall', SHOULDER_LEVEL, TO_TURN), min: 12 }],
+  requirements: [{ metric: createMetric('fall', SHOULDER_LEVEL, TO_TURN), min: 8 }],
   partialRequirements: [ELBOWS_BEND],
   range: createRangeToStandard(DEPTH, 10),
   phases: createEccentricFirstPhases('descent', 'press'),

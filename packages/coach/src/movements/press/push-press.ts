@@ -96,7 +96,7 @@ export const JERK = defineMovement({
     { name: 'recovery', window: ['turn', 'stand'], action: 'concentric' },
   ],
   standards: [
-    createOverheadLockoutStandard(AROUND_TURN, 'Punch yourself under the bar to locked elbows.'),
+    createOverheadLockoutStandard(AROUND_TURN, 'Punch yourself under the weight to locked elbows.'),
     createStandUpStandard(['turn', 'inbound']),
   ],
   faults: DIP_FAULTS,

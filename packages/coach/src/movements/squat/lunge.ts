@@ -27,7 +27,12 @@ export const LUNGE_DEPTH: Standard = {
   requirement: 'Back knee down to the floor',
   category: 'range',
   severity: 5,
-  criteria: [requireAtMost(16, createMetric('min', REAR_KNEE_HEIGHT, AROUND_TURN), { tolerance: 12 })],
+  criteria: [
+    requireAtMost(18, createMetric('min', REAR_KNEE_HEIGHT, AROUND_TURN), {
+      tolerance: 10,
+      allowanceFromBest: 14,
+    }),
+  ],
   missed: {
     title: 'Reach full depth',
     finding: 'stopped with the back knee high by about {margin} of your torso’s length',

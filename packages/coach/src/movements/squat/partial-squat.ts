@@ -38,4 +38,5 @@ export const PARTIAL_SQUAT = defineMovement({
   unreturnedCycle: 'none',
   range: createRangeToStandard(DEPTH, 0),
   standards: [DEPTH, createStandTallStandard(AFTER_REP), PAUSE_STANDARD],
+  faults: SQUAT.faults.filter(({ id }) => id !== 'loadForward' && id !== 'softArms'),
 });
