@@ -23,7 +23,7 @@ export function RootLayout(): ReactElement | null {
         <AppThemeProvider>
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Protected guard={isSignedIn}>
-              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="(tabs)" options={{ orientation: 'portrait_up' }} />
               <Stack.Screen name="catalog" />
               <Stack.Screen name="capture/[exerciseId]" />
               <Stack.Screen name="sets/[id]/index" />
