@@ -20,11 +20,12 @@ test(
 
 test('a category limits the list to its exercises', async ({ page }) => {
   await page.goto('/catalog');
-  await expect(page.getByRole('heading', { name: 'Strength' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^back squat$/i })).toBeInViewport();
 
   await page.getByRole('radio', { name: 'Conditioning' }).click();
 
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Conditioning']);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Essentials', 'Conditioning']);
+  await expect(page.getByRole('button', { name: /^back squat$/i })).toBeHidden();
 });
 
 test('exercise details state the best view and what is checked', async ({ page }) => {

@@ -1,13 +1,12 @@
 import { getAthleteVideo } from '@formcoach/athlete';
 import { exhaustQuota, expect, expectAccessible, SHORT_SET, test } from './support';
+import { CAPTURE_URL, importVideo } from './support/capture';
 
 test('a purchase on the paywall releases the waiting set', async ({ page, account, allowConsoleError }) => {
   allowConsoleError(/status of 402/);
   await exhaustQuota(account.userId);
-  await page.goto('/capture/air-squat');
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Import from gallery' }).click();
-  await (await fileChooser).setFiles(await getAthleteVideo(SHORT_SET));
+  await page.goto(CAPTURE_URL);
+  await importVideo(page, await getAthleteVideo(SHORT_SET));
   await page.getByRole('button', { name: 'Analyze' }).click();
   await page.getByRole('radio', { name: 'Monthly $9.99' }).click();
   await expect(page.getByText('charged $9.99 now and every month')).toBeVisible();

@@ -1,7 +1,7 @@
 import { buildApi } from '@formcoach/server';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { createCleanupStack } from '../../dev/server/cleanup-stack';
+import { runWithCleanup } from '../../tools/support/run-with-cleanup';
 import { waitForStopSignal } from '../../tools/support/stop-signal';
 import { createTemporaryDirectory, startTemporaryServer } from '../../tools/support/temporary-server';
 import { exportWebApp } from '../../tools/support/web-export';
@@ -11,9 +11,7 @@ import type { ServerInfo } from './server-info';
 const productionAppDirectory = await exportWebApp('apps/mobile');
 const devAppDirectory = await exportWebApp('dev/app');
 
-const stopSignal = waitForStopSignal();
-const cleanup = createCleanupStack();
-try {
+await runWithCleanup(async (cleanup) => {
   const mailDirectory = await createTemporaryDirectory(cleanup);
   const devServer = await startTemporaryServer(cleanup, {
     webAppDirectory: devAppDirectory,
@@ -34,7 +32,6 @@ try {
     mailDirectory,
   };
   console.log(`Ready: ${JSON.stringify(serverInfo)}`);
-  await stopSignal;
-} finally {
-  await cleanup.dispose();
-}
+  await waitForStopSignal();
+  return 0;
+});

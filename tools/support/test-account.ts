@@ -3,7 +3,8 @@ import type { CreateSessionBody, PaidPlan, Session, SignedUrl, SignInResponse } 
 import type { BrowserContextOptions } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { setTimeout } from 'node:timers/promises';
+import { sendRequest } from '../cluster/http';
+import { waitUntil } from '../cluster/wait-until';
 
 const POLL_INTERVAL_MS = 100;
 
@@ -22,9 +23,7 @@ export interface TestSetOptions extends Partial<CreateSessionBody> {
 }
 
 async function fetchJson<Body>(url: URL, init: RequestInit): Promise<Body> {
-  const response = await fetch(url, init);
-  const text = await response.text();
-  if (!response.ok) throw new Error(`${init.method} ${url.pathname} returned ${response.status}: ${text}`);
+  const { text } = await sendRequest(url, init);
   return JSON.parse(text || 'null');
 }
 
@@ -92,10 +91,10 @@ export class TestAccount {
       body: video,
     });
 
-    for (;;) {
+    const findFinishedSession = async (): Promise<Session | false> => {
       const session = await this.sendRequest<Session>('GET', sessionPath);
-      if (session.status === 'done' || session.status === 'failed') return session;
-      await setTimeout(POLL_INTERVAL_MS);
-    }
+      return ['done', 'failed'].includes(session.status) && session;
+    };
+    return waitUntil(`the analysis of ${sessionPath}`, findFinishedSession, { intervalMs: POLL_INTERVAL_MS });
   }
 }

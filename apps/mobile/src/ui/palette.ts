@@ -11,6 +11,7 @@ export const LIGHT_PALETTE = {
   valid: '#24643A',
   noRep: '#A83A08',
   attempt: '#465A78',
+  chartBar: '#BBAB94',
   scrim: '#181412A6',
 };
 
@@ -29,5 +30,6 @@ export const DARK_PALETTE: Palette = {
   valid: '#86D19B',
   noRep: '#FFA066',
   attempt: '#A9BEE0',
+  chartBar: '#5E5148',
   scrim: '#000000B3',
 };

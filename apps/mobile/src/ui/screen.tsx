@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
@@ -40,6 +40,32 @@ function ScreenHeader({
   );
 }
 
+interface ScrollingContentProps extends Pick<ScrollViewProps, 'refreshControl' | 'children'> {
+  hasFooter: boolean;
+}
+
+/** Hairlines mark the edges at which the header and the footer clip the content. */
+function ScrollingContent({ hasFooter, ...scrollViewProps }: ScrollingContentProps): ReactElement {
+  const { rule, paper } = usePalette();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const borderColors = {
+    borderTopColor: isScrolled ? rule : paper,
+    borderBottomColor: hasFooter ? rule : paper,
+  };
+  return (
+    <View style={[styles.scrollFrame, borderColors]}>
+      <ScrollView
+        {...scrollViewProps}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        contentContainerStyle={styles.scrollContent}
+      />
+    </View>
+  );
+}
+
 interface ScreenProps extends ScreenHeaderProps {
   /** `scroll`: scrolling column with page margins. `fixed`: column without margins. `full`: the whole width. */
   layout?: 'scroll' | 'fixed' | 'full';
@@ -67,27 +93,19 @@ export function Screen({
     // The tab bar applies the bottom inset itself.
     paddingBottom: kind === 'tab' ? 0 : insets.bottom,
   };
-  const footerRuleStyle = { borderTopWidth: 1, borderTopColor: palette.rule };
   return (
     <View style={[styles.fill, frameStyle]}>
       {/* Edge-to-edge Android does not resize the window for the keyboard, so both platforms use padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScreenHeader kind={kind} {...headerProps} />
         {layout === 'scroll' ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={styles.scrollContent}
-          >
+          <ScrollingContent hasFooter={Boolean(footer)} refreshControl={refreshControl}>
             {children}
-          </ScrollView>
+          </ScrollingContent>
         ) : (
           <View style={[styles.fill, layout === 'fixed' && COLUMN_STYLE]}>{children}</View>
         )}
-        {footer ? (
-          <View style={[styles.footer, layout === 'scroll' && footerRuleStyle]}>{footer}</View>
-        ) : null}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -103,6 +121,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   largeHeader: { paddingLeft: PAGE_MARGIN, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
+  scrollFrame: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1 },
   scrollContent: { ...COLUMN_STYLE, flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.xl },
   footer: { ...COLUMN_STYLE, gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.md },
 });

@@ -25,5 +25,5 @@ export function TallyMarks({ values, color = 'ink' }: TallyMarksProps): ReactEle
 
 const styles = StyleSheet.create({
   marks: { flexDirection: 'row', gap: 3 },
-  mark: { width: 7, height: 16, borderWidth: 1, borderRadius: 1 },
+  mark: { width: 10, height: 10, borderWidth: 1, borderRadius: 5 },
 });

@@ -9,7 +9,22 @@ import { capitalize, formatCount } from '../../ui/format';
 
 const MAX_RECENT_EXERCISE_COUNT = 5;
 
-function createSection(title: string, exercises: Exercise[]): ListEntry<Exercise>[] {
+export const MAIN_EXERCISE_IDS = [
+  'air-squat',
+  'back-squat',
+  'deadlift',
+  'bench-press',
+  'overhead-press',
+  'pull-up',
+  'push-up',
+  'power-clean',
+  'clean-and-jerk',
+  'snatch',
+  'thruster',
+  'burpee',
+];
+
+export function createSection(title: string, exercises: Exercise[]): ListEntry<Exercise>[] {
   if (exercises.length === 0) return [];
   return [
     { kind: 'heading', key: title, title, detail: formatCount(exercises.length, 'exercise') },
@@ -21,6 +36,10 @@ function filterByCategory(exercises: Exercise[], category: ExerciseCategory | nu
   return category ? exercises.filter((exercise) => exercise.category === category) : exercises;
 }
 
+function findExercises(exercises: Exercise[], exerciseIds: string[]): Exercise[] {
+  return exerciseIds.flatMap((exerciseId) => exercises.find(({ id }) => id === exerciseId) ?? []);
+}
+
 export function sortByName(exercises: Exercise[]): Exercise[] {
   // localeCompare is a call into Java for each comparison on Android, and the names are English.
   return [...exercises].sort((left, right) => (left.name.toLowerCase() < right.name.toLowerCase() ? -1 : 1));
@@ -29,33 +48,22 @@ export function sortByName(exercises: Exercise[]): Exercise[] {
 /** `sessions` is sorted newest first. */
 export function getRecentExercises(exercises: Exercise[], sessions: Session[]): Exercise[] {
   const exerciseIds = [...new Set(sessions.map((session) => session.exerciseId))];
-  return exerciseIds
-    .slice(0, MAX_RECENT_EXERCISE_COUNT)
-    .flatMap((exerciseId) => exercises.find(({ id }) => id === exerciseId) ?? []);
+  return findExercises(exercises, exerciseIds.slice(0, MAX_RECENT_EXERCISE_COUNT));
 }
 
-/** Lists the recent exercises, then one section for each category. */
+/** Lists the recent exercises, the other main ones, then one section for each category. */
 export function getBrowseEntries(
   exercises: Exercise[],
   recentExercises: Exercise[],
   category: ExerciseCategory | null,
 ): ListEntry<Exercise>[] {
   const categories = category ? [category] : exerciseCategorySchema.options;
+  const mainExercises = findExercises(exercises, MAIN_EXERCISE_IDS).filter(
+    (exercise) => !recentExercises.includes(exercise),
+  );
   return [
     ...createSection('Recent', filterByCategory(recentExercises, category)),
+    ...createSection('Essentials', filterByCategory(mainExercises, category)),
     ...categories.flatMap((name) => createSection(capitalize(name), filterByCategory(exercises, name))),
-  ];
-}
-
-/** Matches outside `category` follow in a section of their own, so that a forgotten filter hides nothing. */
-export function getSearchEntries(
-  matches: Exercise[],
-  category: ExerciseCategory | null,
-): ListEntry<Exercise>[] {
-  if (!category) return createSection('Results', matches);
-  const otherMatches = matches.filter((exercise) => exercise.category !== category);
-  return [
-    ...createSection(capitalize(category), filterByCategory(matches, category)),
-    ...createSection('Other categories', otherMatches),
   ];
 }

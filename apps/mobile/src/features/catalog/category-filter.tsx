@@ -1,8 +1,9 @@
 import { exerciseCategorySchema, type ExerciseCategory } from '@formcoach/contract';
 import { memo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { capitalize, Chip, PAGE_MARGIN, SPACING } from '../../ui';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { capitalize, Chip, SPACING } from '../../ui';
 
+const MIN_CHIP_WIDTH = 100;
 const OPTIONS = [null, ...exerciseCategorySchema.options];
 
 interface CategoryFilterProps {
@@ -12,16 +13,9 @@ interface CategoryFilterProps {
 }
 
 export const CategoryFilter = memo(function CategoryFilter({ value, onChange }: CategoryFilterProps) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Category"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <View role="radiogroup" aria-label="Category" style={styles.grid}>
       {OPTIONS.map((category) => (
         <Chip
           key={category ?? 'all'}
@@ -30,13 +24,14 @@ export const CategoryFilter = memo(function CategoryFilter({ value, onChange }: 
           aria-checked={category === value}
           selected={category === value}
           onPress={() => onChange(category)}
+          style={[styles.chip, { flexBasis: MIN_CHIP_WIDTH * fontScale }]}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingTop: SPACING.sm },
+  chip: { flexGrow: 1, minWidth: '30%', justifyContent: 'center', paddingHorizontal: 0 },
 });

@@ -1,10 +1,10 @@
 import { createExerciseSearch } from '@formcoach/catalog/search';
 import type { Exercise, ExerciseCategory } from '@formcoach/contract';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCatalog, useSessions } from '../../data';
-import { EmptyState, List, PAGE_MARGIN, ResourceStatus, SearchField, SPACING, type ListRef } from '../../ui';
-import { getBrowseEntries, getRecentExercises, getSearchEntries, sortByName } from './catalog-entries';
+import { EmptyState, List, PAGE_MARGIN, ResourceStatus, SearchField, SPACING } from '../../ui';
+import { createSection, getBrowseEntries, getRecentExercises, sortByName } from './catalog-entries';
 import { CategoryFilter } from './category-filter';
 import { ExerciseDetailsDialog } from './exercise-details-dialog';
 import { ExerciseRow } from './exercise-row';
@@ -25,18 +25,14 @@ function ExerciseBrowser({
   const searchExercises = useMemo(() => createExerciseSearch(exercises), [exercises]);
   const sortedExercises = useMemo(() => sortByName(exercises), [exercises]);
   const recentExercises = useMemo(() => getRecentExercises(exercises, sessions), [exercises, sessions]);
+  const isBrowsing = query.trim() === '';
   const entries = useMemo(
     () =>
-      query.trim() === ''
+      isBrowsing
         ? getBrowseEntries(sortedExercises, recentExercises, category)
-        : getSearchEntries(searchExercises(query), category),
-    [query, category, sortedExercises, recentExercises, searchExercises],
+        : createSection('Results', searchExercises(query)),
+    [isBrowsing, query, category, sortedExercises, recentExercises, searchExercises],
   );
-
-  const listRef = useRef<ListRef<Exercise>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [query, category]);
 
   return (
     <>
@@ -47,19 +43,15 @@ function ExerciseBrowser({
         onChangeText={setQuery}
         style={styles.searchField}
       />
-      <CategoryFilter value={category} onChange={setCategory} />
       <List
-        ref={listRef}
+        scrollResetKey={query}
         entries={entries}
         renderItem={(exercise) => (
           <ExerciseRow exercise={exercise} onSelect={onSelect} onShowDetails={setDetailsExercise} />
         )}
+        ListHeaderComponent={isBrowsing ? <CategoryFilter value={category} onChange={setCategory} /> : null}
         ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            title="No exercise found"
-            message="Try fewer words, or the lift’s common name."
-          />
+          <EmptyState icon="magnify" title="No exercise found" message="Try fewer words, or another name." />
         }
       />
       {detailsExercise && (
@@ -90,5 +82,5 @@ export function ExercisePicker({ onSelect }: ExercisePickerProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  searchField: { marginHorizontal: PAGE_MARGIN, marginTop: SPACING.xs },
+  searchField: { marginHorizontal: PAGE_MARGIN, marginVertical: SPACING.xs },
 });

@@ -1,8 +1,8 @@
 import type { Session } from '@formcoach/contract';
 import { router } from 'expo-router';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useAccount, useExerciseName, useSessions } from '../../data';
-import { EmptyState, formatTime, Icon, Illustration, List, Row, Screen, type ListRef } from '../../ui';
+import { EmptyState, formatTime, Icon, Illustration, List, Row, Screen } from '../../ui';
 import { NoSessionsState } from '../session-list/no-sessions-state';
 import { isScoredSession } from '../session-list/scored-session';
 import { SessionRow } from '../session-list/session-row';
@@ -33,16 +33,10 @@ function ProgressShortcut({ exerciseId, onSelect }: ProgressShortcutProps): Reac
 function FilteredHistory({ sessions }: { sessions: Session[] }): ReactElement {
   const { coachMode, units } = useAccount().user;
   const refreshControl = useRefreshControl();
-  const listRef = useRef<ListRef<Session>>(null);
   const [filters, setFilters] = useState(NO_FILTERS);
   const filteredSessions = useMemo(() => filterSessions(sessions, filters), [sessions, filters]);
   const entries = useMemo(() => getHistoryEntries(filteredSessions), [filteredSessions]);
   const latestScoredSession = filteredSessions.find(isScoredSession);
-
-  function changeFilters(nextFilters: HistoryFilters): void {
-    listRef.current?.scrollToTop({ animated: false });
-    setFilters(nextFilters);
-  }
 
   function renderHeader(): ReactElement | null {
     if (!latestScoredSession) return null;
@@ -50,21 +44,16 @@ function FilteredHistory({ sessions }: { sessions: Session[] }): ReactElement {
     return (
       <ProgressShortcut
         exerciseId={latestScoredSession.exerciseId}
-        onSelect={(exerciseId) => changeFilters({ ...filters, exerciseId })}
+        onSelect={(exerciseId) => setFilters({ ...filters, exerciseId })}
       />
     );
   }
 
   return (
     <>
-      <FilterBar
-        sessions={sessions}
-        filters={filters}
-        hasAthleteFilter={coachMode}
-        onChange={changeFilters}
-      />
+      <FilterBar sessions={sessions} filters={filters} hasAthleteFilter={coachMode} onChange={setFilters} />
       <List
-        ref={listRef}
+        scrollResetKey={filters}
         testID="history-list"
         entries={entries}
         renderItem={(session) => <SessionRow session={session} units={units} formatRecordedAt={formatTime} />}
@@ -74,7 +63,7 @@ function FilteredHistory({ sessions }: { sessions: Session[] }): ReactElement {
           <EmptyState
             icon="filter-off-outline"
             title="No sets match these filters"
-            action={{ label: 'Clear filters', onPress: () => changeFilters(NO_FILTERS) }}
+            action={{ label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) }}
           />
         }
       />

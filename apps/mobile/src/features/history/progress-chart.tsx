@@ -1,16 +1,18 @@
 import type { Units } from '@formcoach/contract';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatShortDate, lazySkiaComponent, SPACING, Text, usePalette } from '../../ui';
 import { describeChartSeries, type ChartSeries } from './progress-series';
 
 const PLOT_HEIGHT = 170;
 
-const ProgressPlot = lazySkiaComponent(() => import('./progress-plot'));
+const ProgressPlot = memo(lazySkiaComponent(() => import('./progress-plot')));
 
 export function ProgressChart({ series, units }: { series: ChartSeries; units: Units }): ReactElement {
   const palette = usePalette();
   const { points, resolution } = series;
+  // Drawing is the slowest part of a filter change, so it follows the list's update instead of delaying it.
+  const plottedPoints = useDeferredValue(points, []);
   const endPoints = points.filter((_, index) => index === 0 || index === points.length - 1);
   return (
     <>
@@ -23,15 +25,13 @@ export function ProgressChart({ series, units }: { series: ChartSeries; units: U
         </View>
         {points.some(({ load }) => load !== null) && (
           <View style={styles.legendItem}>
-            <View style={[styles.barSwatch, { backgroundColor: palette.rule }]} />
+            <View style={[styles.barSwatch, { backgroundColor: palette.chartBar }]} />
             <Text variant="caption">{`${resolution === 'set' ? 'Load' : 'Heaviest load'} (${units})`}</Text>
           </View>
         )}
       </View>
       <View accessible role="img" aria-label={`Progress chart. ${describeChartSeries(series, units)}`}>
-        <View style={styles.plot}>
-          <ProgressPlot points={points} />
-        </View>
+        <View style={styles.plot}>{plottedPoints.length > 0 && <ProgressPlot points={plottedPoints} />}</View>
       </View>
       <View style={[styles.dates, points.length === 1 && styles.singleDate]}>
         {endPoints.map(({ index, timeMs }) => (

@@ -62,7 +62,7 @@ export default function ProgressPlot({ points }: { points: ChartPoint[] }): Reac
         );
         return (
           <>
-            <Bar points={load} chartBounds={chartBounds} barWidth={barWidth} color={palette.rule} />
+            <Bar points={load} chartBounds={chartBounds} barWidth={barWidth} color={palette.chartBar} />
             <Line points={score} color={palette.accent} strokeWidth={2.5} strokeJoin="round" />
             <Scatter
               points={score}

@@ -2,12 +2,11 @@ import { FREE_ANALYSES_PER_MONTH } from '@formcoach/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccount, useEntitlement } from '../../data';
+import { useEntitlement } from '../../data';
 import { Button, Icon, SPACING, TallyMarks, Text } from '../../ui';
 import { formatQuotaResetDate, formatRemainingAnalyses, STALE_PLAN_MESSAGE } from '../paywall/plan-text';
 
 export function QuotaSummary(): ReactElement {
-  const { user } = useAccount();
   const entitlement = useEntitlement();
   if (entitlement === null) return <Text variant="secondary">{STALE_PLAN_MESSAGE}</Text>;
 
@@ -27,7 +26,7 @@ export function QuotaSummary(): ReactElement {
       />
       <View style={[styles.texts, analysesRemaining > 0 && styles.textsInRow]}>
         <Text variant="label">{formatRemainingAnalyses(analysesRemaining)}</Text>
-        <Text variant="secondary">Resets {formatQuotaResetDate(quotaResetsAt, user.timeZone)}</Text>
+        <Text variant="secondary">Resets {formatQuotaResetDate(quotaResetsAt)}</Text>
       </View>
       {analysesRemaining === 0 && (
         <Button variant="text" label="See plans" onPress={() => router.navigate('/paywall')} />

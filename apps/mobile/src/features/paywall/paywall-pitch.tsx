@@ -1,7 +1,7 @@
 import { FREE_ANALYSES_PER_MONTH } from '@formcoach/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccount, useEntitlement } from '../../data';
+import { useEntitlement } from '../../data';
 import { Icon, Row, SPACING, Text } from '../../ui';
 import { formatQuotaResetDate } from './plan-text';
 
@@ -16,11 +16,10 @@ const BENEFITS = [
 ] as const;
 
 export function PaywallPitch(): ReactElement {
-  const { timeZone } = useAccount().user;
   const entitlement = useEntitlement();
   const quotaText =
     entitlement?.analysesRemaining === 0
-      ? `You’ve used this month’s ${FREE_ANALYSES_PER_MONTH} free analyses. They reset on ${formatQuotaResetDate(entitlement.quotaResetsAt, timeZone)}.`
+      ? `You’ve used this month’s ${FREE_ANALYSES_PER_MONTH} free analyses. They reset on ${formatQuotaResetDate(entitlement.quotaResetsAt)}.`
       : `The free plan has ${FREE_ANALYSES_PER_MONTH} analyses a month.`;
 
   return (

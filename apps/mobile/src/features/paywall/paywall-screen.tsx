@@ -17,6 +17,14 @@ import { isSubscribed } from './plan-text';
 import { useRestorePurchases } from './use-restore-purchases';
 
 function PlansUnavailable({ plans }: { plans: Resource<StorePlan[]> }): ReactElement {
+  if (plans.status === 'error')
+    return (
+      <EmptyState
+        title="Plans aren’t available"
+        message={plans.message}
+        action={{ label: 'Try again', onPress: plans.retry }}
+      />
+    );
   if (plans.data) return <EmptyState title="The store has no plans for your region" />;
   return (
     <ResourceStatus

@@ -1,4 +1,6 @@
 import type { Entitlement, Store } from '@formcoach/contract';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 import { capitalize, formatCount, formatDate } from '../../ui/format';
 
 export const STALE_PLAN_MESSAGE = 'Connect to check your plan.';
@@ -13,15 +15,15 @@ export function formatRemainingAnalyses(remainingCount: number): string {
   return `${formatCount(remainingCount, 'free analysis', 'free analyses')} left`;
 }
 
-/** The quota's month follows the account's `timeZone`, in which the date is always the 1st. */
-export function formatQuotaResetDate(quotaResetsAt: string, timeZone: string): string {
-  return `1 ${new Date(quotaResetsAt).toLocaleDateString('en-US', { month: 'short', timeZone })}`;
+/** `quotaResetsAt` starts the 1st in the account's time zone, which is at most 26 hours from the device's. */
+export function formatQuotaResetDate(quotaResetsAt: string): string {
+  return `1 ${format(addDays(quotaResetsAt, 2), 'MMM')}`;
 }
 
-export function describePlan(entitlement: Entitlement, timeZone: string): { name: string; detail: string } {
+export function describePlan(entitlement: Entitlement): { name: string; detail: string } {
   const { plan, status, periodEnd, analysesRemaining, quotaResetsAt } = entitlement;
   if (analysesRemaining !== null) {
-    const quotaText = `${formatRemainingAnalyses(analysesRemaining)}. Resets ${formatQuotaResetDate(quotaResetsAt, timeZone)}.`;
+    const quotaText = `${formatRemainingAnalyses(analysesRemaining)}. Resets ${formatQuotaResetDate(quotaResetsAt)}.`;
     return {
       name: 'Free plan',
       detail: status === 'past_due' ? `Your last payment failed. ${quotaText}` : quotaText,

@@ -6,8 +6,8 @@ import { describePlan, formatQuotaResetDate } from './plan-text';
 test.each([
   ['Pacific/Auckland', '2026-03-31T11:00:00.000Z'],
   ['America/Los_Angeles', '2026-04-01T07:00:00.000Z'],
-])('the quota of an account in %s resets on the 1st', (timeZone, quotaResetsAt) => {
-  expect(formatQuotaResetDate(quotaResetsAt, timeZone)).toBe('1 Apr');
+])('the quota of an account in %s resets on the 1st', (_timeZone, quotaResetsAt) => {
+  expect(formatQuotaResetDate(quotaResetsAt)).toBe('1 Apr');
 });
 
 test.each([
@@ -25,7 +25,7 @@ test.each([
       status,
       analysesRemaining,
     };
-    expect(describePlan(entitlement, 'UTC').detail).toBe(expectedDetail);
+    expect(describePlan(entitlement).detail).toBe(expectedDetail);
   },
 );
 

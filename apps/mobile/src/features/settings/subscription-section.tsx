@@ -1,14 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { getErrorMessage, useAccount, useBillingActions, useEntitlement } from '../../data';
+import { getErrorMessage, useBillingActions, useEntitlement } from '../../data';
 import { Row, SectionHeading, useSnackbar } from '../../ui';
 import { describePlan, isSubscribed, STALE_PLAN_MESSAGE } from '../paywall/plan-text';
 import { useRestorePurchases } from '../paywall/use-restore-purchases';
 import { ActionRow } from './action-row';
 
 export function SubscriptionSection(): ReactElement {
-  const { timeZone } = useAccount().user;
   const entitlement = useEntitlement();
   const billing = useBillingActions();
   const showSnackbar = useSnackbar();
@@ -17,9 +16,7 @@ export function SubscriptionSection(): ReactElement {
     mutationFn: () => billing.manageSubscription(),
     onError: (error) => showSnackbar(getErrorMessage(error)),
   });
-  const plan = entitlement
-    ? describePlan(entitlement, timeZone)
-    : { name: 'Your plan', detail: STALE_PLAN_MESSAGE };
+  const plan = entitlement ? describePlan(entitlement) : { name: 'Your plan', detail: STALE_PLAN_MESSAGE };
 
   return (
     <>

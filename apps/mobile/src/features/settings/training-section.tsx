@@ -23,7 +23,7 @@ export function TrainingSection(): ReactElement {
       <SectionHeading title="Training" />
       <Row
         title="Coach mode"
-        subtitle="Label sets with an athlete’s name, and filter History by it."
+        subtitle="Label and filter sets by athlete."
         trailing={
           <Switch
             aria-label="Coach mode"
