@@ -28,6 +28,8 @@ const MIN_MATCH_COUNT = 4;
 const MAX_VERTICAL_SWAY_FRACTION = 0.4;
 // The following lengths are in trunk lengths (about 50 cm).
 const MIN_DISTANCE_FROM_LIFTER = 0.5;
+/** Keeps patches off the plates. */
+const MIN_DISTANCE_FROM_HANDS = 1.2;
 /** Half of this is how far the corrected path can lie beside the plate in the picture. */
 const MAX_HORIZONTAL_SWAY = 0.25;
 /** Patches disagree when the camera zooms, rolls or walks, which no shift can correct. */
@@ -91,9 +93,12 @@ function matchPatches(frame: VideoFrame, patches: BackgroundPatch[], predictedSh
  */
 export function measureCameraMotion({ frames, poses, trunkLengthPx }: RepClip): TimedPosition[] | undefined {
   const firstFrame = frames[0]!;
-  const { keypoints } = findNearestInTime(poses, firstFrame.timeMs);
-  const patches = selectPatches(firstFrame, (point) =>
-    keypoints.every((keypoint) => getDistance(keypoint, point) >= MIN_DISTANCE_FROM_LIFTER * trunkLengthPx),
+  const { keypoints, hands } = findNearestInTime(poses, firstFrame.timeMs);
+  const patches = selectPatches(
+    firstFrame,
+    (point) =>
+      getDistance(hands, point) >= MIN_DISTANCE_FROM_HANDS * trunkLengthPx &&
+      keypoints.every((keypoint) => getDistance(keypoint, point) >= MIN_DISTANCE_FROM_LIFTER * trunkLengthPx),
   );
 
   const shifts: TimedPosition[] = [];

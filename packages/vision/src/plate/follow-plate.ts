@@ -18,6 +18,8 @@ const MAX_VELOCITY_CHANGE = 4.5;
 const SIDEWAYS_JUMP_PENALTY = 1.5;
 /** An overhead lockout often pushes half of the plate out of the frame. */
 const MIN_VISIBLE_RIM_FRACTION = 0.4;
+/** The template alone would adapt to whatever covers the plate. */
+const MIN_RIM_SCORE = 0.15;
 /** Rim score plus template score. */
 const MIN_MATCH_SCORE = 0.9;
 /** Accepts a plate whose face is partly hidden or blurred. */
@@ -69,8 +71,8 @@ export function followPlate(
       Math.min(rangePx, trunkLengthPx),
     );
     const rimScore = getRimScore(peak.x, peak.y);
-    const isMatch = rimScore >= SUFFICIENT_RIM_SCORE || getScore(peak.x, peak.y) >= MIN_MATCH_SCORE;
-    if (!isMatch || getVisibleFraction(frame, rim, peak) < MIN_VISIBLE_RIM_FRACTION) {
+    const isVisible = getVisibleFraction(frame, rim, peak) >= MIN_VISIBLE_RIM_FRACTION;
+    if (!isVisible || !isMatch(rimScore, getScore(peak.x, peak.y))) {
       weakFrameCount += 1;
       if (weakFrameCount > MAX_WEAK_FRAME_COUNT) break;
       continue;
@@ -81,6 +83,10 @@ export function followPlate(
   }
   // The center of pixel i is at i + 0.5.
   return positions.map((position) => ({ ...position, x: position.x + 0.5, y: position.y + 0.5 }));
+}
+
+function isMatch(rimScore: number, matchScore: number): boolean {
+  return rimScore >= SUFFICIENT_RIM_SCORE || (rimScore >= MIN_RIM_SCORE && matchScore >= MIN_MATCH_SCORE);
 }
 
 /** Extrapolates the last two positions at constant velocity. */

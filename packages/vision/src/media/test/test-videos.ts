@@ -34,6 +34,12 @@ export async function createVideo({
   return path;
 }
 
+export async function filterVideo(sourcePath: string, filters: string) {
+  const path = createPath();
+  await execa`ffmpeg -nostdin -i ${sourcePath} -vf ${filters} -preset ultrafast -pix_fmt yuv420p ${path}`;
+  return path;
+}
+
 export async function addRotationTag(sourcePath: string, degrees: number) {
   const path = createPath();
   // FFmpeg 6 replaced the rotate tag with -display_rotation.
