@@ -1,4 +1,5 @@
 import { getAthleteVideo } from '@formcoach/athlete';
+import { readFile } from 'node:fs/promises';
 import { exhaustQuota, expect, expectAccessible, SHORT_SET, test } from './support';
 import { CAPTURE_URL, getButton, importVideo } from './support/capture';
 
@@ -52,4 +53,11 @@ test('a video without reps fails and returns its analysis', async ({ page }) => 
   await expectAccessible(page);
   await getButton(page, 'Back').click();
   await expect(page.getByText('3 free analyses left')).toBeVisible();
+});
+
+test('a video of a type that the browser does not know can be imported', async ({ page }) => {
+  const buffer = await readFile(await getAthleteVideo(SHORT_SET));
+  await page.goto(CAPTURE_URL);
+  await importVideo(page, { name: 'IMG_0001.MOV', mimeType: 'application/octet-stream', buffer });
+  await expect(getButton(page, 'Analyze')).toBeEnabled();
 });

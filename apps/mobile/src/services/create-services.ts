@@ -1,5 +1,5 @@
 import { storeBillingProvider } from '../features/billing/store-billing-provider';
-import { galleryVideoSource } from '../features/capture/gallery-video-source';
+import { pickVideo } from '../features/capture/pick-video';
 import { createEmailAuthProvider } from '../features/sign-in/email-auth-provider';
 import { getApiUrl } from '../platform/api-url';
 import type { Services } from './services';
@@ -10,6 +10,6 @@ export function createServices(): Services {
     apiUrl,
     auth: createEmailAuthProvider(apiUrl),
     billing: storeBillingProvider,
-    videoSources: [galleryVideoSource],
+    videoSources: [{ label: 'Import from gallery', icon: 'image-multiple-outline', selectVideo: pickVideo }],
   };
 }

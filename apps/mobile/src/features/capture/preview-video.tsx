@@ -12,8 +12,9 @@ export function PreviewVideo({ uri }: { uri: string }): ReactElement {
     newPlayer.audioMixingMode = 'mixWithOthers';
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  // The web player ignores `play` until its view is mounted.
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    if (status === 'readyToPlay') player.play();
+  }, [player, status]);
 
   return (
     <View style={[styles.frame, { backgroundColor: palette.sheet }]}>

@@ -1,4 +1,4 @@
-import type { Session } from '@formcoach/contract';
+import { ANALYSIS_ERROR_MESSAGES, type Session } from '@formcoach/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -24,16 +24,28 @@ export function ProgressActions({ session, stage }: { session: Session; stage: S
   });
   const retryLabel = RETRY_LABELS[stage];
   const needsPlan = stage === 'quota_exhausted';
+  // When the video itself is at fault, filming again is more likely to help than a retry.
+  const isVideoAtFault = session.errorCode !== null && session.errorCode in ANALYSIS_ERROR_MESSAGES;
+  const isRetryPrimary = retryLabel !== undefined && !isVideoAtFault;
+  const retryButton = retryLabel && (
+    <Button
+      variant={isRetryPrimary ? 'primary' : 'secondary'}
+      label={retryLabel}
+      loading={retry.isPending}
+      onPress={retry.mutate}
+    />
+  );
 
   return (
     <>
+      {!isRetryPrimary && retryButton}
       <Button
-        variant={retryLabel || needsPlan ? 'secondary' : 'primary'}
+        variant={isRetryPrimary || needsPlan ? 'secondary' : 'primary'}
         icon="video-outline"
         label="Film another set"
         onPress={() => router.push(`/capture/${session.exerciseId}?previousSessionId=${session.id}`)}
       />
-      {retryLabel && <Button label={retryLabel} loading={retry.isPending} onPress={retry.mutate} />}
+      {isRetryPrimary && retryButton}
       {needsPlan && <Button label="See plans" onPress={() => router.push('/paywall')} />}
     </>
   );

@@ -6,6 +6,7 @@ test.each([
   ['720p at 30 fps', {}],
   ['a video smaller than 720p', { widthPx: 640, heightPx: 360 }],
   ['a variable frame rate just above 30 fps', { frameRate: 30.4 }],
+  ['a small file at 60 fps', { frameRate: 60, sizeBytes: 2_000_000 }],
 ])('%s needs no compression', (_description, overrides) => {
   expect(planCompression({ ...VIDEO, ...overrides }, 30)).toBeNull();
 });

@@ -46,8 +46,9 @@ function roundToEven(value: number): number {
 export function planCompression(video: VideoMetadata, maxFrameRate: number): CompressionPlan | null {
   const scale = Math.min(1, TARGET_SHORT_SIDE_PX / Math.min(video.widthPx, video.heightPx));
   const isFrameRateTooHigh = (video.frameRate ?? 0) > maxFrameRate * FRAME_RATE_TOLERANCE_FACTOR;
-  const isBitRateTooHigh = (video.sizeBytes * 8) / video.durationSec > MAX_BITS_PER_SECOND;
-  if (scale === 1 && !isFrameRateTooHigh && !isBitRateTooHigh) return null;
+  // Dropping frames is worth an encoding pass only if the file gets smaller.
+  const maxBitsPerSecond = isFrameRateTooHigh ? TARGET_BITS_PER_SECOND : MAX_BITS_PER_SECOND;
+  if (scale === 1 && (video.sizeBytes * 8) / video.durationSec <= maxBitsPerSecond) return null;
   return {
     widthPx: roundToEven(video.widthPx * scale),
     heightPx: roundToEven(video.heightPx * scale),
@@ -57,9 +58,5 @@ export function planCompression(video: VideoMetadata, maxFrameRate: number): Com
 
 /** Hardware encoders can report success for an empty or truncated file. */
 export function isUsableCopy(copy: VideoMetadata, original: VideoMetadata): boolean {
-  return (
-    copy.widthPx > 0 &&
-    copy.sizeBytes < original.sizeBytes &&
-    Math.abs(copy.durationSec - original.durationSec) <= DURATION_TOLERANCE_SEC
-  );
+  return copy.widthPx > 0 && Math.abs(copy.durationSec - original.durationSec) <= DURATION_TOLERANCE_SEC;
 }
