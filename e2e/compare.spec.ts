@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support';
+import { getButton } from './support/capture';
 import { fetchReport } from './support/report';
 import { getPlaybackState } from './support/video';
 
@@ -7,8 +8,8 @@ test('the best and worst reps meet at their turning points', async ({ page, acco
   const { reps } = await fetchReport(account, session);
   await page.goto(`/sets/${session.id}`);
 
-  await page.getByRole('button', { name: 'Compare two reps' }).click();
-  await page.getByRole('button', { name: 'Freeze at the turning point' }).click();
+  await getButton(page, 'Compare two reps').click();
+  await getButton(page, 'Freeze at the turning point').click();
 
   await expect(page.getByText(/^(Best|Worst) · /)).toHaveText(['Best · Rep 1', 'Worst · Rep 2']);
   for (const [index, { turnMs }] of reps.entries()) {
@@ -27,7 +28,7 @@ test('a rep can be compared with one from an earlier set', async ({ page, accoun
   await page.goto(`/sets/${session.id}/compare`);
 
   await page.getByRole('radio', { name: 'Earlier set' }).click();
-  await page.getByRole('button', { name: 'Freeze at the turning point' }).click();
+  await getButton(page, 'Freeze at the turning point').click();
 
   await expect(page.getByRole('button', { name: /^Earlier: Sat 1 Mar 2025.* 60 kg/ })).toBeVisible();
   await expect(page.locator(`video[src*="${session.id}"]`)).toHaveCount(1);

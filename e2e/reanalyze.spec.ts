@@ -1,5 +1,6 @@
 import { getScriptTruth, type AthleteScript } from '@formcoach/athlete';
 import { backdateReports, expect, expectAccessible, SHORT_SET, test } from './support';
+import { getButton } from './support/capture';
 import { fetchReport, getRepButtons } from './support/report';
 
 test(
@@ -12,11 +13,11 @@ test(
 
     await page.getByRole('button', { name: /^Re-analyze Uses 1 of your 2 free analyses/ }).click();
 
-    await page.getByRole('button', { name: 'Versions Showing 2 of 2' }).click();
+    await getButton(page, 'Versions Showing 2 of 2').click();
     await page.getByRole('radio', { name: 'Version 1' }).click();
     await expect(page.getByText('This is an earlier report: version 1 of 2.')).toBeVisible();
     await expect(getRepButtons(page)).toHaveCount(2);
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await getButton(page, 'Back').click();
     await expect(page.getByText('1 free analysis left')).toBeVisible();
   },
 );
@@ -43,7 +44,7 @@ test('a set can be analyzed as another exercise', async ({ page, account }) => {
   await page.getByRole('button', { name: /Change$/ }).click();
   await page.getByRole('textbox', { name: 'Search exercises' }).fill('half squat');
   await page.getByRole('button', { name: /^Half squat$/i }).click();
-  await page.getByRole('button', { name: 'Analyze', exact: true }).click();
+  await getButton(page, 'Analyze').click();
 
   await expect(page.getByRole('heading', { name: 'Half squat' })).toBeVisible();
   await expect(getRepButtons(page)).toHaveText([/Valid/, /Valid/]);
@@ -66,7 +67,7 @@ test('a set can be analyzed for the person tapped in the picture', async ({ page
   const { width, height } = await picture.boundingBox();
   await picture.click({ position: { x: bystanderPoint.x * width, y: bystanderPoint.y * height } });
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Analyze', exact: true }).click();
+  await getButton(page, 'Analyze').click();
 
   await expect(page.getByText('Version 2')).toBeVisible();
   await expect(getRepButtons(page)).toHaveCount(1);

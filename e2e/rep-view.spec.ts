@@ -1,6 +1,7 @@
 import { getScriptTruth, SAMPLE_SET, type AthleteScript } from '@formcoach/athlete';
 import { KEYPOINT_INDEX } from '@formcoach/contract';
 import { expect, expectAccessible, SHORT_SET, test } from './support';
+import { getButton } from './support/capture';
 import { fetchReport, getRepButtons } from './support/report';
 import { getPlaybackState, isColorDrawnNear, recordLoopPass } from './support/video';
 
@@ -25,7 +26,7 @@ test(
     expect(startSec).toBeCloseTo(rep.startMs / 1000, 1);
     expect(endSec).toBeLessThan(nextRep.turnMs / 1000);
 
-    await page.getByRole('button', { name: 'Pause' }).click();
+    await getButton(page, 'Pause').click();
     await expectAccessible(page);
   },
 );
@@ -52,7 +53,7 @@ test('an improvement opens its deciding frame with the measurement on the athlet
 });
 
 test('a barbell set shows each rep’s speed and the path of the plate', async ({ page, account }) => {
-  const script: AthleteScript = { ...SHORT_SET, exercise: 'deadlift', reps: ['valid', 'valid'] };
+  const script: AthleteScript = { ...SHORT_SET, exercise: 'back-squat', reps: ['valid', 'valid'] };
   const { reps, plateTrack } = getScriptTruth(script);
   const platePosition = plateTrack.find(({ ms }) => ms >= reps[0].turnMs);
   const session = await account.analyzeSet({ script });
@@ -60,6 +61,7 @@ test('a barbell set shows each rep’s speed and the path of the plate', async (
   await expect(page.getByRole('img', { name: /^Lifting speed: rep 1 \d+%, rep 2 \d+%$/ })).toBeVisible();
 
   await getRepButtons(page).first().click();
+  await getButton(page, 'Pause').click();
   await page.getByRole('slider').click({ position: { x: 300, y: 30 } });
 
   await expect.poll(() => isColorDrawnNear(page.locator('video'), platePosition, ACCENT_COLOR)).toBe(true);
@@ -68,22 +70,23 @@ test('a barbell set shows each rep’s speed and the path of the plate', async (
 test('a verdict can be overruled, the rep struck, and both undone', async ({ page, account }) => {
   const session = await account.analyzeSet();
   await page.goto(`/sets/${session.id}`);
+  const counts = page.getByText(/^\d (valid|no-reps?)$/).filter({ visible: true });
   async function editSecondRep(role: 'radio' | 'button', name: string, expectedVerdict: RegExp) {
     const overlay = page.getByRole('button', { name: /^Details/ });
     await getRepButtons(page).last().click();
-    await page.getByRole('button', { name: 'Pause' }).click();
+    await getButton(page, 'Pause').click();
     await overlay.click();
     await page.getByRole(role, { name, exact: true }).click();
     await expect(overlay).toContainText(expectedVerdict);
-    await page.getByRole('button', { name: 'Close', exact: true }).click();
+    await getButton(page, 'Close').click();
   }
 
   await editSecondRep('radio', 'Valid', /Valid, your call.*Form Coach: No-rep/);
-  await expect(page.getByText('2 valid')).toBeVisible();
+  await expect(counts).toHaveText(['2 valid', '0 no-reps']);
 
   await editSecondRep('button', 'Strike rep', /Struck/);
-  await expect(page.getByText(/^\d (valid|no-reps?)$/)).toHaveText(['1 valid', '0 no-reps']);
+  await expect(counts).toHaveText(['1 valid', '0 no-reps']);
 
   await editSecondRep('button', 'Undo', /No-rep, missed depth/);
-  await expect(page.getByText(/^\d (valid|no-reps?)$/)).toHaveText(['1 valid', '1 no-rep']);
+  await expect(counts).toHaveText(['1 valid', '1 no-rep']);
 });

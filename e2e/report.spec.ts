@@ -1,5 +1,6 @@
 import { getAthleteVideo, SAMPLE_SET } from '@formcoach/athlete';
 import { expect, expectAccessible, SHORT_SET, test } from './support';
+import { getButton, importVideo } from './support/capture';
 import { fetchReport, getRepButtons } from './support/report';
 
 test(
@@ -23,7 +24,7 @@ test('the load can be edited on the report', async ({ page, account }) => {
 
   await page.getByRole('button', { name: 'Edit load' }).click();
   await page.getByRole('textbox', { name: 'Load' }).fill('102,5');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await getButton(page, 'Save').click();
 
   await expect(page.getByRole('button', { name: 'Edit load' })).toContainText('102.5 kg');
 });
@@ -34,12 +35,10 @@ test('the next set starts from the cue, and its report says whether it worked', 
   const nextVideoPath = await getAthleteVideo({ ...SHORT_SET, reps: ['valid', 'valid'] });
   await page.goto(`/sets/${session.id}`);
 
-  await page.getByRole('button', { name: 'Next set' }).click();
+  await getButton(page, 'Next set').click();
   await expect(page.getByText(`Work on this${improvements[0].cue}60 kg`)).toBeVisible();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Import from gallery' }).click();
-  await (await fileChooser).setFiles(nextVideoPath);
-  await page.getByRole('button', { name: 'Analyze', exact: true }).click();
+  await importVideo(page, nextVideoPath);
+  await getButton(page, 'Analyze').click();
 
   await expect(page.getByText('Depth: 1 of 2 missed last set, none now.')).toBeVisible();
 });

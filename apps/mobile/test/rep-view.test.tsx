@@ -1,3 +1,4 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useVideoPlayer } from 'expo-video';
@@ -16,9 +17,12 @@ jest.mock('../src/data', () => ({
   usePlaybackUrl: jest.fn(),
   usePoseTrack: jest.fn(),
   useIsOnline: () => true,
+  useSessionActions: () => ({ saveRepEdits: mockSaveRepEdits }),
+  getErrorMessage: (error) => error.message,
 }));
 
 const REPORT = buildReport();
+const mockSaveRepEdits = jest.fn();
 const renewUrl = jest.fn();
 let player: FakeVideoPlayer;
 
@@ -26,7 +30,9 @@ let player: FakeVideoPlayer;
 function renderFirstRep({ checkId = undefined, onRender = jest.fn() } = {}) {
   render(
     <Profiler id="viewer" onRender={onRender}>
-      <RepViewer session={buildSession()} report={REPORT} rep={REPORT.reps[0]} initialCheckId={checkId} />
+      <QueryClientProvider client={new QueryClient()}>
+        <RepViewer session={buildSession()} report={REPORT} rep={REPORT.reps[0]} initialCheckId={checkId} />
+      </QueryClientProvider>
     </Profiler>,
   );
   // Icons render again once their font has loaded.
@@ -93,6 +99,15 @@ test('a failed video is retried once with a new URL, then shows an error', async
   act(() => player.emitError());
   expect(renewUrl).toHaveBeenCalledTimes(1);
   expect(screen.getByText('The video didn’t load')).toBeVisible();
+});
+
+test('a failed edit is reported, and the verdict returns to the saved one', async () => {
+  mockSaveRepEdits.mockRejectedValueOnce(new Error('No connection.'));
+  await renderFirstRep();
+  fireEvent.press(screen.getByRole('button', { name: /^Details/ }));
+  fireEvent.press(screen.getByRole('radio', { name: 'No-rep' }));
+  expect(await screen.findByText('Your call wasn’t saved. No connection.')).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Valid' })).toBeChecked();
 });
 
 test('the verdict stays readable offline', async () => {

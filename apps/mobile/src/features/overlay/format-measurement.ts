@@ -9,12 +9,13 @@ function formatQuantity(value: number, unit: MeasurementUnit): string {
   return `${Math.round(value)}${unit === 'deg' ? '°' : '%'}`;
 }
 
-/** States a measurement beside its limit, such as "Reached 71°, at least 90° needed". */
+/** States a measurement beside its limit, such as "Measured 71°, at least 90° needed". */
 export function formatReading({ measured, required, comparison, unit }: Measurement): string | null {
-  if (measured === null) return null;
+  // A negative value means something only with the measure's sign convention, which users do not know.
+  if (measured === null || Math.min(measured, required) < 0) return null;
   const limit = formatQuantity(required, unit);
   const requirement = comparison === 'at_least' ? `at least ${limit} needed` : `at most ${limit} allowed`;
-  return `Reached ${formatQuantity(measured, unit)}, ${requirement}`;
+  return `Measured ${formatQuantity(measured, unit)}, ${requirement}`;
 }
 
 /** Describes how far a measurement lies from its limit, such as "Missed by 15°". */

@@ -22,7 +22,7 @@ const LEG_PAIRS: JointPair[] = [
   ['leftAnkle', 'rightAnkle'],
 ];
 
-const MIN_CONFIDENCE = 0.3;
+const MIN_CONFIDENCE = 0.25;
 /** Samples this far outside the range are kept, so that its ends can be interpolated. */
 const RANGE_PADDING_MS = 300;
 /** A joint that jumps this far (in frame heights) and back within one sample was misdetected. */

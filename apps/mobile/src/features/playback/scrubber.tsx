@@ -1,5 +1,5 @@
 import type { Phase } from '@formcoach/contract';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
@@ -13,8 +13,8 @@ const SignalChart = lazySkiaComponent(() => import('./signal-chart'));
 const LABEL_HEIGHT = 18;
 const CHART_HEIGHT = 40;
 const PLAYHEAD_WIDTH = 3;
-/** A narrower phase has no room for a readable name. */
-const MIN_LABELED_PHASE_WIDTH = 40;
+/** An upper estimate, to tell whether a phase has room for its name. */
+const LABEL_CHARACTER_WIDTH = 7.5;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_FRAME_COUNT = 3;
 
@@ -30,6 +30,9 @@ export function Scrubber({ playback, series, isDescending, phases }: ScrubberPro
   const { startMs, endMs } = range;
   const [size, handleLayout] = useLayoutSize();
   const width = size?.width ?? 0;
+  const pausedPhase = phases.find(
+    (phase) => pausedAtMs !== null && phase.startMs <= pausedAtMs && pausedAtMs < phase.endMs,
+  );
   const getX = (ms: number): number => interpolate(ms, [startMs, endMs], [0, width], 'clamp');
   const getTimeMs = (x: number): number => interpolate(x, [0, width], [startMs, endMs], 'clamp');
 
@@ -69,14 +72,28 @@ export function Scrubber({ playback, series, isDescending, phases }: ScrubberPro
         {phases.map((phase) => {
           const left = getX(phase.startMs);
           const phaseWidth = getX(phase.endMs) - left;
+          const labelWidth = phase.name.length * LABEL_CHARACTER_WIDTH + SPACING.xs;
+          // A pause names only its own phase, so that the name may be wider than the phase.
+          const isLabeled = pausedPhase ? phase === pausedPhase : labelWidth <= phaseWidth;
           return (
-            <View key={`${phase.name}-${phase.startMs}`} style={[styles.phase, { left, width: phaseWidth }]}>
-              {phaseWidth >= MIN_LABELED_PHASE_WIDTH && (
-                <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Fragment key={`${phase.name}-${phase.startMs}`}>
+              <View
+                style={[
+                  styles.phase,
+                  phase === pausedPhase && styles.pausedPhase,
+                  { left, width: phaseWidth },
+                ]}
+              />
+              {isLabeled && (
+                <Text
+                  variant="caption"
+                  allowFontScaling={false}
+                  style={[styles.label, { left: Math.min(left, width - labelWidth) }]}
+                >
                   {capitalize(phase.name)}
                 </Text>
               )}
-            </View>
+            </Fragment>
           );
         })}
         <View style={styles.chart}>
@@ -99,15 +116,17 @@ const styles = StyleSheet.create({
   phase: {
     position: 'absolute',
     height: '100%',
-    paddingLeft: SPACING.xs,
     borderLeftWidth: 1,
     borderLeftColor: DARK_PALETTE.rule,
   },
+  pausedPhase: { backgroundColor: DARK_PALETTE.sheet },
+  label: { position: 'absolute', paddingLeft: SPACING.xs },
   chart: { height: CHART_HEIGHT, marginTop: LABEL_HEIGHT },
   playhead: {
     position: 'absolute',
+    bottom: 0,
     width: PLAYHEAD_WIDTH,
-    height: '100%',
+    height: CHART_HEIGHT,
     backgroundColor: DARK_PALETTE.accent,
   },
 });

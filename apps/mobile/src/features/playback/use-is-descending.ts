@@ -3,16 +3,19 @@ import { useMemo } from 'react';
 import { interpolatePoint } from '../overlay/interpolate-point';
 import { buildJointTracks } from '../overlay/joint-tracks';
 
-/** True if the athlete's joints are, on balance, lower at the rep's turning point than at its start. */
-export function useIsDescending(poseTrack: PoseTrack | undefined, { startMs, turnMs }: Rep): boolean {
+/** True if whatever travels farthest, the bar or a joint, is lower at the turning point than at the start. */
+export function useIsDescending(
+  poseTrack: PoseTrack | undefined,
+  { startMs, turnMs, barPath }: Rep,
+): boolean {
   return useMemo(() => {
     if (!poseTrack) return false;
-    let totalDrop = 0;
-    for (const samples of Object.values(buildJointTracks(poseTrack, { startMs, endMs: turnMs }))) {
+    const jointTracks = buildJointTracks(poseTrack, { startMs, endMs: turnMs });
+    const drops = [barPath ?? [], ...Object.values(jointTracks)].map((samples) => {
       const start = interpolatePoint(samples, startMs);
       const turn = interpolatePoint(samples, turnMs);
-      if (start && turn) totalDrop += turn.y - start.y;
-    }
-    return totalDrop > 0;
-  }, [poseTrack, startMs, turnMs]);
+      return start && turn ? turn.y - start.y : 0;
+    });
+    return Math.max(...drops) > -Math.min(...drops);
+  }, [poseTrack, startMs, turnMs, barPath]);
 }

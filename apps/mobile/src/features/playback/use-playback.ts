@@ -102,6 +102,18 @@ export function usePlayback(
     setPausedAtMs(targetMs);
   }
 
+  function stepFrames(frameCount: number): void {
+    const frameDurationMs = 1000 / (clips?.[0]?.player.videoTrack?.frameRate || DEFAULT_FRAME_RATE);
+    const positionMs = positionMsRef.current;
+    const frameIndex = Math.round(positionMs / frameDurationMs) + frameCount;
+    pauseAt(clamp(frameIndex * frameDurationMs, Math.min(startMs, positionMs), Math.max(endMs, positionMs)));
+  }
+
+  /** Between two frames' timestamps, the overlay would be drawn ahead of the picture. */
+  function pauseOnNearestFrame(): void {
+    stepFrames(0);
+  }
+
   return {
     timeMs,
     range,
@@ -110,13 +122,9 @@ export function usePlayback(
     rate,
     setRate,
     play: () => setPausedAtMs(null),
-    pause: () => pauseAt(positionMsRef.current),
+    pause: pauseOnNearestFrame,
     pauseAt,
-    stepFrames(frameCount) {
-      const frameDurationMs = 1000 / (clips?.[0]?.player.videoTrack?.frameRate || DEFAULT_FRAME_RATE);
-      const frameIndex = Math.round(positionMsRef.current / frameDurationMs) + frameCount;
-      pauseAt(clamp(frameIndex * frameDurationMs, startMs, endMs));
-    },
+    stepFrames,
     beginScrub(targetMs) {
       controllerRef.current?.setScrubbing(true);
       pauseAt(targetMs);
@@ -124,7 +132,7 @@ export function usePlayback(
     scrubTo: seekTo,
     endScrub() {
       controllerRef.current?.setScrubbing(false);
-      pauseAt(positionMsRef.current);
+      pauseOnNearestFrame();
     },
   };
 }

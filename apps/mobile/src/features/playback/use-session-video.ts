@@ -1,7 +1,7 @@
 import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, useEffectEvent } from 'react';
 import { usePlaybackUrl, type Resource } from '../../data';
-import { useMediaLoadState } from '../overlay/use-media-load-state';
+import { useMediaLoadState } from './use-media-load-state';
 
 export interface SessionVideo {
   player: VideoPlayer;

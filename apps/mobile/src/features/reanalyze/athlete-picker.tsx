@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import { BORDER_RADIUS, Icon, ResourceStatus, SegmentedControl, SPACING, Text, usePalette } from '../../ui';
-import { useFrameImage } from '../overlay/use-frame-image';
+import { useFrameImage } from '../playback/use-frame-image';
 import { useLayoutSize } from '../overlay/use-layout-size';
 
 /** Values are fractions of the video's duration. */

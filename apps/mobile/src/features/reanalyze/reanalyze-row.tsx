@@ -9,7 +9,9 @@ export function ReanalyzeRow({ session }: { session: SessionView }): ReactElemen
   const { analyzerVersion } = useAccount();
   const latestReport = useReport(session.id).data;
   const reanalysis = useReanalysis(session);
-  const errorMessage = reanalysis.errorMessage ?? (session.errorMessage && 'The last re-analysis failed.');
+  const errorMessage =
+    reanalysis.errorMessage ??
+    (session.errorMessage && `The last re-analysis failed. ${session.errorMessage}`);
   const icon = <Icon name="refresh" />;
 
   if (reanalysis.isPending || isAwaitingAnalysis(session)) {
@@ -17,7 +19,7 @@ export function ReanalyzeRow({ session }: { session: SessionView }): ReactElemen
       <Row title="Re-analyzing…" leading={icon}>
         <ProgressBar
           label="Re-analysis"
-          fraction={session.status === 'analyzing' ? session.progress : 0}
+          fraction={reanalysis.isPending ? 0 : session.progress}
           style={styles.progress}
         />
       </Row>

@@ -15,13 +15,12 @@ const SCORE_PARTS: { key: keyof ScoreParts; label: string }[] = [
 
 interface RepDetailsProps {
   rep: Rep;
-  cues: string[];
   selectedCheck: Measurement | undefined;
   onSelectCheck: (checkId: string, check: Measurement) => void;
 }
 
-export function RepDetails({ rep, cues, selectedCheck, onSelectCheck }: RepDetailsProps): ReactElement {
-  const [firstCue, ...otherCues] = cues;
+export function RepDetails({ rep, selectedCheck, onSelectCheck }: RepDetailsProps): ReactElement {
+  const [firstCue, ...otherCues] = rep.cues;
   const faultChecks = FAULT_ORDER.flatMap((result) =>
     rep.faultChecks.filter((check) => check.result === result),
   );

@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { usePoseTrack } from '../../data';
-import { DARK_PALETTE, goBack, IconButton, PAGE_MARGIN, SPACING, Text } from '../../ui';
+import { DARK_PALETTE, goBack, IconButton, Notice, PAGE_MARGIN, SPACING, Text } from '../../ui';
 import { SIDE_PANEL_WIDTH, useIsLandscape } from '../playback/landscape-layout';
 import { PlaybackControls } from '../playback/playback-controls';
 import { RepVideo } from '../playback/rep-video';
@@ -12,11 +12,12 @@ import { useIsDescending } from '../playback/use-is-descending';
 import { usePlayback } from '../playback/use-playback';
 import { useSessionVideo } from '../playback/use-session-video';
 import { VideoStatus } from '../playback/video-status';
-import { findCheck, getRepCues } from '../report/reps';
+import { findCheck } from '../report/reps';
 import { RepDetails } from './rep-details';
 import { RepEditor } from './rep-editor';
 import { RepHeader } from './rep-header';
 import { SwipeArea } from './swipe-area';
+import { useRepEditing } from './use-rep-editing';
 
 const WHOLE_VIDEO = { startMs: 0, endMs: Infinity };
 
@@ -32,6 +33,7 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
   const [isExpanded, setIsExpanded] = useState(isLandscape);
   const [isDrawingVisible, setIsDrawingVisible] = useState(true);
   const [checkId, setCheckId] = useState(initialCheckId);
+  const editing = useRepEditing(session, rep);
   const selectedCheck = findCheck(rep, checkId);
 
   const poseTrack = usePoseTrack(session.id, report.version);
@@ -94,15 +96,18 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
           onToggle={() => setIsExpanded(!isExpanded)}
           {...navigation}
         />
+        {editing.errorMessage !== null && (
+          <Notice tone="error" message={editing.errorMessage} style={styles.error} />
+        )}
         {isExpanded ? (
           <ScrollView style={styles.details} contentContainerStyle={styles.detailsContent}>
             <RepDetails
               rep={rep}
-              cues={getRepCues(rep, report.strengths)}
+
               selectedCheck={visibleCheck}
               onSelectCheck={showProof}
             />
-            <RepEditor key={rep.index} session={session} rep={rep} />
+            <RepEditor rep={rep} verdict={editing.verdict} onChange={editing.saveVerdict} />
           </ScrollView>
         ) : (
           <View style={styles.summary}>{visibleCheck && <Text>{visibleCheck.summary}</Text>}</View>
@@ -129,5 +134,6 @@ const styles = StyleSheet.create({
   expandedPanel: { height: '62%' },
   details: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: DARK_PALETTE.rule },
   detailsContent: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.lg },
+  error: { marginHorizontal: PAGE_MARGIN, marginBottom: SPACING.sm },
   summary: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN },
 });

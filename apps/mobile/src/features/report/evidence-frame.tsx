@@ -9,7 +9,7 @@ import { cropToSquare } from '../overlay/framing';
 import { OverlayCanvas } from '../overlay/lazy-overlay-canvas';
 import { getProofPoints } from '../overlay/proof-geometry';
 import { useAthleteFraming } from '../overlay/use-athlete-framing';
-import { useFrameImage } from '../overlay/use-frame-image';
+import { useFrameImage } from '../playback/use-frame-image';
 
 const FRAME_SIZE = 136;
 

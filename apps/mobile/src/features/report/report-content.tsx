@@ -20,7 +20,7 @@ export function ReportContent({ session, report }: { session: Session; report: R
 
       <RepStrip report={report} />
       <Row
-        title="Compare two reps"
+        title={report.reps.length > 1 ? 'Compare two reps' : 'Compare with an earlier set'}
         leading={<Icon name="compare" />}
         trailing={<Icon name="chevron-right" color="fadedInk" />}
         onPress={() => openCompare(report)}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isAwaitingAnalysis, useIsOnline, type SessionView } from '../../data';
 import { Button, Notice, ProgressBar, SPACING, Text } from '../../ui';
@@ -14,6 +14,11 @@ export interface VersionProps {
 export function ReportStatus({ session, version, onVersionChange }: VersionProps): ReactElement {
   const isOnline = useIsOnline();
   const latestVersion = session.analysisVersion;
+  const isAnalyzing = isAwaitingAnalysis(session);
+  // The session keeps a failure until its next analysis; only one from this visit is put above the score.
+  const [hasSeenAnalysis, setHasSeenAnalysis] = useState(false);
+  if (isAnalyzing && !hasSeenAnalysis) setHasSeenAnalysis(true);
+
   return (
     <>
       {!isOnline && (
@@ -23,13 +28,13 @@ export function ReportStatus({ session, version, onVersionChange }: VersionProps
           style={styles.item}
         />
       )}
-      {isAwaitingAnalysis(session) && (
+      {isAnalyzing && (
         <View style={styles.item}>
           <Text variant="secondary">Analyzing again. The new report opens when it’s ready.</Text>
           <ProgressBar label="Analyzing again" fraction={session.progress} />
         </View>
       )}
-      {session.errorMessage !== null && (
+      {hasSeenAnalysis && session.errorMessage !== null && (
         <Notice
           tone="error"
           message={`The re-analysis failed, so this report stays. ${session.errorMessage}`}

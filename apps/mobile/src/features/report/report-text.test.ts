@@ -1,6 +1,6 @@
 import { buildCheck, buildRep, STRUCK_EDIT } from '../../../test/support/report-builders';
 import { getNextSetItem } from './next-set-item';
-import { describeVerdict, getRepCues } from './reps';
+import { describeVerdict } from './reps';
 import { describeSpeed, getTimedReps } from './speed-summary';
 
 test.each([
@@ -18,14 +18,6 @@ test.each([
 test('a set with no improvement takes its cue from the top strength', () => {
   const strengths = [{ cue: 'Keep that depth.' }, { cue: 'Keep that tempo.' }];
   expect(getNextSetItem({ improvements: [], strengths })).toBe(strengths[0]);
-});
-
-test('a rep with no cue takes one only from a strength that it showed', () => {
-  const strengths = [
-    { cue: 'Keep that depth.', repIndexes: [1] },
-    { cue: 'Keep that tempo.', repIndexes: [1, 2] },
-  ];
-  expect(getRepCues(buildRep({ index: 2 }), strengths)).toEqual(['Keep that tempo.']);
 });
 
 test('the speed summary ignores struck and untimed reps', () => {

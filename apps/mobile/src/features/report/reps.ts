@@ -24,13 +24,6 @@ export function findEvidenceCheck(reps: Rep[], { evidence, checkId }: ReportItem
   return rep && findCheck(rep, checkId);
 }
 
-/** A rep with nothing to fix takes the cue of its top strength. */
-export function getRepCues(rep: Rep, strengths: ReportItem[]): string[] {
-  if (rep.cues.length > 0) return rep.cues;
-  const strength = strengths.find(({ repIndexes }) => repIndexes.includes(rep.index));
-  return strength ? [strength.cue] : [];
-}
-
 export function getRepStyle(rep: Rep): { label: string; icon: IconName; color: ColorToken } {
   return isStruck(rep) ? STRUCK_STYLE : VERDICT_STYLES[rep.verdict];
 }

@@ -15,6 +15,7 @@ export function SpeedChart({ report }: { report: Report }): ReactElement | null 
   const reps = getTimedReps(report.reps);
   if (reps.length < 2) return null;
 
+  const title = report.cadencePerMin === null ? 'Lifting speed' : 'Rep speed';
   const fadeIndex = report.formFadeRepIndex;
   const isEachBarLabeled = reps.length <= MAX_LABELED_BAR_COUNT;
   const axisReps = reps.filter((_, index) => isEachBarLabeled || index === 0 || index === reps.length - 1);
@@ -22,8 +23,8 @@ export function SpeedChart({ report }: { report: Report }): ReactElement | null 
 
   return (
     <>
-      <SectionHeading title="Lifting speed" detail="Against the fastest rep" />
-      <View accessible role="img" aria-label={`Lifting speed: ${speedList}`} style={styles.chart}>
+      <SectionHeading title={title} detail="Against the fastest rep" />
+      <View accessible role="img" aria-label={`${title}: ${speedList}`} style={styles.chart}>
         <View style={[styles.bars, { borderBottomColor: palette.fadedInk }]}>
           {reps.map((rep) => {
             const hasFaded = fadeIndex !== null && rep.index >= fadeIndex;
