@@ -36,7 +36,7 @@ function getPullUpPose(elbowDeg: number): Pose {
 /** The key angle is the elbow's inner angle. */
 export const PULL_UP: Motion = {
   startDeg: HANG_ELBOW_DEG,
-  turnDeg: { valid: TOP_ELBOW_DEG, no_rep: 63, attempt: 100 },
+  turnDeg: { valid: TOP_ELBOW_DEG, no_rep: 55, attempt: 100 },
   getPose: getPullUpPose,
   equipment: { kind: 'pull-up-bar' },
   bounds: { minX: -0.55, maxX: 0.7, maxY: 2.62 },

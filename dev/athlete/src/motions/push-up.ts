@@ -27,7 +27,7 @@ function getPushUpPose(elbowDeg: number): Pose {
 /** The key angle is the elbow's inner angle. */
 export const PUSH_UP: Motion = {
   startDeg: 177,
-  turnDeg: { valid: 50, no_rep: 106, attempt: 134 },
+  turnDeg: { valid: 50, no_rep: 80, attempt: 114 },
   getPose: getPushUpPose,
   bounds: { minX: -0.15, maxX: 1.72, maxY: 0.85 },
   isLandscape: true,

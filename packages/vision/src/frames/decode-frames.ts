@@ -48,7 +48,7 @@ function selectSource(video: ProxiedVideo, size: FrameSize): { path: string; fil
   if (size.widthPx > getProxySize(video).widthPx) {
     return { path: video.path, filters: buildPictureFilters(video, size, 'yuv420p') };
   }
-  const filters = buildPictureFilters({ isHdr: false }, size, 'yuv420p');
+  const filters = buildPictureFilters({ hdrTransfer: null }, size, 'yuv420p');
   // Without a proxy, the same two scaling steps give the same pixels.
   return video.proxyPath
     ? { path: video.proxyPath, filters }

@@ -47,8 +47,10 @@ function getLinkCost(tracklet: Tracklet, detection: Detection): number {
   if (gapMs > MAX_LINK_GAP_MS) return Infinity;
 
   const recentDetections = tracklet.slice(-POSITION_HISTORY_LENGTH);
-  const stationaryCost = mean(recentDetections.map((recent) => getPositionCost(recent, detection)));
-  const walkingCost = getPositionCost(extrapolateWalk(recentDetections, detection.timeMs), detection);
+  const getMeanCost = (predictions: Detection[]): number =>
+    mean(predictions.map((prediction) => getPositionCost(prediction, detection)));
+  const stationaryCost = getMeanCost(recentDetections);
+  const walkingCost = getMeanCost(extrapolateWalk(recentDetections, detection.timeMs));
   const history = tracklet.slice(-APPEARANCE_HISTORY_LENGTH);
   const appearance = getMedianAppearance(history);
   return (
@@ -59,14 +61,17 @@ function getLinkCost(tracklet: Tracklet, detection: Detection): number {
   );
 }
 
-/** Moves the latest detection on to `timeMs`, at the hips' mean horizontal velocity. */
-function extrapolateWalk(detections: Tracklet, timeMs: number): Detection {
+/** Moves each detection on to `timeMs`, at the hips' mean horizontal velocity. */
+function extrapolateWalk(detections: Tracklet, timeMs: number): Detection[] {
   const [first, latest] = [detections[0]!, detections.at(-1)!];
-  if (first === latest) return latest;
+  if (first === latest) return detections;
   const travelPx = getMidpoint(latest.keypoints, 'Hip').x - getMidpoint(first.keypoints, 'Hip').x;
-  const shiftPx = (travelPx * (timeMs - latest.timeMs)) / (latest.timeMs - first.timeMs);
-  return {
-    ...latest,
-    keypoints: latest.keypoints.map((keypoint) => ({ ...keypoint, x: keypoint.x + shiftPx })),
-  };
+  const velocityPxPerMs = travelPx / (latest.timeMs - first.timeMs);
+  return detections.map((detection) => {
+    const shiftPx = velocityPxPerMs * (timeMs - detection.timeMs);
+    return {
+      ...detection,
+      keypoints: detection.keypoints.map((keypoint) => ({ ...keypoint, x: keypoint.x + shiftPx })),
+    };
+  });
 }
