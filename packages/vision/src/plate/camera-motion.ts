@@ -8,21 +8,23 @@ import { findNearestInTime, type TimedPosition } from './lifter';
 import type { RepClip } from './rep-clips';
 import { sampleTemplate, scoreTemplate, type Template } from './template';
 
-const GRID_SIZE = 7;
+const GRID_SIZE = 8;
 const PATCH_RADIUS_PX = 4;
 const PATCH_OFFSETS = [-4, -2, 0, 2, 4].flatMap((y) => [-4, -2, 0, 2, 4].map((x) => ({ x, y })));
-const PATCH_NOISE_LEVEL = 3;
+const PATCH_NOISE_LEVEL = 2;
+/** No vertical shift is probed: a vertical edge shows horizontal sway, which is the kind that matters. */
 const PROBE_SHIFTS = [
   { x: 2, y: 0 },
-  { x: 0, y: 2 },
   { x: 2, y: 2 },
   { x: 2, y: -2 },
 ];
-/** A patch that still matches itself this well after a small shift is flat or a straight edge. */
+/** A patch that still matches itself this well after a small shift cannot be located. */
 const MAX_SELF_SIMILARITY = 0.8;
 /** A match must close this fraction of the gap from the self-similarity to 1; a patch of sensor noise cannot. */
 const MIN_MATCH_MARGIN = 0.4;
 const SEARCH_RANGE_PX = 4;
+/** Score per pixel. Keeps a patch from sliding along a vertical edge. */
+const VERTICAL_SLIDE_PENALTY = 0.02;
 const MIN_MATCH_COUNT = 4;
 /** As a fraction of the hands' vertical travel. Vertical sway stretches the path, but does not bend it. */
 const MAX_VERTICAL_SWAY_FRACTION = 0.4;
@@ -51,7 +53,7 @@ function createPatch(frame: VideoFrame, origin: Point): BackgroundPatch {
 function selectPatches(frame: VideoFrame, isBackground: (point: Point) => boolean): BackgroundPatch[] {
   const cellWidthPx = (frame.widthPx - 4 * PATCH_RADIUS_PX) / GRID_SIZE;
   const cellHeightPx = (frame.heightPx - 4 * PATCH_RADIUS_PX) / GRID_SIZE;
-  const cellFractions = [1 / 6, 1 / 2, 5 / 6];
+  const cellFractions = [1 / 8, 3 / 8, 5 / 8, 7 / 8];
   const patches: BackgroundPatch[] = [];
   for (let row = 0; row < GRID_SIZE; row++) {
     for (let column = 0; column < GRID_SIZE; column++) {
@@ -76,11 +78,9 @@ function selectPatches(frame: VideoFrame, isBackground: (point: Point) => boolea
 function matchPatches(frame: VideoFrame, patches: BackgroundPatch[], predictedShift: Point): Point[] {
   return patches.flatMap(({ origin, template, selfSimilarity }) => {
     const getScore = (x: number, y: number): number => scoreTemplate(frame, template, x, y);
-    const peak = findPeak(
-      getScore,
-      { x: origin.x + predictedShift.x, y: origin.y + predictedShift.y },
-      SEARCH_RANGE_PX,
-    );
+    const prediction = { x: origin.x + predictedShift.x, y: origin.y + predictedShift.y };
+    const getSlidePenalty = (y: number): number => VERTICAL_SLIDE_PENALTY * Math.abs(y - prediction.y);
+    const peak = findPeak((x, y) => getScore(x, y) - getSlidePenalty(y), prediction, SEARCH_RANGE_PX);
     if (getScore(peak.x, peak.y) < interpolate(selfSimilarity, 1, MIN_MATCH_MARGIN)) return [];
     const { x, y } = interpolatePeak(getScore, peak);
     return [{ x: x - origin.x, y: y - origin.y }];

@@ -6,7 +6,7 @@ import { type BarLandmark, findNearestInTime, listBarLandmarks } from './lifter'
 import type { RepClip } from './rep-clips';
 import type { PlateShape } from './rim';
 
-const CLEAR_RIM = { minScore: 0.55, minSignificance: 0.85 };
+const CLEAR_RIM = { minScore: 0.55, minSignificance: 0.95 };
 const MIN_FAINT_RIM_SCORE = 0.38;
 /** Fraction of the clip's frames. */
 const MIN_COVERAGE = 0.6;
