@@ -7,6 +7,8 @@ import type { FrameSize } from './media';
 const MIN_KEYPOINT_CONFIDENCE = 0.2;
 /** Eye-to-ankle length of a standing adult, in trunk lengths. */
 const BODY_TO_TRUNK_RATIO = 2.8;
+/** Size is weak evidence of identity, because a body that bends towards the camera seems to shrink. */
+const SIZE_COST_WEIGHT = 0.5;
 
 export function getKeypoint(keypoints: Keypoint[], name: KeypointName): Keypoint {
   return keypoints[KEYPOINT_INDEX[name]]!;
@@ -37,6 +39,16 @@ export function getBodyLength(keypoints: Keypoint[]): number {
 
 export function getMedianBodyLength(poses: { keypoints: Keypoint[] }[]): number {
   return median(poses.map(({ keypoints }) => getBodyLength(keypoints)));
+}
+
+/** Mean displacement of the centroid and the feet, in body lengths, plus a cost for the change in size. */
+export function getPositionCost(a: Keypoint[], b: Keypoint[]): number {
+  const [lengthA, lengthB] = [getBodyLength(a), getBodyLength(b)];
+  const displacement = mean([
+    getDistance(getCentroid(a), getCentroid(b)),
+    getDistance(getMidpoint(a, 'Ankle'), getMidpoint(b, 'Ankle')),
+  ]);
+  return displacement / Math.max(lengthA, lengthB) + SIZE_COST_WEIGHT * Math.abs(Math.log(lengthA / lengthB));
 }
 
 export function convertToPixels(keypoints: Keypoint[], { widthPx, heightPx }: FrameSize): Keypoint[] {

@@ -18,7 +18,7 @@ export interface PoseEstimator {
   findPeople(video: VideoInfo, options?: PassOptions): Promise<PoseTrack[]>;
   /**
    * Returns the pose of `person`, a track from findPeople, in the frame nearest to each time: sorted by time and
-   * without duplicates. A pose does not depend on the other times requested. Where the person is absent, every
+   * without duplicates. A pose does not depend on the other times requested. Where the person is not visible, every
    * confidence is 0.
    */
   estimatePoses(

@@ -1,4 +1,4 @@
-import type { PoseTrack } from '@formcoach/contract';
+import type { PoseFrame, PoseTrack } from '@formcoach/contract';
 import { getSampleTimes } from '../frames/frame-times';
 import { mapFrames } from '../frames/map-frames';
 import type { PassOptions } from '../frames/pass-options';
@@ -9,9 +9,9 @@ import type { InferencePool } from '../model/inference-pool';
 import { roundPoseTrack } from '../round-pose-track';
 import { detectPeople } from './detect-people';
 import { identifyPeople } from './identify-people';
-import type { Tracklet } from './tracklet';
+import { markOcclusions } from './mark-occlusions';
+import { DETECTION_RATE_HZ, type Tracklet } from './tracklet';
 
-const DETECTION_RATE_HZ = 2;
 const COARSE_INPUT_PIXEL_COUNT = 256 * 160;
 const FINE_INPUT_PIXEL_COUNT = 512 * 320;
 /** Body length as a fraction of the frame's long side, below which the coarse input is unreliable. */
@@ -43,14 +43,16 @@ export async function findPeople(
   if (people.every((person) => getMedianBodyLength(person) < minBodyLengthPx)) {
     people = await scanVideo(FINE_INPUT_PIXEL_COUNT, { signal: options.signal });
   }
-  return people.slice(0, MAX_PERSON_COUNT).map((person) => createPoseTrack(person, video, frameSize));
+  return people
+    .slice(0, MAX_PERSON_COUNT)
+    .map((person) => createPoseTrack(markOcclusions(person, people), video, frameSize));
 }
 
-function createPoseTrack(person: Tracklet, video: VideoInfo, frameSize: FrameSize): PoseTrack {
+function createPoseTrack(pixelFrames: PoseFrame[], video: VideoInfo, frameSize: FrameSize): PoseTrack {
   return roundPoseTrack({
     aspectRatio: video.widthPx / video.heightPx,
     durationMs: video.durationMs,
-    frames: person.map(({ timeMs, keypoints }) => ({
+    frames: pixelFrames.map(({ timeMs, keypoints }) => ({
       timeMs,
       keypoints: convertToNormalized(keypoints, frameSize),
     })),

@@ -1,10 +1,10 @@
 import { median } from 'simple-statistics';
-import { getMedianBodyLength } from '../keypoints';
+import { getMedianBodyLength, getPositionCost } from '../keypoints';
 import { findMaximum } from '../math';
 import { getAppearanceDistance, getMedianAppearance } from './appearance';
 import type { Detection } from './detect-people';
 import { linkDetections } from './link-detections';
-import { getPositionCost, sortByProminence, type Tracklet } from './tracklet';
+import { MAX_DETECTION_INTERVAL_MS, sortByProminence, type Tracklet } from './tracklet';
 
 const MIN_DETECTION_COUNT = 3;
 const MIN_PEAK_SCORE = 0.4;
@@ -13,8 +13,6 @@ const MAX_SHARED_FRAME_FRACTION = 0.2;
 const MAX_POSITION_COST = 0.6;
 const MAX_APPEARANCE_DISTANCE = 0.15;
 const MAX_SIZE_RATIO = 2.5;
-/** Slightly more than the interval between two detection frames. */
-const MAX_CUT_GAP_MS = 600;
 const MIN_SUBJECT_SCORE = 0.7;
 
 /** Groups each frame's detections by person. The most prominent person comes first. */
@@ -63,7 +61,7 @@ function areConcurrent(a: Tracklet, b: Tracklet): boolean {
 function hasSamePosition(person: Tracklet, tracklet: Tracklet): boolean {
   const costs = tracklet.map((detection) => {
     const nearestInTime = findMaximum(person, ({ timeMs }) => -Math.abs(timeMs - detection.timeMs));
-    return getPositionCost(nearestInTime, detection);
+    return getPositionCost(nearestInTime.keypoints, detection.keypoints);
   });
   return median(costs) <= MAX_POSITION_COST;
 }
@@ -83,6 +81,6 @@ function isSubjectAcrossCut(a: Tracklet, b: Tracklet): boolean {
     tracklet.filter(({ score }) => score >= MIN_SUBJECT_SCORE).map(({ timeMs }) => timeMs);
   const otherTimesMs = getClearTimesMs(b);
   return getClearTimesMs(a).some((timeMs) =>
-    otherTimesMs.some((otherTimeMs) => Math.abs(timeMs - otherTimeMs) <= MAX_CUT_GAP_MS),
+    otherTimesMs.some((otherTimeMs) => Math.abs(timeMs - otherTimeMs) <= MAX_DETECTION_INTERVAL_MS),
   );
 }

@@ -1,13 +1,13 @@
 import { mean, median } from 'simple-statistics';
-import { getMidpoint } from '../keypoints';
+import { getMidpoint, getPositionCost } from '../keypoints';
 import { getAppearanceDistance, getMedianAppearance } from './appearance';
 import type { Detection } from './detect-people';
-import { getPositionCost, type Tracklet } from './tracklet';
+import type { Tracklet } from './tracklet';
 
 const MAX_LINK_GAP_MS = 2000;
 /** One unit of cost is a displacement of one body length. */
-const MAX_LINK_COST = 1.2;
-const APPEARANCE_COST_WEIGHT = 2;
+const MAX_LINK_COST = 1.4;
+const APPEARANCE_COST_WEIGHT = 3;
 const SCORE_COST_WEIGHT = 0.5;
 const GAP_COST_PER_MS = 0.1 / 1000;
 /** Numbers of recent detections that a link is compared with, so that one outlier cannot redirect a tracklet. */
@@ -48,7 +48,7 @@ function getLinkCost(tracklet: Tracklet, detection: Detection): number {
 
   const recentDetections = tracklet.slice(-POSITION_HISTORY_LENGTH);
   const getMeanCost = (predictions: Detection[]): number =>
-    mean(predictions.map((prediction) => getPositionCost(prediction, detection)));
+    mean(predictions.map(({ keypoints }) => getPositionCost(keypoints, detection.keypoints)));
   const stationaryCost = getMeanCost(recentDetections);
   const walkingCost = getMeanCost(extrapolateWalk(recentDetections, detection.timeMs));
   const history = tracklet.slice(-APPEARANCE_HISTORY_LENGTH);

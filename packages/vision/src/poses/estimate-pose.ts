@@ -3,7 +3,7 @@ import { mean } from 'simple-statistics';
 import { type Crop, extractCrop, mapFrameToInput, mapInputToFrame } from '../frames/crop';
 import type { VideoFrame } from '../frames/decode-frames';
 import { getCentroid } from '../geometry';
-import { getKeypoint } from '../keypoints';
+import { getKeypoint, getPositionCost } from '../keypoints';
 import { decodeKeypoints, findCenterNear } from '../model/decode-output';
 import type { InferencePool } from '../model/inference-pool';
 import { averagePoses } from './average-poses';
@@ -13,24 +13,33 @@ import { createSquareCrop, createTrimmedCrop, isWellFramed } from './person-crop
 const SEARCH_RADIUS_CELLS = 16;
 /** Below this, as behind a plate or in poor light, a second estimate is worth its cost. */
 const MIN_SINGLE_RUN_CONFIDENCE = 0.55;
+const MAX_POSITION_COST = 0.2;
 const JOINTS = ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'] as const;
 
-/** Returns the keypoints, in frame pixels, of the person at `location`. */
+/** Returns the keypoints, in frame pixels, of the person at `location`; undefined if they are not visible. */
 export async function estimatePose(
   pool: InferencePool,
   frame: VideoFrame,
-  { expectedCenter, referencePoses }: PersonLocation,
-): Promise<Keypoint[]> {
+  location: PersonLocation,
+): Promise<Keypoint[] | undefined> {
+  const { expectedCenter, referencePoses, isInDetectionGap } = location;
   const crop = createTrimmedCrop(referencePoses);
-  const pose = await runThunder(pool, frame, crop, expectedCenter);
+  let pose = await runThunder(pool, frame, crop, expectedCenter);
 
   if (getPoseConfidence(pose) < MIN_SINGLE_RUN_CONFIDENCE) {
     const mirroredCrop = mirrorCrop(createSquareCrop(referencePoses));
-    return averagePoses(pose, await runThunder(pool, frame, mirroredCrop, expectedCenter));
+    pose = averagePoses(pose, await runThunder(pool, frame, mirroredCrop, expectedCenter));
+  } else if (!isWellFramed(pose, crop)) {
+    const reframedPose = await runThunder(pool, frame, createSquareCrop([pose]), getCentroid(pose));
+    const hasSwitchedPerson = isAtLocation(pose, location) && !isAtLocation(reframedPose, location);
+    if (!hasSwitchedPerson) pose = reframedPose;
   }
-  return isWellFramed(pose, crop)
-    ? pose
-    : runThunder(pool, frame, createSquareCrop([pose]), getCentroid(pose));
+  // Thunder always returns a pose: that of a passer-by, or an invented one.
+  return isInDetectionGap && !isAtLocation(pose, location) ? undefined : pose;
+}
+
+function isAtLocation(pose: Keypoint[], { referencePoses }: PersonLocation): boolean {
+  return referencePoses.some((referencePose) => getPositionCost(referencePose, pose) <= MAX_POSITION_COST);
 }
 
 /** `expectedCenter` and the result are in frame pixels. */

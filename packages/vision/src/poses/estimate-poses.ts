@@ -26,8 +26,9 @@ export async function estimatePoses(
     { ...options, video, timesMs, frameSize, concurrency: pool.concurrency },
     async (frame) => {
       const location = locatePerson(detections, frame.timeMs);
-      const keypoints = location
-        ? convertToNormalized(await estimatePose(pool, frame, location), frameSize)
+      const pose = location && (await estimatePose(pool, frame, location));
+      const keypoints = pose
+        ? convertToNormalized(pose, frameSize)
         : KEYPOINT_NAMES.map(() => ({ x: 0, y: 0, confidence: 0 }));
       return { timeMs: frame.timeMs, keypoints };
     },

@@ -22,6 +22,15 @@ describe('locatePerson', () => {
     expect(locatePerson(detections, 0).referencePoses).not.toContain(detections[2].keypoints);
   });
 
+  it('returns undefined next to an occluded frame', () => {
+    expect(locatePerson(createDetections({}, { confidence: 0 }, {}), 200)).toBeUndefined();
+  });
+
+  it('reports a gap where a detection is missing', () => {
+    const [first, , third] = createDetections({}, {}, {});
+    expect(locatePerson([first, third], 200).isInDetectionGap).toBe(true);
+  });
+
   it('returns undefined long after the last detection', () => {
     expect(locatePerson(createDetections({}), 3000)).toBeUndefined();
   });

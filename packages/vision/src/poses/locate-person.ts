@@ -2,6 +2,7 @@ import type { Keypoint, Point, PoseFrame } from '@formcoach/contract';
 import { getCentroid, getDistance } from '../geometry';
 import { getBodyLength } from '../keypoints';
 import { interpolate } from '../math';
+import { MAX_DETECTION_INTERVAL_MS } from '../people/tracklet';
 
 /**
  * Detections within this offset outline the person's region. They span a rep, so that the region also covers
@@ -16,9 +17,11 @@ export interface PersonLocation {
   expectedCenter: Point;
   /** Nearby poses, which together outline where the person's joints can be. */
   referencePoses: Keypoint[][];
+  /** Whether the detector missed the person just before or after, so that they may be out of view. */
+  isInDetectionGap: boolean;
 }
 
-/** Predicts where a person is at `timeMs` from their sparse `detections`, which are in pixels. */
+/** Predicts where a person is at `timeMs` from their `detections`, in pixels. Undefined if absent or occluded. */
 export function locatePerson(detections: PoseFrame[], timeMs: number): PersonLocation | undefined {
   const nearbyDetections = detections.filter(
     (detection) => Math.abs(detection.timeMs - timeMs) <= MAX_DETECTION_OFFSET_MS,
@@ -26,7 +29,7 @@ export function locatePerson(detections: PoseFrame[], timeMs: number): PersonLoc
   const previous =
     nearbyDetections.findLast((detection) => detection.timeMs <= timeMs) ?? nearbyDetections[0];
   const next = nearbyDetections.find((detection) => detection.timeMs >= timeMs) ?? previous;
-  if (!previous || !next) return undefined;
+  if (!previous || !next || isOccluded(previous) || isOccluded(next)) return undefined;
 
   const fraction = previous === next ? 0 : (timeMs - previous.timeMs) / (next.timeMs - previous.timeMs);
   const [start, end] = [getCentroid(previous.keypoints), getCentroid(next.keypoints)];
@@ -37,7 +40,15 @@ export function locatePerson(detections: PoseFrame[], timeMs: number): PersonLoc
   return {
     expectedCenter: { x: interpolate(start.x, end.x, fraction), y: interpolate(start.y, end.y, fraction) },
     referencePoses: [...new Set([previous, next, ...stationaryDetections])].map(({ keypoints }) => keypoints),
+    isInDetectionGap:
+      previous === next
+        ? previous.timeMs !== timeMs
+        : next.timeMs - previous.timeMs > MAX_DETECTION_INTERVAL_MS,
   };
+}
+
+function isOccluded({ keypoints }: PoseFrame): boolean {
+  return keypoints.every(({ confidence }) => confidence === 0);
 }
 
 /** False if the person walked, or the camera moved or cut, between the two poses. */
