@@ -57,7 +57,7 @@ export async function createInferencePool(
     concurrentTasksPerWorker: TASKS_PER_THREAD,
   });
 
-  return {
+  const pool: InferencePool = {
     concurrency: threadCount * TASKS_PER_THREAD,
     async runModel(modelName, image) {
       const heads = await workers.run({ modelName, image }, { transferList: [image.data.buffer] });
@@ -65,6 +65,18 @@ export async function createInferencePool(
     },
     close: () => workers.close(),
   };
+  await waitForWorkers(pool);
+  return pool;
+}
+
+/** Gives every worker a minimal task. Closing a worker that is still loading a model would abort the process. */
+async function waitForWorkers(pool: InferencePool): Promise<void> {
+  const [width, height] = [INPUT_ALIGNMENT_PX, INPUT_ALIGNMENT_PX];
+  await Promise.all(
+    Array.from({ length: pool.concurrency }, () =>
+      pool.runModel('movenet-thunder', { width, height, data: new Float32Array(3 * width * height) }),
+    ),
+  );
 }
 
 /** Shared memory keeps each worker from retaining its own copy. */
