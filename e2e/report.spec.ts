@@ -18,6 +18,19 @@ test(
   },
 );
 
+test('a report that failed to load can be tried again', async ({ page, account, allowConsoleError }) => {
+  allowConsoleError(/status of 400/);
+  const session = await account.analyzeSet();
+  await page.route('**/reports/1', (route) => route.fulfill({ status: 400 }));
+  await page.goto(`/sets/${session.id}`);
+  await expect(page.getByText('The report didn’t load')).toBeVisible();
+
+  await page.unrouteAll();
+  await getButton(page, 'Try again').click();
+
+  await expect(getRepButtons(page)).toHaveCount(2);
+});
+
 test('the load can be edited on the report', async ({ page, account }) => {
   const session = await account.analyzeSet();
   await page.goto(`/sets/${session.id}`);

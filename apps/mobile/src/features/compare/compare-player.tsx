@@ -89,7 +89,7 @@ function AlignedPlayer({ first, second, setPicker }: ComparePlayerProps<Compared
           playback={playback}
           series={series}
           isDescending={isDescending}
-          phases={[{ name: 'Turning point', startMs: 0, endMs: range.endMs }]}
+          phases={[{ name: 'Turning point', startMs: 0, endMs: 0 }]}
         />
         <Button
           variant="text"

@@ -73,8 +73,9 @@ export function Scrubber({ playback, series, isDescending, phases }: ScrubberPro
           const left = getX(phase.startMs);
           const phaseWidth = getX(phase.endMs) - left;
           const labelWidth = phase.name.length * LABEL_CHARACTER_WIDTH + SPACING.xs;
+          const hasRoom = phases.length === 1 || labelWidth <= phaseWidth;
           // A pause names only its own phase, so that the name may be wider than the phase.
-          const isLabeled = pausedPhase ? phase === pausedPhase : labelWidth <= phaseWidth;
+          const isLabeled = pausedPhase ? phase === pausedPhase : hasRoom;
           return (
             <Fragment key={`${phase.name}-${phase.startMs}`}>
               <View

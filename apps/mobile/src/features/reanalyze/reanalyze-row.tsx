@@ -1,13 +1,19 @@
+import type { Report } from '@formcoach/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { isAwaitingAnalysis, useAccount, useReport, type SessionView } from '../../data';
+import { isAwaitingAnalysis, useAccount, type SessionView } from '../../data';
 import { Icon, ProgressBar, Row, SPACING, Text } from '../../ui';
 import { useReanalysis } from './use-reanalysis';
 
+interface ReanalyzeRowProps {
+  session: SessionView;
+  /** Undefined unless the latest version is loaded. */
+  latestReport: Report | undefined;
+}
+
 /** The one-tap re-analysis, with its cost, progress and failure. */
-export function ReanalyzeRow({ session }: { session: SessionView }): ReactElement {
+export function ReanalyzeRow({ session, latestReport }: ReanalyzeRowProps): ReactElement {
   const { analyzerVersion } = useAccount();
-  const latestReport = useReport(session.id).data;
   const reanalysis = useReanalysis(session);
   const errorMessage =
     reanalysis.errorMessage ??

@@ -101,12 +101,7 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
         )}
         {isExpanded ? (
           <ScrollView style={styles.details} contentContainerStyle={styles.detailsContent}>
-            <RepDetails
-              rep={rep}
-
-              selectedCheck={visibleCheck}
-              onSelectCheck={showProof}
-            />
+            <RepDetails rep={rep} selectedCheck={visibleCheck} onSelectCheck={showProof} />
             <RepEditor rep={rep} verdict={editing.verdict} onChange={editing.saveVerdict} />
           </ScrollView>
         ) : (

@@ -44,7 +44,7 @@ function SessionReport({ session }: { session: SessionView }): ReactElement {
         <ResourceStatus subject="report" resources={[reportResource]} />
       )}
       {reportResource.status !== 'loading' && (
-        <SetActions session={session} version={version} onVersionChange={setVersion} />
+        <SetActions session={session} report={report} version={version} onVersionChange={setVersion} />
       )}
     </Screen>
   );

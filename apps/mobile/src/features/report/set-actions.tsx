@@ -1,4 +1,4 @@
-import { formatLoad } from '@formcoach/contract';
+import { formatLoad, type Report } from '@formcoach/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { isAwaitingAnalysis, useAccount } from '../../data';
@@ -9,8 +9,11 @@ import { EditSetDialog } from './edit-set-dialog';
 import type { VersionProps } from './report-status';
 import { VersionsDialog } from './versions-dialog';
 
-export function SetActions(props: VersionProps): ReactElement {
-  const { session, version } = props;
+export function SetActions({
+  report,
+  ...versionProps
+}: VersionProps & { report: Report | undefined }): ReactElement {
+  const { session, version } = versionProps;
   const { units, coachMode } = useAccount().user;
   const [openDialog, setOpenDialog] = useState<'edit' | 'versions' | 'delete' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
@@ -28,7 +31,10 @@ export function SetActions(props: VersionProps): ReactElement {
         leading={<Icon name="pencil-outline" />}
         onPress={() => setOpenDialog('edit')}
       />
-      <ReanalyzeRow session={session} />
+      <ReanalyzeRow
+        session={session}
+        latestReport={version === session.analysisVersion ? report : undefined}
+      />
       <Row
         title="Wrong exercise or person?"
         subtitle="Analyze the same video another way"
@@ -53,7 +59,7 @@ export function SetActions(props: VersionProps): ReactElement {
       />
 
       {openDialog === 'edit' && <EditSetDialog title={editTitle} session={session} onDismiss={closeDialog} />}
-      {openDialog === 'versions' && <VersionsDialog {...props} onDismiss={closeDialog} />}
+      {openDialog === 'versions' && <VersionsDialog {...versionProps} onDismiss={closeDialog} />}
       {openDialog === 'delete' && <DeleteSetDialog sessionId={session.id} onDismiss={closeDialog} />}
     </>
   );
