@@ -1,4 +1,5 @@
 // The whole app with its phone implementations. One file, because loading the routes dominates the run time.
+import { onlineManager } from '@tanstack/react-query';
 import * as Audio from 'expo-audio';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -132,8 +133,11 @@ describe('capture', () => {
 
   test('a recording is kept if the sign-in expires while it runs', async () => {
     await startRecording();
+    await advanceTime(5000);
     api.interceptRequest = () => ({ status: 401 });
-    await advanceTime(60_000);
+    // A reconnect makes the app send requests.
+    await act(async () => onlineManager.setOnline(false));
+    await act(async () => onlineManager.setOnline(true));
     await screen.findByText(/You were signed out/);
     await waitFor(() => expect(listStoredVideos()).toHaveLength(1));
   });

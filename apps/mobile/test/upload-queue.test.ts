@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { buildUnsentSet } from './support/builders';
 import { ApiError, ConnectionError } from '../src/api/errors';
-import { STALL_TIMEOUT_MS } from '../src/features/upload/upload-machine';
+import { PAUSE_DURATION_MS, STALL_TIMEOUT_MS } from '../src/features/upload/upload-machine';
 import { UploadQueue } from '../src/features/upload/upload-queue';
 
 const OLDER_SET = buildUnsentSet({ recordedAt: '2026-03-10T18:00:00.000Z' });
@@ -51,7 +51,7 @@ describe('a failing upload', () => {
       throw new ConnectionError();
     });
     queue.add(OLDER_SET);
-    await jest.runAllTimersAsync();
+    await jest.advanceTimersByTimeAsync(20_000);
   });
 
   test('is retried 3 times with backoff', () => {
@@ -65,7 +65,12 @@ describe('a failing upload', () => {
 
   test('gets a new series of attempts when it is resumed', async () => {
     queue.resumeAll();
-    await jest.runAllTimersAsync();
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(attemptTimesMs).toHaveLength(8);
+  });
+
+  test('gets a new series of attempts after a pause', async () => {
+    await jest.advanceTimersByTimeAsync(PAUSE_DURATION_MS);
     expect(attemptTimesMs).toHaveLength(8);
   });
 });

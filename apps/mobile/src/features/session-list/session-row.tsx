@@ -26,6 +26,7 @@ const STYLES_BY_STATUS: Record<Exclude<SessionStatus, 'done'>, StatusStyle> = {
 };
 
 const STYLES_BY_ERROR_CODE = new Map<string | null, StatusStyle>([
+  ['draft', { label: 'Recorded, not analyzed', icon: 'content-save-outline' }],
   ['quota_exhausted', { label: 'Waiting for a free analysis', icon: 'lock-clock' }],
   ['upload_rejected', { label: 'Can’t be sent', icon: 'alert-circle-outline', isFailure: true }],
 ]);

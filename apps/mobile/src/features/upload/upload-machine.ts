@@ -15,6 +15,8 @@ import type { UnsentSet } from './unsent-sets';
 export const RETRY_DELAYS_MS = [1000, 3000, 9000];
 /** A step that reports no progress for this long is aborted. A dead connection may never raise an error. */
 export const STALL_TIMEOUT_MS = 60_000;
+/** No OS event reports that a server is back, or that a Wi-Fi network has regained internet access. */
+export const PAUSE_DURATION_MS = 120_000;
 
 export class MissingVideoError extends UserFacingError {}
 
@@ -203,7 +205,7 @@ export const uploadMachine = setup({
         },
       },
     },
-    paused: { on: { resume: 'waiting', retry: 'waiting' } },
+    paused: { after: { [PAUSE_DURATION_MS]: 'waiting' }, on: { resume: 'waiting', retry: 'waiting' } },
     quotaExhausted: { on: { resume: 'waiting', retry: 'waiting' } },
     rejected: { on: { retry: 'waiting' } },
     sent: { type: 'final' },

@@ -22,7 +22,7 @@ interface UploadQueueOptions {
 
 function summarizeSnapshot(snapshot: UploadSnapshot): UploadSummary {
   if (snapshot.matches('draft')) {
-    return { status: 'pending_upload', errorCode: 'draft', errorMessage: 'Open it to analyze or delete it.' };
+    return { status: 'pending_upload', errorCode: 'draft', errorMessage: null };
   }
   if (snapshot.matches('rejected')) {
     const errorMessage = getErrorMessage(snapshot.context.error);
