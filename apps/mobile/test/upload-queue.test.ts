@@ -71,7 +71,7 @@ describe('a failing upload', () => {
 
   test('gets a new series of attempts after a pause', async () => {
     await jest.advanceTimersByTimeAsync(PAUSE_DURATION_MS);
-    expect(attemptTimesMs).toHaveLength(8);
+    expect(attemptTimesMs[4] - attemptTimesMs[3]).toBe(PAUSE_DURATION_MS);
   });
 });
 
