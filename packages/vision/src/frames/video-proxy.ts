@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { type FileHandle, open, statfs, unlink } from 'node:fs/promises';
+import { type FileHandle, open, realpath, statfs, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { buildPictureFilters, fitFrameSize, type FrameSize, streamFfmpeg, type VideoInfo } from '../media';
+import {
+  buildPictureFilters,
+  FfmpegError,
+  fitFrameSize,
+  type FrameSize,
+  streamFfmpeg,
+  type VideoInfo,
+} from '../media';
 import type { PassOptions } from './pass-options';
 
 const PROXY_LONG_SIDE_PX = 640;
@@ -39,11 +46,21 @@ export async function runWithVideoProxy<Result>(
   const file = await openProxyFile(video);
   if (!file) return run(video);
   try {
-    const proxyPath = `/proc/${process.pid}/fd/${file.fd}`;
-    await writeProxy(video, proxyPath, options);
-    return await run({ ...video, proxyPath });
+    return await run(await attachProxy(video, file, options));
   } finally {
     await file.close();
+  }
+}
+
+async function attachProxy(video: VideoInfo, file: FileHandle, options: PassOptions): Promise<ProxiedVideo> {
+  const proxyPath = `${await realpath('/proc/self')}/fd/${file.fd}`;
+  try {
+    await writeProxy(video, proxyPath, options);
+    return { ...video, proxyPath };
+  } catch (error) {
+    // For example, the disk filled up. An undecodable video is an AnalysisError instead.
+    if (error instanceof FfmpegError) return video;
+    throw error;
   }
 }
 
