@@ -39,8 +39,8 @@ export const PUSHDOWN = defineMovement({
   standards: [LOCKOUT],
   faults: [
     createUpperArmDriftFault(35, 'Pin your elbows to your ribs.'),
-    createTrunkSwingFault(15, 'Hold your trunk still instead of leaning on the handle.'),
-    createFastLoweringFault(FROM_TURN, 'Resist the cable on the way back.'),
+    createTrunkSwingFault(15, 'Hold your trunk still instead of leaning into the push.'),
+    createFastLoweringFault(FROM_TURN, 'Resist the pull on the way back.'),
   ],
 });
 

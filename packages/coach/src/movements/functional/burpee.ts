@@ -28,7 +28,11 @@ export const BURPEE = defineMovement({
   ],
   maxProgress: 0.85,
   resetFraction: 0.55,
-  requirements: [{ metric: createMetric('min', HIP_OVER_FLOOR, AROUND_TURN), max: 85 }],
+  requirements: [
+    { metric: createMetric('min', HIP_OVER_FLOOR, AROUND_TURN), max: 85 },
+    // A deep landing lowers the hips too, but keeps the chest up.
+    { metric: createMetric('max', TRUNK_TILT, AROUND_TURN), min: 50 },
+  ],
   range: {
     metric: createMetric('min', SHOULDER_OVER_FLOOR, AROUND_TURN),
     start: 250,

@@ -36,6 +36,15 @@ export const DEADLIFT = defineMovement({
     { measure: TRUNK_TILT, start: 75, target: 5 },
   ],
   resetFraction: 0.5,
+  // Hips that rise first lower the signal, which puts `start` after them; `bottom` is the lift-off itself.
+  positions: [
+    {
+      position: 'bottom',
+      metric: createMetric('min', WRIST_OVER_ANKLE, ['restStart', 'start']),
+      pick: 'last',
+      match: 6,
+    },
+  ],
   posture: [{ measure: LOWER_WRIST_OVER_SHOULDER, max: -30 }],
   // Setting the hips moves the trunk while the hands stay on a bar that does not.
   requirements: [{ metric: createMetric('rise', WRIST_OVER_ANKLE, ['start', 'departure']), min: 20 }],
@@ -60,7 +69,7 @@ export const DEADLIFT = defineMovement({
   ],
   faults: [
     createHipsRiseFirstFault(
-      ['start', 'outbound'],
+      ['bottom', 'outbound'],
       'Push the floor away, and let your chest and hips rise together.',
     ),
     {
@@ -109,7 +118,7 @@ export const DEADLIFT = defineMovement({
       missed: {
         title: 'Pull in one motion',
         finding: 're-bent the knees by about {measured} on the way up',
-        cue: 'Keep your knees back and drive your hips to the bar.',
+        cue: 'Keep your knees back and drive your hips through.',
       },
     },
     createBarDriftFault(25, WAY_OUT, 'Pull the bar in with your lats and drag it up your legs.'),

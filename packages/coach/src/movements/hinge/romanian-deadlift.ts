@@ -18,7 +18,7 @@ import {
   requireAtLeast,
   requireAtMost,
 } from '../../checks';
-import { KNEE_ANGLE, MORE_OPEN_HIP_ANGLE, TRUNK_TILT } from '../../measures';
+import { KNEE_ANGLE, MORE_OPEN_HIP_ANGLE, STANDING_HIP_ANGLE, TRUNK_TILT } from '../../measures';
 import { defineMovement, type Standard } from '../../movement';
 
 const DEPTH: Standard = {
@@ -45,7 +45,11 @@ export const ROMANIAN_DEADLIFT = defineMovement({
   testedOnRealFootage: true,
   signal: [{ measure: TRUNK_TILT, start: 8, target: 70 }],
   requirements: FEET_PLANTED,
-  partialRequirements: FEET_STILL,
+  // Leaning back tilts the trunk too, but does not close the hips.
+  partialRequirements: [
+    ...FEET_STILL,
+    { metric: createMetric('min', STANDING_HIP_ANGLE, AT_TURN), max: 175 },
+  ],
   range: createRangeToStandard(DEPTH, 0),
   phases: createEccentricFirstPhases('hinge', 'stand'),
   standards: [DEPTH, { ...createHipExtensionStandard(AFTER_REP), severity: 4 }],

@@ -59,6 +59,8 @@ export const BENCH_PRESS = defineMovement({
   ],
   // Unracking and re-gripping move the elbows while the weight stays level.
   partialRequirements: [{ metric: createMetric('fall', WRIST_OVER_SHOULDER, TO_TURN), min: 14 }],
+  // A bar that sinks at the sticking point has not started another rep.
+  resetFraction: 0.5,
   unreturnedCycle: 'attempt',
   range: createRangeToStandard(DEPTH, 110),
   phases: createEccentricFirstPhases('lowering', 'press'),

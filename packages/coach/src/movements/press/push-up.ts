@@ -53,7 +53,7 @@ export const PUSH_UP = defineMovement({
   phases: createEccentricFirstPhases('descent', 'press'),
   standards: [
     DEPTH,
-    createArmLockoutStandard(AFTER_REP, 'Push the floor away until your elbows are straight.'),
+    createArmLockoutStandard(AFTER_REP, 'Press all the way up until your elbows are straight.'),
   ],
   faults: [
     createHipSagFault('max', 'Squeeze your glutes and move as one plank.'),
