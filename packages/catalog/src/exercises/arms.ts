@@ -129,7 +129,7 @@ export const ARMS: ExerciseGroup[] = [
       {
         name: 'Seated overhead triceps extension',
         aliases: ['seated triceps extension', 'seated triceps press'],
-        standards: { leanBack: 28 },
+        standards: { leanBack: -28 },
       },
       { name: 'Single-arm overhead triceps extension', aliases: ['single-arm triceps extension'] },
       {
@@ -137,7 +137,14 @@ export const ARMS: ExerciseGroup[] = [
         aliases: ['EZ-bar overhead extension', 'barbell overhead triceps extension'],
         equipment: 'barbell',
       },
-      { name: 'Cable overhead triceps extension', aliases: ['rope overhead extension'], equipment: 'cable' },
+    ],
+  },
+  {
+    movement: 'cable-triceps-extension',
+    category: 'strength',
+    equipment: 'cable',
+    exercises: [
+      { name: 'Cable overhead triceps extension', aliases: ['rope overhead extension'] },
       { name: 'Banded overhead triceps extension', equipment: 'band' },
     ],
   },

@@ -115,7 +115,11 @@ export const CHEST_PRESSES: ExerciseGroup[] = [
         category: 'functional',
         standards: { fullDepthRequired: 68, elbowsFlare: false },
       },
-      { name: 'Plyometric push-up', aliases: ['plyo push-up', 'explosive push-up'], category: 'functional' },
+      {
+        name: 'Plyometric push-up',
+        aliases: ['plyo push-up', 'explosive push-up', 'clap push-up'],
+        category: 'functional',
+      },
       { name: 'Pseudo planche push-up' },
     ],
   },
@@ -161,7 +165,7 @@ export const CHEST_PRESSES: ExerciseGroup[] = [
       },
       { name: 'Board press', standards: { targetDepthRequired: 74 } },
       { name: 'Pin press', aliases: ['pin bench press'], standards: { targetDepthRequired: 74 } },
-      { name: 'Spoto press', standards: { targetDepthRequired: 62 } },
+      { name: 'Spoto press', standards: { ...PAUSED, targetDepthRequired: 62 } },
     ],
   },
   {
@@ -170,7 +174,7 @@ export const CHEST_PRESSES: ExerciseGroup[] = [
     equipment: 'machine',
     exercises: [
       { name: 'Machine chest press', aliases: ['chest press', 'seated chest press'] },
-      { name: 'Cable chest press', aliases: ['cable press'], equipment: 'cable' },
+      { name: 'Cable chest press', aliases: ['cable press', 'standing chest press'], equipment: 'cable' },
       {
         name: 'Single-arm cable press',
         aliases: ['single-arm cable chest press'],
@@ -199,7 +203,10 @@ export const CHEST_PRESSES: ExerciseGroup[] = [
     category: 'strength',
     equipment: 'cable',
     exercises: [
-      { name: 'Cable fly', aliases: ['cable crossover', 'cable chest fly', 'crossover'] },
+      {
+        name: 'Cable fly',
+        aliases: ['cable crossover', 'cable chest fly', 'crossover', 'standing chest fly'],
+      },
       {
         name: 'Pec deck',
         aliases: [
@@ -220,5 +227,11 @@ export const CHEST_PRESSES: ExerciseGroup[] = [
       },
       { name: 'Banded chest fly', equipment: 'band' },
     ],
+  },
+  {
+    movement: 'wall-push-up',
+    category: 'functional',
+    equipment: 'bodyweight',
+    exercises: [{ name: 'Wall push-up' }],
   },
 ];

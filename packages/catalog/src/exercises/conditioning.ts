@@ -121,4 +121,16 @@ export const CONDITIONING: ExerciseGroup[] = [
       { name: 'Battle rope slam', aliases: ['rope slam'], standards: { chestDrops: false } },
     ],
   },
+  {
+    movement: 'shoulder-tap',
+    category: 'functional',
+    equipment: 'bodyweight',
+    exercises: [{ name: 'Plank shoulder tap', aliases: ['shoulder tap'] }],
+  },
+  {
+    movement: 'plank-jack',
+    category: 'conditioning',
+    equipment: 'bodyweight',
+    exercises: [{ name: 'Plank jack' }],
+  },
 ];

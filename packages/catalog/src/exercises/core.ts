@@ -29,7 +29,7 @@ export const CORE: ExerciseGroup[] = [
       { name: 'Toe-touch crunch', aliases: ['toe touch', 'toe reach'], standards: { legsSwing: false } },
       {
         name: 'Oblique crunch',
-        aliases: ['twisting crunch', 'cross-body crunch'],
+        aliases: ['twisting crunch', 'side crunch', 'cross-body crunch'],
         standards: { legsSwing: false },
       },
     ],
@@ -221,6 +221,6 @@ export const CORE: ExerciseGroup[] = [
     movement: 'flutter-kick',
     category: 'conditioning',
     equipment: 'bodyweight',
-    exercises: [{ name: 'Flutter kick', aliases: ['scissor kick'] }],
+    exercises: [{ name: 'Flutter kick', aliases: ['scissor kick', 'scissors'] }],
   },
 ];

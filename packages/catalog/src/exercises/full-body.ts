@@ -62,6 +62,9 @@ export const FULL_BODY: ExerciseGroup[] = [
       },
       { name: 'Burpee over dumbbell', standards: OVER_OBSTACLE },
       { name: 'Burpee over rower', standards: OVER_OBSTACLE },
+      { name: 'Burpee box jump-over', aliases: ['BBJO'], equipment: 'other', standards: OVER_OBSTACLE },
+      { name: 'Burpee box jump', equipment: 'other', standards: OVER_OBSTACLE },
+      { name: 'Burpee pull-up' },
       { name: 'Burpee broad jump', standards: OVER_OBSTACLE },
       { name: 'Burpee tuck jump', standards: { noReach: false } },
     ],
@@ -92,5 +95,23 @@ export const FULL_BODY: ExerciseGroup[] = [
       { name: 'Turkish get-up', aliases: ['TGU', 'get-up'] },
       { name: 'Dumbbell Turkish get-up', aliases: ['dumbbell get-up'], equipment: 'dumbbell' },
     ],
+  },
+  {
+    movement: 'inchworm',
+    category: 'functional',
+    equipment: 'bodyweight',
+    exercises: [{ name: 'Inchworm', aliases: ['walkout', 'plank walkout'] }],
+  },
+  {
+    movement: 'bear-crawl',
+    category: 'functional',
+    equipment: 'bodyweight',
+    exercises: [{ name: 'Bear crawl' }, { name: 'Bear plank', aliases: ['bear hold'] }],
+  },
+  {
+    movement: 'sled-push',
+    category: 'conditioning',
+    equipment: 'other',
+    exercises: [{ name: 'Sled push', aliases: ['prowler push', 'prowler'] }],
   },
 ];

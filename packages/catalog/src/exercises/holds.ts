@@ -38,7 +38,7 @@ export const HOLDS: ExerciseGroup[] = [
       { name: 'Side plank', aliases: ['lateral plank', 'side bridge'] },
       { name: 'Straight-arm side plank', aliases: ['high side plank'] },
       { name: 'Kneeling side plank', aliases: ['modified side plank'] },
-      { name: 'Copenhagen plank', category: 'strength' },
+      { name: 'Copenhagen plank', category: 'strength', standards: { hipsPike: false } },
     ],
   },
   {
@@ -106,7 +106,12 @@ export const HOLDS: ExerciseGroup[] = [
       { name: 'Front rack carry', equipment: 'kettlebell' },
       { name: 'Goblet carry', equipment: 'kettlebell' },
       { name: 'Zercher carry', equipment: 'barbell' },
-      { name: 'Sandbag carry', aliases: ['bear hug carry'], equipment: 'other', standards: { leanBack: 22 } },
+      {
+        name: 'Sandbag carry',
+        aliases: ['bear hug carry'],
+        equipment: 'other',
+        standards: { leanBack: -22 },
+      },
       { name: 'Yoke carry', aliases: ['yoke walk'], equipment: 'other' },
     ],
   },

@@ -8,6 +8,7 @@ import { HINGES } from './hinges';
 import { HOLDS } from './holds';
 import { JUMPS } from './jumps';
 import { LEGS } from './legs';
+import { OLYMPIC_DRILLS } from './olympic-drills';
 import { OLYMPIC_LIFTS } from './olympic-lifts';
 import { OVERHEAD_PRESSES } from './overhead-presses';
 import { ROWS } from './rows';
@@ -34,4 +35,5 @@ export const EXERCISE_GROUPS: ExerciseGroup[] = [
   ...CONDITIONING,
   ...LEGS,
   ...SHOULDERS,
+  ...OLYMPIC_DRILLS,
 ];

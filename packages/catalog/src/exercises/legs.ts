@@ -45,7 +45,21 @@ export const LEGS: ExerciseGroup[] = [
     movement: 'seated-leg-curl',
     category: 'strength',
     equipment: 'machine',
-    exercises: [{ name: 'Seated leg curl', aliases: ['seated hamstring curl'] }],
+    exercises: [
+      { name: 'Seated leg curl', aliases: ['seated hamstring curl'] },
+      {
+        name: 'Stability ball leg curl',
+        aliases: ['stability ball hamstring curl'],
+        equipment: 'other',
+        standards: { trunkSwings: false },
+      },
+      {
+        name: 'Slider leg curl',
+        aliases: ['slider hamstring curl'],
+        equipment: 'other',
+        standards: { trunkSwings: false },
+      },
+    ],
   },
   {
     movement: 'standing-leg-curl',
@@ -62,6 +76,7 @@ export const LEGS: ExerciseGroup[] = [
     equipment: 'bodyweight',
     exercises: [
       { name: 'Nordic curl', aliases: ['Nordic hamstring curl', 'Nordic'] },
+      { name: 'Glute-ham raise', aliases: ['GHR'], equipment: 'machine' },
       { name: 'Band-assisted Nordic curl', aliases: ['assisted Nordic curl'], equipment: 'band' },
       { name: 'Reverse Nordic curl', aliases: ['reverse Nordic'], standards: { fullDepthRequired: 35 } },
     ],
@@ -132,6 +147,12 @@ export const LEGS: ExerciseGroup[] = [
         equipment: 'bodyweight',
       },
       { name: 'Banded hip abduction', equipment: 'band', standards: { kneeTravelRequired: 22 } },
+      {
+        name: 'Lateral band walk',
+        aliases: ['banded side step'],
+        equipment: 'band',
+        standards: { ...EXPLOSIVE, kneeTravelRequired: 20 },
+      },
       { name: 'Clamshell', aliases: ['clam'], equipment: 'band', standards: { kneeTravelRequired: 20 } },
     ],
   },

@@ -11,6 +11,8 @@ const KETTLEBELL_ARC: Standards = { earlyArmBend: false };
 const NO_PULL: Standards = { earlyArmBend: false, incompleteExtension: false };
 /** The feet land apart, so their midpoint says nothing about balance. */
 const SPLIT_CATCH: Standards = { jumpsForward: false };
+/** May be taken straight to the lockout, with no dip under it to judge. */
+const OPTIONAL_CATCH: Standards = { softCatch: false, loadForward: false };
 
 export const OLYMPIC_LIFTS: ExerciseGroup[] = [
   {
@@ -123,6 +125,7 @@ export const OLYMPIC_LIFTS: ExerciseGroup[] = [
         aliases: ['dumbbell power snatch', 'single-arm dumbbell snatch', 'alternating dumbbell snatch'],
         equipment: 'dumbbell',
         category: 'functional',
+        standards: OPTIONAL_CATCH,
       },
       {
         name: 'Dumbbell squat snatch',
@@ -134,14 +137,7 @@ export const OLYMPIC_LIFTS: ExerciseGroup[] = [
         name: 'Kettlebell dead snatch',
         equipment: 'kettlebell',
         category: 'functional',
-        standards: KETTLEBELL_ARC,
-      },
-      {
-        name: 'Plate ground-to-overhead',
-        aliases: ['ground-to-overhead', 'GTOH', 'G2OH'],
-        equipment: 'other',
-        category: 'functional',
-        standards: { earlyArmBend: false, softCatch: false },
+        standards: { ...OPTIONAL_CATCH, ...KETTLEBELL_ARC },
       },
     ],
   },
@@ -163,19 +159,7 @@ export const OLYMPIC_LIFTS: ExerciseGroup[] = [
         aliases: ['dumbbell hang power snatch'],
         equipment: 'dumbbell',
         category: 'functional',
-      },
-      {
-        name: 'Kettlebell snatch',
-        aliases: ['single-arm kettlebell snatch'],
-        equipment: 'kettlebell',
-        category: 'functional',
-        standards: KETTLEBELL_ARC,
-      },
-      {
-        name: 'Double kettlebell snatch',
-        equipment: 'kettlebell',
-        category: 'functional',
-        standards: KETTLEBELL_ARC,
+        standards: OPTIONAL_CATCH,
       },
     ],
   },
@@ -183,7 +167,16 @@ export const OLYMPIC_LIFTS: ExerciseGroup[] = [
     movement: 'muscle-snatch',
     category: 'weightlifting',
     equipment: 'barbell',
-    exercises: [{ name: 'Muscle snatch' }],
+    exercises: [
+      { name: 'Muscle snatch' },
+      {
+        name: 'Plate ground-to-overhead',
+        aliases: ['ground-to-overhead', 'GTOH', 'G2OH'],
+        equipment: 'other',
+        category: 'functional',
+        standards: { earlyArmBend: false, noRebendRequired: false },
+      },
+    ],
   },
   {
     movement: 'clean-and-jerk',
@@ -235,61 +228,5 @@ export const OLYMPIC_LIFTS: ExerciseGroup[] = [
       { name: 'Kettlebell jerk', equipment: 'kettlebell', category: 'functional', standards: ONE_ARM },
       { name: 'Double kettlebell jerk', equipment: 'kettlebell', category: 'functional' },
     ],
-  },
-  {
-    movement: 'olympic-pull',
-    category: 'weightlifting',
-    equipment: 'barbell',
-    exercises: [
-      { name: 'Clean pull' },
-      { name: 'Snatch pull' },
-      { name: 'Deficit clean pull' },
-      { name: 'Deficit snatch pull' },
-      { name: 'Hang clean pull', aliases: ['jump shrug'] },
-      { name: 'Hang snatch pull' },
-      { name: 'Block clean pull', aliases: ['clean pull from blocks'] },
-      { name: 'Block snatch pull', aliases: ['snatch pull from blocks'] },
-    ],
-  },
-  {
-    movement: 'high-pull',
-    category: 'weightlifting',
-    equipment: 'barbell',
-    exercises: [
-      { name: 'Snatch high pull', aliases: ['snatch-grip high pull'] },
-      { name: 'Clean high pull', aliases: ['high pull'], standards: { pullHeightRequired: -52 } },
-      { name: 'Hang snatch high pull' },
-      { name: 'Hang clean high pull', aliases: ['hang high pull'], standards: { pullHeightRequired: -52 } },
-      {
-        name: 'Sumo deadlift high pull',
-        aliases: ['SDHP', 'SDLHP', 'sumo high pull'],
-        category: 'functional',
-      },
-      {
-        name: 'Kettlebell sumo deadlift high pull',
-        aliases: ['kettlebell SDHP'],
-        equipment: 'kettlebell',
-        category: 'functional',
-      },
-      { name: 'Dumbbell high pull', equipment: 'dumbbell', category: 'functional' },
-    ],
-  },
-  {
-    movement: 'hang-muscle-snatch',
-    category: 'weightlifting',
-    equipment: 'barbell',
-    exercises: [{ name: 'Hang muscle snatch' }],
-  },
-  {
-    movement: 'hang-muscle-clean',
-    category: 'weightlifting',
-    equipment: 'barbell',
-    exercises: [{ name: 'Hang muscle clean' }],
-  },
-  {
-    movement: 'snatch-balance',
-    category: 'weightlifting',
-    equipment: 'barbell',
-    exercises: [{ name: 'Snatch balance' }, { name: 'Heaving snatch balance' }, { name: 'Drop snatch' }],
   },
 ];

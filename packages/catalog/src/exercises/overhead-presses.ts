@@ -3,9 +3,9 @@ import type { ExerciseGroup } from '../exercise-entry';
 import { EXPLOSIVE, ONE_ARM } from './variants';
 
 /** The legs cannot drive, and the feet are not under the load. */
-const NOT_STANDING: Standards = { noLegDriveRequired: false, loadForward: false };
+const NOT_STANDING: Standards = { noLegDriveRequired: false, loadForward: false, barDrifts: false };
 /** A backrest reclines the trunk. */
-const SEATED: Standards = { ...NOT_STANDING, leanBack: 28 };
+const SEATED: Standards = { ...NOT_STANDING, leanBack: -28 };
 
 export const OVERHEAD_PRESSES: ExerciseGroup[] = [
   {
@@ -19,9 +19,14 @@ export const OVERHEAD_PRESSES: ExerciseGroup[] = [
       },
       {
         name: 'Dumbbell shoulder press',
-        aliases: ['dumbbell overhead press', 'dumbbell strict press', 'dumbbell military press'],
+        aliases: [
+          'dumbbell overhead press',
+          'dumbbell strict press',
+          'dumbbell military press',
+          'standing dumbbell press',
+        ],
         equipment: 'dumbbell',
-        standards: { leanBack: 22 },
+        standards: { leanBack: -22 },
       },
       {
         name: 'Seated dumbbell press',
@@ -38,8 +43,9 @@ export const OVERHEAD_PRESSES: ExerciseGroup[] = [
         aliases: ['seated overhead press', 'seated military press'],
         standards: SEATED,
       },
-      { name: 'Arnold press', equipment: 'dumbbell', standards: { leanBack: 22 } },
+      { name: 'Arnold press', equipment: 'dumbbell', standards: { leanBack: -22 } },
       { name: 'Seated Arnold press', equipment: 'dumbbell', standards: SEATED },
+      { name: 'Curl to press', aliases: ['biceps curl to shoulder press'], equipment: 'dumbbell' },
       {
         name: 'Single-arm dumbbell press',
         aliases: ['single-arm shoulder press', 'single-arm overhead press'],
@@ -158,12 +164,15 @@ export const OVERHEAD_PRESSES: ExerciseGroup[] = [
         standards: { noKipRequired: true },
       },
       { name: 'Freestanding handstand push-up', aliases: ['freestanding HSPU'] },
-      { name: 'Pike push-up', aliases: ['pike press'], standards: { bodyArches: false } },
-      {
-        name: 'Box pike push-up',
-        aliases: ['feet-elevated pike push-up', 'box handstand push-up'],
-        standards: { bodyArches: false },
-      },
+    ],
+  },
+  {
+    movement: 'pike-push-up',
+    category: 'gymnastics',
+    equipment: 'bodyweight',
+    exercises: [
+      { name: 'Pike push-up', aliases: ['pike press'] },
+      { name: 'Box pike push-up', aliases: ['feet-elevated pike push-up', 'box handstand push-up'] },
     ],
   },
   {
@@ -175,5 +184,11 @@ export const OVERHEAD_PRESSES: ExerciseGroup[] = [
       { name: 'Half-kneeling landmine press', aliases: ['kneeling landmine press'] },
       { name: 'Landmine push press', category: 'functional', standards: EXPLOSIVE },
     ],
+  },
+  {
+    movement: 'wall-walk',
+    category: 'gymnastics',
+    equipment: 'bodyweight',
+    exercises: [{ name: 'Wall walk', aliases: ['wall climb'] }],
   },
 ];

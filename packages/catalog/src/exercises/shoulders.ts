@@ -15,6 +15,8 @@ export const SHOULDERS: ExerciseGroup[] = [
           'lat raise',
           'shoulder lateral raise',
           'side delt raise',
+          'shoulder raise',
+          'arm raise',
           'side lateral',
         ],
       },

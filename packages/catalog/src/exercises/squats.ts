@@ -118,6 +118,7 @@ export const SQUATS: ExerciseGroup[] = [
       { name: 'Quarter squat', aliases: ['mini squat'], standards: { targetDepthRequired: 28 } },
       { name: 'Parallel squat', standards: { targetDepthRequired: 84 } },
       { name: 'Pin squat', standards: { targetDepthRequired: 62 } },
+      { name: 'Paused box squat', standards: { ...PAUSED, targetDepthRequired: 68 } },
       { name: 'Front box squat', standards: { ...FRONT_RACK, targetDepthRequired: 68 } },
       { name: 'High box squat', standards: { targetDepthRequired: 45 } },
       {

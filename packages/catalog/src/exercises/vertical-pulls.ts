@@ -39,6 +39,11 @@ export const VERTICAL_PULLS: ExerciseGroup[] = [
         standards: { ...KIPPING, chestToBarRequired: true },
       },
       { name: 'Jumping pull-up', standards: KIPPING },
+      {
+        name: 'Negative pull-up',
+        aliases: ['eccentric pull-up'],
+        standards: { fullExtensionRequired: false, kneesKick: false, fastLowering: 1.5 },
+      },
       { name: 'Weighted pull-up', equipment: 'other', category: 'strength', standards: STRICT },
       { name: 'Weighted chin-up', equipment: 'other', category: 'strength', standards: STRICT },
       { name: 'Wide-grip pull-up', aliases: ['wide pull-up'] },

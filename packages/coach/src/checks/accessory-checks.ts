@@ -6,7 +6,7 @@ import {
   WRIST_OVER_ELBOW,
 } from '../measures';
 import type { Check, Criterion, Standard, Window } from '../movement';
-import { createStraightArmsStandard } from './arm-checks';
+import { createStraightArmsStandard, createUnevenArmsFault } from './arm-checks';
 import { SIDE_OR_OBLIQUE_VIEW, SIDE_VIEW, createMetric, requireAtLeast, requireAtMost } from './criteria';
 import { createFastLoweringFault } from './tempo-checks';
 import { AT_TURN, BEFORE_REP, FROM_TURN, WHOLE_REP } from './windows';
@@ -117,4 +117,10 @@ export function createHipTravelFault(limitPercent: number, title: string, cue: s
     ],
     missed: { title, finding: 'moved the hips back and forth by {measured} of your torso’s length', cue },
   };
+}
+
+/** `unevenArms` for outstretched arms, where the same difference in height makes a smaller angle. */
+export function createUnevenWideArmsFault(cue: string): Check {
+  const fault = createUnevenArmsFault(AT_TURN, cue);
+  return { ...fault, criteria: [{ ...fault.criteria[0], limit: 7, tolerance: 4 }] };
 }

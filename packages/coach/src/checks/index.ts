@@ -2,6 +2,7 @@ export * from './accessory-checks';
 export * from './arm-checks';
 export * from './bar-checks';
 export * from './criteria';
+export * from './in-place';
 export * from './leg-checks';
 export * from './phases';
 export * from './postures';

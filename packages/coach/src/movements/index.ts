@@ -1,4 +1,5 @@
 import type { Movement } from '../movement';
+import { CABLE_TRICEPS_EXTENSION } from './arms/cable-triceps-extension';
 import { CURL } from './arms/curl';
 import { PUSHDOWN, TRICEPS_KICKBACK } from './arms/pushdown';
 import { LYING_TRICEPS_EXTENSION, OVERHEAD_TRICEPS_EXTENSION } from './arms/triceps-extension';
@@ -6,11 +7,13 @@ import { BATTLE_ROPE } from './cyclic/battle-rope';
 import { CYCLING, ROWING, SKI_ERG } from './cyclic/ergometers';
 import { JUMP_ROPE } from './cyclic/jump-rope';
 import { JUMPING_JACK } from './cyclic/jumping-jack';
+import { PLANK_JACK, SHOULDER_TAP } from './cyclic/plank-drills';
 import { HIGH_KNEES, MOUNTAIN_CLIMBER, RUNNING } from './cyclic/running';
 import { BOX_JUMP } from './functional/box-jump';
 import { BURPEE } from './functional/burpee';
 import { BALL_SLAM, DEVIL_PRESS } from './functional/floor-to-overhead';
 import { GET_UP } from './functional/get-up';
+import { INCHWORM, WALL_WALK } from './functional/hand-walks';
 import { BROAD_JUMP, JUMP_SQUAT } from './functional/jump';
 import { SQUAT_THRUST } from './functional/squat-thrust';
 import { THRUSTER, WALL_BALL } from './functional/thruster';
@@ -22,6 +25,7 @@ import { SINGLE_LEG_BRIDGE } from './hinge/single-leg-bridge';
 import { SWING } from './hinge/swing';
 import { DEAD_HANG, HANDSTAND_HOLD, L_SIT } from './holds/arm-holds';
 import { CARRY, OVERHEAD_CARRY } from './holds/carry';
+import { BEAR_CRAWL, SLED_PUSH } from './holds/crawl';
 import { ARCH_HOLD, HOLLOW_HOLD, SIDE_PLANK } from './holds/floor-holds';
 import { PLANK } from './holds/plank';
 import { WALL_SIT } from './holds/wall-sit';
@@ -33,7 +37,7 @@ import { LEG_PRESS } from './legs/leg-press';
 import { CLEAN_AND_JERK } from './olympic/clean-and-jerk';
 import { CLEAN, HANG_CLEAN, MUSCLE_CLEAN } from './olympic/clean';
 import { HANG_MUSCLE_CLEAN, HANG_MUSCLE_SNATCH, SNATCH_BALANCE } from './olympic/drills';
-import { HIGH_PULL, OLYMPIC_PULL } from './olympic/pull';
+import { HANG_PULL, HIGH_PULL, OLYMPIC_PULL } from './olympic/pull';
 import { HANG_SNATCH, MUSCLE_SNATCH, SNATCH } from './olympic/snatch';
 import { BENCH_PRESS } from './press/bench-press';
 import { CHEST_PRESS, LANDMINE_PRESS } from './press/chest-press';
@@ -41,17 +45,20 @@ import { DIP } from './press/dip';
 import { HANDSTAND_PUSH_UP } from './press/handstand-push-up';
 import { OVERHEAD_PRESS } from './press/overhead-press';
 import { PARTIAL_BENCH_PRESS } from './press/partial-bench-press';
+import { PIKE_PUSH_UP } from './press/pike-push-up';
 import { JERK, PUSH_PRESS } from './press/push-press';
 import { PUSH_UP } from './press/push-up';
+import { WALL_PUSH_UP } from './press/wall-push-up';
 import { BENT_OVER_ROW } from './pull/bent-over-row';
 import { INVERTED_ROW } from './pull/inverted-row';
 import { MUSCLE_UP } from './pull/muscle-up';
 import { PULL_UP } from './pull/pull-up';
 import { LAT_PULLDOWN, STRAIGHT_ARM_PULLDOWN } from './pull/pulldown';
 import { FACE_PULL, SEATED_ROW } from './pull/seated-row';
-import { LYING_FLY, PULLOVER, UPRIGHT_FLY, UPRIGHT_REVERSE_FLY } from './shoulders/fly';
+import { LYING_FLY, PULLOVER } from './shoulders/lying-fly';
 import { FRONT_RAISE, LATERAL_RAISE, REAR_DELT_FLY, UPRIGHT_ROW } from './shoulders/raise';
 import { SHRUG } from './shoulders/shrug';
+import { UPRIGHT_FLY, UPRIGHT_REVERSE_FLY } from './shoulders/upright-fly';
 import { LUNGE } from './squat/lunge';
 import { PARTIAL_SQUAT } from './squat/partial-squat';
 import { SINGLE_LEG_SQUAT } from './squat/single-leg-squat';
@@ -74,6 +81,7 @@ export const MOVEMENTS = {
   'back-extension': BACK_EXTENSION,
   'ball-slam': BALL_SLAM,
   'battle-rope': BATTLE_ROPE,
+  'bear-crawl': BEAR_CRAWL,
   'bench-press': BENCH_PRESS,
   'bent-over-row': BENT_OVER_ROW,
   'bicycle-crunch': BICYCLE_CRUNCH,
@@ -82,6 +90,7 @@ export const MOVEMENTS = {
   'broad-jump': BROAD_JUMP,
   burpee: BURPEE,
   'cable-crunch': CABLE_CRUNCH,
+  'cable-triceps-extension': CABLE_TRICEPS_EXTENSION,
   'calf-raise': CALF_RAISE,
   carry: CARRY,
   'chest-press': CHEST_PRESS,
@@ -106,6 +115,7 @@ export const MOVEMENTS = {
   'hang-clean': HANG_CLEAN,
   'hang-muscle-clean': HANG_MUSCLE_CLEAN,
   'hang-muscle-snatch': HANG_MUSCLE_SNATCH,
+  'hang-pull': HANG_PULL,
   'hang-snatch': HANG_SNATCH,
   'hanging-leg-raise': HANGING_LEG_RAISE,
   'high-knees': HIGH_KNEES,
@@ -113,6 +123,7 @@ export const MOVEMENTS = {
   'hip-abduction': HIP_ABDUCTION,
   'hip-adduction': HIP_ADDUCTION,
   'hollow-hold': HOLLOW_HOLD,
+  inchworm: INCHWORM,
   'inverted-row': INVERTED_ROW,
   jerk: JERK,
   'jump-rope': JUMP_ROPE,
@@ -142,7 +153,9 @@ export const MOVEMENTS = {
   'overhead-triceps-extension': OVERHEAD_TRICEPS_EXTENSION,
   'partial-bench-press': PARTIAL_BENCH_PRESS,
   'partial-squat': PARTIAL_SQUAT,
+  'pike-push-up': PIKE_PUSH_UP,
   plank: PLANK,
+  'plank-jack': PLANK_JACK,
   'pull-up': PULL_UP,
   pullover: PULLOVER,
   'push-press': PUSH_PRESS,
@@ -156,6 +169,7 @@ export const MOVEMENTS = {
   'seated-calf-raise': SEATED_CALF_RAISE,
   'seated-leg-curl': SEATED_LEG_CURL,
   'seated-row': SEATED_ROW,
+  'shoulder-tap': SHOULDER_TAP,
   shrug: SHRUG,
   'side-bend': SIDE_BEND,
   'side-plank': SIDE_PLANK,
@@ -165,6 +179,7 @@ export const MOVEMENTS = {
   'sit-to-stand': SIT_TO_STAND,
   'sit-up': SIT_UP,
   'ski-erg': SKI_ERG,
+  'sled-push': SLED_PUSH,
   snatch: SNATCH,
   'snatch-balance': SNATCH_BALANCE,
   'split-squat': SPLIT_SQUAT,
@@ -183,7 +198,9 @@ export const MOVEMENTS = {
   'upright-row': UPRIGHT_ROW,
   'v-up': V_UP,
   'wall-ball': WALL_BALL,
+  'wall-push-up': WALL_PUSH_UP,
   'wall-sit': WALL_SIT,
+  'wall-walk': WALL_WALK,
   woodchop: WOODCHOP,
 } satisfies Record<string, Movement>;
 export type MovementId = keyof typeof MOVEMENTS;

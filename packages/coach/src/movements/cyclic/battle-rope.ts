@@ -1,4 +1,5 @@
 import {
+  BODY_IN_PLACE,
   FROM_TURN,
   SIDE_OR_OBLIQUE_VIEW,
   TO_TURN,
@@ -18,7 +19,7 @@ export const BATTLE_ROPE = defineMovement({
   sampleRateHz: 15,
   signal: [{ measure: HIGHER_WRIST_OVER_HIP, start: 0, target: 28, baselineRadiusMs: 600 }],
   maxRestMs: 200,
-  requirements: [{ metric: createMetric('change', ELAPSED_TIME, WHOLE_REP), max: 1.8 }],
+  requirements: [{ metric: createMetric('change', ELAPSED_TIME, WHOLE_REP), max: 1.8 }, ...BODY_IN_PLACE],
   range: { metric: createMetric('spread', HIGHER_WRIST_OVER_HIP, WHOLE_REP), start: 0, target: 8 },
   phases: [
     { name: 'lift', window: TO_TURN, action: 'concentric' },

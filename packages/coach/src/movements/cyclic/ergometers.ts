@@ -2,6 +2,7 @@ import {
   AROUND_TURN,
   BEFORE_REP,
   FROM_TURN,
+  HIPS_STILL,
   SIDE_OR_OBLIQUE_VIEW,
   SIDE_VIEW,
   TO_TURN,
@@ -19,7 +20,6 @@ import {
   ELBOW_ANGLE,
   FOOT_TO_HAND_DISTANCE,
   HIP_LEVEL,
-  HIP_POSITION,
   LEFT_THIGH_ELEVATION,
   STRAIGHTER_KNEE_ANGLE,
   THIGH_ELEVATION,
@@ -61,7 +61,7 @@ export const ROWING = defineMovement({
       category: 'posture',
       severity: 3,
       criteria: [
-        requireAtMost(10, createMetric('rise', TRUNK_LEAN, EARLY_DRIVE), { tolerance: 4, views: SIDE_VIEW }),
+        requireAtMost(10, createMetric('rise', TRUNK_LEAN, TO_TURN), { tolerance: 4, views: SIDE_VIEW }),
       ],
       missed: {
         title: 'Move seat and handle together',
@@ -149,7 +149,7 @@ export const CYCLING = defineMovement({
   signal: [{ measure: LEFT_THIGH_ELEVATION, start: 0, target: 40, baselineRadiusMs: 1000 }],
   maxRestMs: 200,
   // Walking swings the thigh too, but carries the hips along.
-  requirements: [{ metric: createMetric('spread', HIP_POSITION, WHOLE_REP), max: 40 }],
+  requirements: [HIPS_STILL],
   range: { metric: createMetric('spread', LEFT_THIGH_ELEVATION, WHOLE_REP), start: 0, target: 18 },
   phases: [
     { name: 'upstroke', window: TO_TURN, action: 'eccentric' },

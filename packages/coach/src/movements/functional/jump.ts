@@ -18,6 +18,7 @@ import {
   ELAPSED_TIME,
   FOOT_SEPARATION,
   HIP_ANGLE,
+  HIP_LEVEL,
   KNEE_ANGLE,
   LOWER_FOOT_LEVEL,
   SHALLOWER_THIGH_DEPTH,
@@ -84,6 +85,7 @@ export const JUMP_SQUAT = defineMovement({
   ],
   requirements: [
     { metric: createMetric('max', SHALLOWER_THIGH_DEPTH, TAKE_OFF), min: 22 },
+    { metric: createMetric('rise', HIP_LEVEL, ['dip', 'inbound']), min: 28 },
     { metric: createMetric('change', ELAPSED_TIME, AROUND_TURN), max: 1 },
   ],
   range: { metric: createMetric('rise', LOWER_FOOT_LEVEL, TO_TURN), start: 0, target: 15 },
@@ -128,6 +130,11 @@ export const JUMP_SQUAT = defineMovement({
 export const BROAD_JUMP = defineMovement({
   ...JUMP_SQUAT,
   pattern: 'other',
+  // Walking back changes the feet's height in the picture too, but with no dip just before.
+  requirements: [
+    ...JUMP_SQUAT.requirements,
+    { metric: createMetric('change', ELAPSED_TIME, ['dip', 'outbound']), max: 0.8 },
+  ],
   standards: [
     {
       id: 'twoFeetRequired',

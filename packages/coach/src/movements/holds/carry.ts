@@ -1,4 +1,5 @@
 import {
+  FRONT_VIEW,
   HANDS_OVERHEAD,
   SIDE_OR_OBLIQUE_VIEW,
   SIDE_VIEW,
@@ -57,7 +58,15 @@ export const CARRY = defineMovement({
   phases: [{ name: 'carry', window: WHOLE_REP, action: 'isometric' }],
   standards: [TALL],
   faults: [
-    createSideLeanFault(WHOLE_REP, 'Brace your sides and keep your shoulders level.'),
+    {
+      ...createSideLeanFault(WHOLE_REP, 'Brace your sides and keep your shoulders level.'),
+      criteria: [
+        requireAtMost(7, createMetric('median', APPARENT_TRUNK_TILT, WHOLE_REP), {
+          tolerance: 4,
+          views: FRONT_VIEW,
+        }),
+      ],
+    },
     {
       ...createLeanBackFault(14, WHOLE_REP, 'Pull your ribs down over your hips.'),
       criteria: [requireAtLeast(-14, TALL.criteria[0].metric, { tolerance: 4, views: SIDE_VIEW })],

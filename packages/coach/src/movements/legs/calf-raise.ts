@@ -1,9 +1,10 @@
 import {
+  FEET_PLANTED,
   FROM_TURN,
+  HIPS_STILL,
   SIDE_OR_OBLIQUE_VIEW,
   TO_TURN,
   UPRIGHT,
-  WHOLE_REP,
   createConcentricFirstPhases,
   createFastLoweringFault,
   createMetric,
@@ -14,19 +15,18 @@ import {
 import {
   ANKLE_OVER_HIP,
   HIP_LEVEL,
-  HIP_POSITION,
   KNEE_OVER_HIP,
   LOWER_THIGH_ELEVATION,
   SHOULDER_LEVEL,
   STRAIGHTER_KNEE_ANGLE,
   THIGH_ELEVATION,
 } from '../../measures';
-import { defineMovement, type Check, type Metric, type MetricRule } from '../../movement';
+import { defineMovement, type Check, type Metric } from '../../movement';
 
 // The model has no heel or toe keypoints, so the lift is read from the joints that the heels raise.
 
 const RISE = { start: 0, target: 15, baselineRadiusMs: 2500 };
-const STAYS_IN_PLACE: MetricRule = { metric: createMetric('spread', HIP_POSITION, WHOLE_REP), max: 40 };
+
 const FAST_LOWERING = createFastLoweringFault(FROM_TURN, 'Lower your heels slowly, with no bounce.');
 
 function createHeelHeightFault(metric: Metric): Check {
@@ -60,7 +60,7 @@ export const CALF_RAISE = defineMovement({
   ],
   resetFraction: 0.55,
   posture: [{ measure: LOWER_THIGH_ELEVATION, max: 45 }],
-  requirements: [STAYS_IN_PLACE, { metric: BODY_RISE, min: 4, max: 60 }],
+  requirements: [HIPS_STILL, ...FEET_PLANTED, { metric: BODY_RISE, min: 4, max: 60 }],
   range: { metric: BODY_RISE, start: -12, target: 10 },
   phases: createConcentricFirstPhases('raise', 'lowering'),
   standards: [
@@ -104,7 +104,7 @@ export const SEATED_CALF_RAISE = defineMovement({
     { measure: ANKLE_OVER_HIP, ...RISE },
   ],
   posture: [UPRIGHT, { measure: THIGH_ELEVATION, min: 50 }],
-  requirements: [STAYS_IN_PLACE, { metric: KNEE_RISE, min: 4, max: 45 }],
+  requirements: [HIPS_STILL, { metric: KNEE_RISE, min: 4, max: 45 }],
   range: { ...CALF_RAISE.range, metric: KNEE_RISE },
   standards: [
     {

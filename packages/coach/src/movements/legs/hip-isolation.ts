@@ -1,7 +1,8 @@
 import {
   AROUND_TURN,
   FROM_TURN,
-  FRONT_VIEW,
+  FRONT_OR_OBLIQUE_VIEW,
+  HIPS_IN_PLACE,
   NOT_INVERTED,
   TO_TURN,
   WHOLE_REP,
@@ -43,7 +44,10 @@ export const GLUTE_KICKBACK = defineMovement({
   signal: [{ measure: HIGHER_THIGH_ELEVATION, start: 12, target: 72 }],
   posture: [NOT_INVERTED],
   // The knee swings slightly forward between reps, which also tilts the thigh.
-  requirements: [{ metric: createMetric('max', HIGHER_THIGH_ELEVATION, AROUND_TURN), min: 30 }],
+  requirements: [
+    { metric: createMetric('max', HIGHER_THIGH_ELEVATION, AROUND_TURN), min: 30 },
+    HIPS_IN_PLACE,
+  ],
   range: createRangeToStandard(LEG_HEIGHT, -5),
   phases: createConcentricFirstPhases('lift', 'lowering'),
   standards: [LEG_HEIGHT],
@@ -61,8 +65,8 @@ const KNEE_TRAVEL: Standard = {
   severity: 5,
   criteria: [
     requireAtLeast(32, createMetric('spread', KNEE_SEPARATION, WHOLE_REP), {
-      tolerance: 8,
-      views: FRONT_VIEW,
+      tolerance: 10,
+      views: FRONT_OR_OBLIQUE_VIEW,
     }),
   ],
   missed: {
@@ -80,8 +84,9 @@ const KNEE_TRAVEL: Standard = {
 export const HIP_ABDUCTION = defineMovement({
   pattern: 'other',
   bestView: 'front',
-  signal: [{ measure: KNEE_SEPARATION, start: 0, target: 38, baselineRadiusMs: 4000 }],
-  range: createRangeToStandard(KNEE_TRAVEL, -20),
+  signal: [{ measure: KNEE_SEPARATION, start: 0, target: 35, baselineRadiusMs: 4000 }],
+  requirements: [HIPS_IN_PLACE],
+  range: createRangeToStandard(KNEE_TRAVEL, -35),
   phases: createConcentricFirstPhases('opening', 'return'),
   standards: [KNEE_TRAVEL],
   faults: [
@@ -95,7 +100,7 @@ export const HIP_ABDUCTION = defineMovement({
 
 export const HIP_ADDUCTION = defineMovement({
   ...HIP_ABDUCTION,
-  signal: [{ measure: KNEE_SEPARATION, start: 100, target: 45 }],
+  signal: [{ measure: KNEE_SEPARATION, start: 90, target: 48 }],
   phases: createConcentricFirstPhases('squeeze', 'return'),
   standards: [replaceCue(KNEE_TRAVEL, 'Start wide, and squeeze until your legs meet.')],
 });

@@ -1,6 +1,7 @@
 import {
   AROUND_TURN,
   BEFORE_REP,
+  HIPS_IN_PLACE,
   HORIZONTAL,
   SIDE_OR_OBLIQUE_VIEW,
   SIDE_VIEW,
@@ -75,6 +76,7 @@ export const LYING_LEG_CURL = defineMovement({
   canBeUnilateral: true,
   signal: createCurlSignal({ measure: ANKLE_OVER_KNEE, start: 0, target: 68 }),
   posture: [HORIZONTAL, { measure: THIGH_ELEVATION, min: 40 }],
+  requirements: [HIPS_IN_PLACE],
   range: createRangeToStandard(CURL_RANGE, 185),
   phases: createConcentricFirstPhases('curl', 'return'),
   standards: [CURL_RANGE],

@@ -1,6 +1,7 @@
 import {
   AROUND_TURN,
   BEFORE_REP,
+  HIPS_IN_PLACE,
   SIDE_OR_OBLIQUE_VIEW,
   SIDE_VIEW,
   TO_TURN,
@@ -13,7 +14,7 @@ import {
   requireAtLeast,
   requireAtMost,
 } from '../../checks';
-import { KNEE_ANGLE, LEG_REACH, TRUNK_TILT } from '../../measures';
+import { KNEE_ANGLE, LEG_REACH, THIGH_ELEVATION, TRUNK_TILT } from '../../measures';
 import { defineMovement, type Standard } from '../../movement';
 
 const DEPTH: Standard = {
@@ -48,11 +49,15 @@ export const LEG_PRESS = defineMovement({
     { measure: LEG_REACH, start: 148, target: 100 },
     blendTermsByView({
       side: { measure: KNEE_ANGLE, start: 165, target: 88 },
-      front: { measure: LEG_REACH, start: 110, target: 75 },
+      front: { measure: LEG_REACH, start: 138, target: 100 },
     }),
   ],
-  // Climbing in and out bends the knees too, but with the back off the pad.
-  requirements: [{ metric: createMetric('spread', TRUNK_TILT, AROUND_TURN), max: 35 }],
+  // Climbing in also bends the knees, but moves the trunk; walking does, but keeps the thighs low.
+  requirements: [
+    { metric: createMetric('spread', TRUNK_TILT, AROUND_TURN), max: 35 },
+    { metric: createMetric('max', THIGH_ELEVATION, AROUND_TURN), min: 55 },
+  ],
+  partialRequirements: [HIPS_IN_PLACE],
   // A seated machine starts and ends bent, so the last cycle counts, and extension is read before each bend.
   unreturnedCycle: 'rep',
   range: createRangeToStandard(DEPTH, 185),

@@ -2,6 +2,7 @@ import { AROUND_TURN, createSquatDepthStandard } from '../../checks';
 import { defineMovement } from '../../movement';
 import { JERK } from '../press/push-press';
 import { HANG_CLEAN, MUSCLE_CLEAN } from './clean';
+import { HANG_LIFT_PHASES, MUSCLE_LIFT_POSITIONS, omitCatchPhases } from './lift-parts';
 import { HANG_SNATCH, MUSCLE_SNATCH } from './snatch';
 
 /** The bar starts on the back, and the athlete drops under it into an overhead squat. */
@@ -14,14 +15,21 @@ export const SNATCH_BALANCE = defineMovement({
   faults: JERK.faults.filter(({ id }) => id !== 'barDrifts'),
 });
 
+const FROM_HANG_WITHOUT_CATCH = {
+  testedOnRealFootage: false,
+  positions: MUSCLE_LIFT_POSITIONS,
+  phases: omitCatchPhases(HANG_LIFT_PHASES),
+};
+
 export const HANG_MUSCLE_SNATCH = defineMovement({
   ...HANG_SNATCH,
-  testedOnRealFootage: false,
+  ...FROM_HANG_WITHOUT_CATCH,
   standards: MUSCLE_SNATCH.standards,
+  faults: MUSCLE_SNATCH.faults.filter(({ id }) => id !== 'hipsRiseFirst'),
 });
 
 export const HANG_MUSCLE_CLEAN = defineMovement({
   ...HANG_CLEAN,
-  testedOnRealFootage: false,
+  ...FROM_HANG_WITHOUT_CATCH,
   standards: MUSCLE_CLEAN.standards,
 });

@@ -1,5 +1,7 @@
 import {
   AROUND_TURN,
+  FEET_PLANTED,
+  FEET_STILL,
   FROM_TURN,
   HANDS_BELOW_SHOULDERS,
   TO_TURN,
@@ -7,6 +9,7 @@ import {
   createBarDriftFault,
   createHandsLeadFault,
   createHipExtensionStandard,
+  createHipsRiseFirstFault,
   createLeanBackFault,
   createMetric,
   createRangeToStandard,
@@ -40,6 +43,7 @@ export const OLYMPIC_PULL = defineMovement({
   sampleRateHz: 10,
   posture: [HANDS_BELOW_SHOULDERS],
   positions: [
+    ...DEADLIFT.positions,
     {
       position: 'extension',
       metric: createMetric('max', SHOULDER_OVER_KNEE, TO_TURN),
@@ -57,11 +61,22 @@ export const OLYMPIC_PULL = defineMovement({
   phases: LIFT_PHASES,
   standards: [EXTENSION],
   faults: [
-    HIPS_RISE_IN_FIRST_PULL,
+    createHipsRiseFirstFault(['bottom', 'knee'], HIPS_RISE_IN_FIRST_PULL.missed.cue),
     EARLY_ARM_BEND,
     createLeanBackFault(26, AROUND_TURN, 'Finish up, not back.'),
     createBarDriftFault(35, WAY_OUT, 'Sweep the bar in and keep it close all the way up.'),
   ],
+});
+
+/** Each rep ends standing, so the last one has no way back. */
+export const HANG_PULL = defineMovement({
+  ...OLYMPIC_PULL,
+  unreturnedCycle: 'rep',
+  phases: [
+    { name: 'second pull', window: WAY_OUT, action: 'concentric' },
+    { name: 'lowering', window: FROM_TURN, action: 'eccentric' },
+  ],
+  faults: OLYMPIC_PULL.faults.filter(({ id }) => id !== 'hipsRiseFirst'),
 });
 
 const HEIGHT: Standard = {
@@ -88,8 +103,9 @@ export const HIGH_PULL = defineMovement({
   ],
   posture: [{ measure: WRIST_OVER_SHOULDER, max: 45 }],
   // Standing up with long arms is a set-up or a rest.
-  requirements: [{ metric: HEIGHT.criteria[0].metric, min: -82 }],
-  unreturnedCycle: 'none',
+  requirements: [{ metric: HEIGHT.criteria[0].metric, min: -82 }, ...FEET_PLANTED],
+  unreturnedCycle: 'rep',
+  partialRequirements: FEET_STILL,
   range: createRangeToStandard(HEIGHT, -120),
   standards: [HEIGHT, { ...EXTENSION, severity: 4 }],
   faults: [

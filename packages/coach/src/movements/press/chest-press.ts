@@ -2,6 +2,8 @@ import {
   AROUND_TURN,
   AT_TURN,
   BEFORE_REP,
+  BODY_IN_PLACE,
+  FEET_STILL,
   FROM_TURN,
   SIDE_OR_OBLIQUE_VIEW,
   SIDE_VIEW,
@@ -24,13 +26,14 @@ import {
 import {
   ELBOW_AHEAD_OF_SHOULDER,
   ELBOW_ANGLE,
+  HIGHER_WRIST_OVER_SHOULDER,
   STRAIGHTER_ELBOW_ANGLE,
   UPPER_ARM_ELEVATION,
   WRIST_AHEAD_OF_SHOULDER,
   WRIST_OVER_SHOULDER,
 } from '../../measures';
 import { defineMovement, type Standard } from '../../movement';
-import { ELBOWS_CLOSING } from '../shoulders/fly';
+import { ELBOWS_CLOSING } from '../shoulders/upright-fly';
 
 const LOCKOUT: Standard = {
   ...createArmLockoutStandard(AROUND_TURN, 'Press until your arms are long.'),
@@ -53,7 +56,9 @@ export const CHEST_PRESS = defineMovement({
       front: { measure: UPPER_ARM_ELEVATION, start: 50, target: 85 },
     }),
   ],
-  posture: [UPRIGHT, { measure: WRIST_OVER_SHOULDER, min: -70 }],
+  posture: [UPRIGHT, { measure: HIGHER_WRIST_OVER_SHOULDER, min: -70 }],
+  requirements: BODY_IN_PLACE,
+  partialRequirements: FEET_STILL,
   range: createRangeToStandard(LOCKOUT, 30),
   phases: createConcentricFirstPhases('press', 'return'),
   standards: [LOCKOUT],
@@ -85,6 +90,8 @@ export const LANDMINE_PRESS = defineMovement({
   ],
   posture: [UPRIGHT, { measure: WRIST_OVER_SHOULDER, min: -55 }],
   unreturnedCycle: 'rep',
+  requirements: BODY_IN_PLACE,
+  partialRequirements: FEET_STILL,
   range: createRangeToStandard(LANDMINE_LOCKOUT, 30),
   phases: createConcentricFirstPhases('press', 'lowering'),
   standards: [LANDMINE_LOCKOUT],

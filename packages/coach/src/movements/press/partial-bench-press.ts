@@ -27,8 +27,8 @@ export const PARTIAL_BENCH_PRESS = defineMovement({
   ...BENCH_PRESS,
   testedOnRealFootage: false,
   signal: [
-    { measure: WRIST_OVER_SHOULDER, start: 95, target: 55 },
-    { measure: UPPER_ARM_ELEVATION, start: 155, target: 100 },
+    { measure: WRIST_OVER_SHOULDER, start: 98, target: 55 },
+    { measure: UPPER_ARM_ELEVATION, start: 162, target: 100 },
   ],
   // The weight may be left on the pins or the floor.
   unreturnedCycle: 'none',

@@ -1,6 +1,7 @@
 import {
   AROUND_TURN,
   BODY_TRAVELS,
+  ELBOWS_BEND,
   FROM_TURN,
   NOT_INVERTED,
   createConcentricFirstPhases,
@@ -20,7 +21,7 @@ const HEIGHT: Standard = {
   requirement: 'Chest pulled up to the hands',
   category: 'range',
   severity: 5,
-  criteria: [requireAtMost(66, createMetric('min', ARM_REACH, AROUND_TURN), { tolerance: 10 })],
+  criteria: [requireAtMost(64, createMetric('min', ARM_REACH, AROUND_TURN), { tolerance: 9 })],
   missed: {
     title: 'Pull all the way up',
     finding: 'stopped about {margin} of an arm’s length short',
@@ -41,7 +42,8 @@ export const INVERTED_ROW = defineMovement({
   ],
   posture: [NOT_INVERTED, { measure: WRIST_OVER_ELBOW, min: -20 }],
   requirements: [{ ...BODY_TRAVELS, min: 8 }],
-  range: createRangeToStandard(HEIGHT, 135),
+  partialRequirements: [ELBOWS_BEND],
+  range: createRangeToStandard(HEIGHT, 115),
   phases: createConcentricFirstPhases('pull', 'lowering'),
   standards: [HEIGHT, createLongArmsStandard('Lower until your arms are straight before you pull again.')],
   faults: [

@@ -1,5 +1,8 @@
 import {
   AROUND_TURN,
+  BODY_IN_PLACE,
+  FEET_STILL,
+  HIPS_IN_PLACE,
   TO_TURN,
   UPRIGHT,
   WAY_OUT,
@@ -45,6 +48,9 @@ export const LAT_PULLDOWN = defineMovement({
     { measure: UPPER_ARM_ELEVATION, start: 150, target: 45 },
   ],
   posture: [UPRIGHT, { measure: WRIST_OVER_SHOULDER, min: -55 }],
+  requirements: [HIPS_IN_PLACE],
+
+  unreturnedCycle: 'rep_if_similar',
   range: createRangeToStandard(DEPTH, 110),
   phases: createConcentricFirstPhases('pull', 'return'),
   standards: [DEPTH, createLongArmsStandard('Let your arms reach all the way up before you pull again.')],
@@ -78,6 +84,8 @@ export const STRAIGHT_ARM_PULLDOWN = defineMovement({
     { measure: WRIST_OVER_SHOULDER, start: 30, target: -90 },
     { measure: UPPER_ARM_ELEVATION, start: 105, target: 15 },
   ],
+  requirements: BODY_IN_PLACE,
+  partialRequirements: FEET_STILL,
   range: createRangeToStandard(HANDS_TO_THIGHS, 130),
   phases: LAT_PULLDOWN.phases,
   standards: [HANDS_TO_THIGHS],

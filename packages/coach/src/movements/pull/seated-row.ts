@@ -1,5 +1,7 @@
 import {
   AROUND_TURN,
+  BODY_IN_PLACE,
+  FEET_STILL,
   SIDE_OR_OBLIQUE_VIEW,
   UPRIGHT,
   blendTermsByView,
@@ -14,7 +16,7 @@ import {
 } from '../../checks';
 import { ELBOW_AHEAD_OF_SHOULDER, ELBOW_OVER_SHOULDER } from '../../measures';
 import { defineMovement, type Standard } from '../../movement';
-import { ELBOWS_BACK, ELBOWS_CLOSING, UPRIGHT_REVERSE_FLY } from '../shoulders/fly';
+import { ELBOWS_BACK, ELBOWS_CLOSING, UPRIGHT_REVERSE_FLY } from '../shoulders/upright-fly';
 
 const ELBOWS_TO_TRUNK: Standard = {
   ...replaceCue(ELBOWS_BACK, 'Drive your elbows back until your hands reach your ribs.'),
@@ -34,14 +36,16 @@ export const SEATED_ROW = defineMovement({
   pattern: 'pull',
   signal: [
     blendTermsByView({
-      side: { measure: ELBOW_AHEAD_OF_SHOULDER, start: 45, target: -12 },
+      side: { measure: ELBOW_AHEAD_OF_SHOULDER, start: 52, target: -8 },
       front: { measure: ELBOW_OVER_SHOULDER, start: -25, target: -50 },
     }),
   ],
   // From the front the elbows rise again behind the trunk, which must not split the rep.
   resetFraction: 0.45,
   posture: [UPRIGHT],
-  range: createRangeToStandard(ELBOWS_TO_TRUNK, 75),
+  requirements: BODY_IN_PLACE,
+  partialRequirements: FEET_STILL,
+  range: createRangeToStandard(ELBOWS_TO_TRUNK, 62),
   phases: createConcentricFirstPhases('pull', 'return'),
   standards: [ELBOWS_TO_TRUNK, FORWARD_REACH],
   faults: [

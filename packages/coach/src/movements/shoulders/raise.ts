@@ -1,6 +1,8 @@
 import {
   AROUND_TURN,
   AT_TURN,
+  BODY_IN_PLACE,
+  FEET_STILL,
   FROM_TURN,
   FRONT_OR_OBLIQUE_VIEW,
   UPRIGHT,
@@ -12,7 +14,7 @@ import {
   createMetric,
   createRangeToStandard,
   createTrunkSwingFault,
-  createUnevenArmsFault,
+  createUnevenWideArmsFault,
   getCheck,
   replaceCue,
   requireAtLeast,
@@ -57,7 +59,7 @@ const FAST_LOWERING = createFastLoweringFault(
   FROM_TURN,
   'Lower your arms slowly instead of letting them fall.',
 );
-const UNEVEN_ARMS = createUnevenArmsFault(AT_TURN, 'Raise both arms to the same height.');
+const UNEVEN_ARMS = createUnevenWideArmsFault('Raise both arms to the same height.');
 
 export const LATERAL_RAISE = defineMovement({
   pattern: 'other',
@@ -69,7 +71,12 @@ export const LATERAL_RAISE = defineMovement({
   ],
   posture: [UPRIGHT],
   // Touching the face raises the wrist but not the elbow.
-  requirements: [{ metric: createMetric('spread', UPPER_ARM_ELEVATION, WHOLE_REP), min: 20 }],
+  requirements: [
+    { metric: createMetric('spread', UPPER_ARM_ELEVATION, WHOLE_REP), min: 20 },
+    ...BODY_IN_PLACE,
+  ],
+  partialRequirements: FEET_STILL,
+  unreturnedCycle: 'rep_if_similar',
   range: createRangeToStandard(LATERAL_HEIGHT, 0),
   phases: createConcentricFirstPhases('raise', 'lowering'),
   standards: [LATERAL_HEIGHT],

@@ -1,6 +1,8 @@
 import {
   AT_TURN,
+  FEET_PLANTED,
   FROM_TURN,
+  HIPS_STILL,
   TO_TURN,
   UPRIGHT,
   WHOLE_REP,
@@ -13,7 +15,6 @@ import {
 } from '../../checks';
 import {
   ELBOW_OVER_HIP,
-  HIP_POSITION,
   SHOULDER_LEVEL,
   SHOULDER_OVER_EAR,
   WRIST_OVER_HIP,
@@ -39,7 +40,8 @@ export const SHRUG = defineMovement({
   posture: [UPRIGHT, { measure: WRIST_OVER_SHOULDER, max: -55 }],
   requirements: [
     { metric: createMetric('rise', SHOULDER_LEVEL, TO_TURN), min: 3 },
-    { metric: createMetric('spread', HIP_POSITION, WHOLE_REP), max: 35 },
+    HIPS_STILL,
+    ...FEET_PLANTED,
   ],
   range: { metric: createMetric('spread', WRIST_OVER_HIP, WHOLE_REP), start: -10, target: 8 },
   phases: createConcentricFirstPhases('shrug', 'lowering'),

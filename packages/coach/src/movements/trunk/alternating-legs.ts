@@ -2,6 +2,7 @@ import {
   AROUND_TURN,
   AT_TURN,
   HORIZONTAL,
+  SIDE_OR_OBLIQUE_VIEW,
   TO_TURN,
   WHOLE_REP,
   createBentLegsFault,
@@ -88,7 +89,12 @@ export const FLUTTER_KICK = defineMovement({
       label: 'Leg height',
       category: 'range',
       severity: 2,
-      criteria: [requireAtMost(128, createMetric('median', THIGH_ELEVATION, WHOLE_REP), { tolerance: 8 })],
+      criteria: [
+        requireAtMost(128, createMetric('median', THIGH_ELEVATION, WHOLE_REP), {
+          tolerance: 8,
+          views: SIDE_OR_OBLIQUE_VIEW,
+        }),
+      ],
       missed: {
         title: 'Lower your legs',
         finding: 'held the legs about {margin} too high',

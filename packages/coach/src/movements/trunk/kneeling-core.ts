@@ -1,6 +1,8 @@
 import {
   AROUND_TURN,
   AT_TURN,
+  FEET_PLANTED,
+  FEET_STILL,
   HORIZONTAL,
   SIDE_OR_OBLIQUE_VIEW,
   TO_TURN,
@@ -47,6 +49,8 @@ const CURL_DOWN: Standard = {
 export const CABLE_CRUNCH = defineMovement({
   pattern: 'other',
   signal: [{ measure: TRUNK_TILT, start: 0, target: 42, baselineRadiusMs: 4000 }],
+  requirements: FEET_PLANTED,
+  partialRequirements: FEET_STILL,
   range: createRangeToStandard(CURL_DOWN, -15),
   phases: createConcentricFirstPhases('crunch', 'return'),
   standards: [CURL_DOWN],

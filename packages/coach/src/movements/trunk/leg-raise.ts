@@ -1,6 +1,8 @@
 import {
   AROUND_TURN,
+  BODY_IN_PLACE,
   FROM_TURN,
+  HIPS_IN_PLACE,
   SIDE_OR_OBLIQUE_VIEW,
   TO_TURN,
   WHOLE_REP,
@@ -55,7 +57,9 @@ export const LYING_LEG_RAISE = defineMovement({
   canBeUnilateral: true,
   signal: [{ measure: THIGH_ELEVATION, start: 0, target: 75, baselineRadiusMs: 4000 }],
   // Lying down and getting up move the thighs too, but with the trunk.
-  requirements: [{ metric: createMetric('spread', TRUNK_TILT, WHOLE_REP), max: 50 }],
+  requirements: [{ metric: createMetric('spread', TRUNK_TILT, WHOLE_REP), max: 50 }, HIPS_IN_PLACE],
+  // The signal is relative, so walking must be excluded by the thigh's own height.
+  partialRequirements: [{ metric: createMetric('max', THIGH_ELEVATION, AROUND_TURN), min: 95 }],
   range: createRangeToStandard(LYING_HEIGHT, 190),
   phases: createConcentricFirstPhases('raise', 'lowering'),
   standards: [LYING_HEIGHT],
@@ -79,6 +83,7 @@ export const HANGING_LEG_RAISE = defineMovement({
   ],
   // Crouching to jump to the bar tilts the thighs too, but lowers the hips.
   requirements: [{ metric: createMetric('change', HIP_LEVEL, TO_TURN), min: -18 }],
+  partialRequirements: BODY_IN_PLACE,
   range: createRangeToStandard(HANGING_HEIGHT, 0),
   standards: [HANGING_HEIGHT],
   faults: [
@@ -115,7 +120,7 @@ export const KNEE_TUCK = defineMovement({
     { measure: KNEE_TO_SHOULDER_DISTANCE, start: 155, target: 92 },
   ],
   posture: [{ measure: THIGH_ELEVATION, min: 55 }],
-  range: createRangeToStandard(KNEES_IN, 165),
+  range: createRangeToStandard(KNEES_IN, 145),
   phases: createConcentricFirstPhases('tuck', 'return'),
   standards: [KNEES_IN],
   faults: [createFastReturnFault('Send your legs away slowly instead of swinging them.')],

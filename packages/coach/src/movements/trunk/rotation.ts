@@ -1,6 +1,8 @@
 import {
   AROUND_TURN,
+  BODY_IN_PLACE,
   FEET_PLANTED,
+  FEET_STILL,
   FRONT_VIEW,
   SIDE_OR_OBLIQUE_VIEW,
   TO_TURN,
@@ -50,7 +52,7 @@ export const RUSSIAN_TWIST = defineMovement({
       category: 'posture',
       severity: 4,
       criteria: [
-        requireAtLeast(20, createMetric('max', TRUNK_TILT, WHOLE_REP), {
+        requireAtLeast(15, createMetric('max', APPARENT_TRUNK_TILT, WHOLE_REP), {
           tolerance: 8,
           views: SIDE_OR_OBLIQUE_VIEW,
         }),
@@ -110,6 +112,8 @@ export const WOODCHOP = defineMovement({
   sampleRateHz: 7.5,
   signal: [{ measure: WRIST_OVER_HIP, start: 130, target: 15 }],
   unreturnedCycle: 'rep_if_similar',
+  requirements: BODY_IN_PLACE,
+  partialRequirements: FEET_STILL,
   range: createRangeToStandard(HAND_TRAVEL, -20),
   phases: createConcentricFirstPhases('chop', 'return'),
   standards: [HAND_TRAVEL],

@@ -1,24 +1,19 @@
 import {
-  AFTER_REP,
   AROUND_TURN,
   AT_TURN,
   BEFORE_REP,
+  BODY_IN_PLACE,
+  FEET_STILL,
   FRONT_OR_OBLIQUE_VIEW,
   FRONT_VIEW,
   SIDE_OR_OBLIQUE_VIEW,
-  TO_TURN,
   blendTermsByView,
-  createBentArmsFault,
   createConcentricFirstPhases,
-  createEccentricFirstPhases,
-  createFastLoweringFault,
   createFastReturnFault,
   createMetric,
   createRangeToStandard,
   createShortStretchFault,
   createTrunkSwingFault,
-  createUnevenArmsFault,
-  replaceCue,
   requireAtLeast,
   requireAtMost,
   reverseTerm,
@@ -27,104 +22,18 @@ import {
   ELBOW_AHEAD_OF_SHOULDER,
   ELBOW_OVER_SHOULDER,
   ELBOW_SEPARATION,
-  FOREARM_ELEVATION,
   HAND_SEPARATION,
   TRUNK_TILT,
-  UPPER_ARM_ELEVATION,
   WRIST_AHEAD_OF_SHOULDER,
-  WRIST_OVER_SHOULDER,
 } from '../../measures';
 import { defineMovement, type Check, type Standard } from '../../movement';
-
-const STRETCH: Standard = {
-  id: 'fullDepthRequired',
-  label: 'Depth',
-  requirement: 'Upper arms lowered close to level',
-  category: 'range',
-  severity: 5,
-  criteria: [requireAtMost(116, createMetric('min', UPPER_ARM_ELEVATION, AROUND_TURN), { tolerance: 10 })],
-  missed: {
-    title: 'Lower further',
-    finding: 'stopped with the arms about {margin} too high',
-    cue: 'Open your arms until your elbows are level with your chest.',
-  },
-  met: {
-    title: 'Full stretch',
-    finding: 'lowered the arms into a full stretch',
-    cue: 'Keep using that whole range.',
-  },
-};
-
-const RETURN: Standard = {
-  id: 'fullReturnRequired',
-  label: 'Finish',
-  requirement: 'Hands back up above the chest',
-  category: 'range',
-  severity: 4,
-  criteria: [requireAtLeast(138, createMetric('max', UPPER_ARM_ELEVATION, AFTER_REP), { tolerance: 10 })],
-  missed: {
-    title: 'Come all the way up',
-    finding: 'finished with the arms about {margin} too low',
-    cue: 'Finish each rep with the weight over your chest.',
-  },
-};
-
-export const LYING_FLY = defineMovement({
-  pattern: 'press',
-  bestView: 'oblique',
-  signal: [
-    { measure: WRIST_OVER_SHOULDER, start: 95, target: 20 },
-    { measure: UPPER_ARM_ELEVATION, start: 160, target: 90 },
-  ],
-  posture: [
-    { measure: TRUNK_TILT, min: 25 },
-    { measure: WRIST_OVER_SHOULDER, min: -60 },
-  ],
-  range: createRangeToStandard(STRETCH, 185),
-  phases: createEccentricFirstPhases('lowering', 'squeeze'),
-  standards: [STRETCH, RETURN],
-  faults: [
-    {
-      id: 'armsBend',
-      label: 'Wide arc',
-      category: 'control',
-      severity: 2,
-      criteria: [
-        requireAtMost(155, createMetric('median', FOREARM_ELEVATION, AT_TURN), {
-          tolerance: 10,
-          views: FRONT_OR_OBLIQUE_VIEW,
-        }),
-      ],
-      missed: {
-        title: 'Fly, don’t press',
-        finding: 'folded the forearms about {margin} too far in',
-        cue: 'Keep a slight, fixed bend, as if hugging a barrel.',
-      },
-      met: { title: 'Wide arc', finding: 'kept the arms long at the bottom', cue: 'Keep that wide arc.' },
-    },
-    createUnevenArmsFault(AT_TURN, 'Lower both arms to the same depth.'),
-    createFastLoweringFault(TO_TURN, 'Take two seconds to open your arms.'),
-  ],
-});
-
-export const PULLOVER = defineMovement({
-  ...LYING_FLY,
-  pattern: 'pull',
-  bestView: 'side',
-  phases: createEccentricFirstPhases('lowering', 'pull'),
-  standards: [replaceCue(STRETCH, 'Reach back until your arms are beside your ears.'), RETURN],
-  faults: [
-    createBentArmsFault(115, AT_TURN, 'Keep a slight, fixed bend and move from your shoulders.'),
-    createFastLoweringFault(TO_TURN, 'Ease the weight back into the stretch.'),
-  ],
-});
 
 const HANDS_CLOSING = blendTermsByView({
   side: { measure: WRIST_AHEAD_OF_SHOULDER, start: 15, target: 85 },
   front: { measure: HAND_SEPARATION, start: 220, target: 45 },
 });
 export const ELBOWS_CLOSING = blendTermsByView({
-  side: { measure: ELBOW_AHEAD_OF_SHOULDER, start: 0, target: 45 },
+  side: { measure: ELBOW_AHEAD_OF_SHOULDER, start: 0, target: 50 },
   front: { measure: ELBOW_SEPARATION, start: 160, target: 80 },
 });
 
@@ -154,6 +63,8 @@ export const UPRIGHT_FLY = defineMovement({
   bestView: 'front',
   signal: [HANDS_CLOSING, ELBOWS_CLOSING],
   posture: [{ measure: TRUNK_TILT, max: 75 }],
+  requirements: BODY_IN_PLACE,
+  partialRequirements: FEET_STILL,
   range: createRangeToStandard(HANDS_TOGETHER, 270),
   phases: createConcentricFirstPhases('squeeze', 'return'),
   standards: [HANDS_TOGETHER],
@@ -178,8 +89,8 @@ export const ELBOWS_BACK: Standard = {
   category: 'range',
   severity: 5,
   criteria: [
-    requireAtMost(22, createMetric('min', ELBOW_AHEAD_OF_SHOULDER, AROUND_TURN), {
-      tolerance: 8,
+    requireAtMost(18, createMetric('min', ELBOW_AHEAD_OF_SHOULDER, AROUND_TURN), {
+      tolerance: 6,
       views: SIDE_OR_OBLIQUE_VIEW,
     }),
     requireAtLeast(140, createMetric('max', ELBOW_SEPARATION, AROUND_TURN), {
@@ -219,7 +130,7 @@ export const UPRIGHT_REVERSE_FLY = defineMovement({
   pattern: 'pull',
   bestView: 'oblique',
   signal: [reverseTerm(HANDS_CLOSING), reverseTerm(ELBOWS_CLOSING)],
-  range: createRangeToStandard(ELBOWS_BACK, 75),
+  range: createRangeToStandard(ELBOWS_BACK, 62),
   phases: createConcentricFirstPhases('pull', 'return'),
   standards: [ELBOWS_BACK],
   faults: [
