@@ -3,10 +3,20 @@ import type { Measure } from './measures/measure';
 
 /**
  * Positions that every rep has, in order. `restStart` and `restEnd` bound the rests on either side of it;
- * `arrival` and `departure` bound its stay at the far position.
+ * `outbound` and `inbound` are halfway; `arrival` and `departure` bound its stay near the far position.
+ * `turn` and `turnEnd` differ only where the athlete pauses there.
  */
 export type BasePosition =
-  'restStart' | 'start' | 'outbound' | 'arrival' | 'turn' | 'departure' | 'inbound' | 'end' | 'restEnd';
+  | 'restStart'
+  | 'start'
+  | 'outbound'
+  | 'arrival'
+  | 'turn'
+  | 'turnEnd'
+  | 'departure'
+  | 'inbound'
+  | 'end'
+  | 'restEnd';
 
 /** Positions that a movement can add with a `PositionRule`. */
 export type ExtraPosition =

@@ -1,26 +1,26 @@
 import { AnalysisError, type Exercise, type PoseTrack, type TimedPoint } from '@formcoach/contract';
-import { sum } from 'simple-statistics';
+import { mean, sum } from 'simple-statistics';
 import { getDistance } from './math/geometry';
-import { findMaximumBy, getItem, getMedian } from './math/series';
-import {
-  JOINT_NAMES,
-  MIN_CONFIDENCE,
-  SIDES,
-  convertToVector,
-  createSkeleton,
-  type Body,
-} from './motion/body';
+import { findMaximumBy, getItem, getInterdecileRange } from './math/series';
+import { JOINT_NAMES, SIDES, convertToVector, createSkeleton, type Body } from './motion/body';
+import { createViewContext } from './motion/context';
 import { createBodies } from './motion/create-bodies';
 import { estimateTrunkLengths } from './motion/scale';
 import type { Movement } from './movement';
 import { resolveMovement } from './resolve-movement';
 import { findSegments } from './segmentation/find-segments';
+import { getPeakProgress } from './segmentation/segment';
+import { createSignal } from './segmentation/signal';
 
 const MAX_TAP_DISTANCE_TRUNK_LENGTHS = 1.5;
 
+const MAX_TAP_OFFSET_MS = 1500;
+/** The activity of an idle person; an active one has up to 1 more. */
+const BASE_ACTIVITY = 0.2;
+
 function getTapDistance({ frames, aspectRatio }: PoseTrack, point: TimedPoint): number {
   const frame = findMaximumBy(frames, ({ timeMs }) => -Math.abs(timeMs - point.ms));
-  if (!frame) return Infinity;
+  if (!frame || Math.abs(frame.timeMs - point.ms) > MAX_TAP_OFFSET_MS) return Infinity;
   const skeleton = createSkeleton(frame, aspectRatio);
   const distances = SIDES.flatMap((side) =>
     JOINT_NAMES.map((name) => getDistance(skeleton[side][name], convertToVector(point, aspectRatio))),
@@ -35,24 +35,34 @@ function selectTappedPerson(people: PoseTrack[], point: TimedPoint): PoseTrack {
   return nearest;
 }
 
-function scoreCandidate(bodies: Body[], movement: Movement): number {
-  const visibleBodies = bodies.filter(({ center }) => center.hip.confidence >= MIN_CONFIDENCE);
-  const activity = sum(
-    findSegments(bodies, movement).map(({ progress, positions }) =>
-      Math.min(1, getItem(progress, positions.turn)),
+/** Grows with size, confidence and time on screen. */
+function getProminence(bodies: Body[]): number {
+  return sum(
+    bodies.map(
+      ({ center, trunkLength }) => trunkLength * mean(JOINT_NAMES.map((name) => center[name].confidence)),
     ),
   );
-  return (0.1 + Math.sqrt(activity)) * (getMedian(visibleBodies.map(({ trunkLength }) => trunkLength)) || 0);
+}
+
+/** From 0 to 1. The signal's spread counts beside whole reps, which a sparse track can miss. */
+function getActivity(bodies: Body[], movement: Movement): number {
+  const repProgress = Math.min(1, sum(findSegments(bodies, movement).map(getPeakProgress)));
+  if (movement.kind === 'hold') return repProgress;
+  const { progress, runs } = createSignal(bodies, movement, 'both', createViewContext(bodies));
+  const spread = getInterdecileRange(runs.flatMap(({ first, last }) => progress.slice(first, last + 1)));
+  return (repProgress + Math.min(1, spread)) / 2;
+}
+
+function scoreCandidate(bodies: Body[], movement: Movement): number {
+  return getProminence(bodies) * (BASE_ACTIVITY + getActivity(bodies, movement));
 }
 
 /** The person at `athletePoint`; without one, the person who does the exercise, the nearer of several. */
 export function selectAthlete(people: PoseTrack[], exercise: Exercise, athletePoint?: TimedPoint): PoseTrack {
-  if (people.length === 0) throw new AnalysisError('no_person');
+  const [firstPerson] = people;
+  if (!firstPerson) throw new AnalysisError('no_person');
   if (athletePoint) return selectTappedPerson(people, athletePoint);
+  if (people.length === 1) return firstPerson;
   const movement = resolveMovement(exercise);
-  return (
-    (people.length > 1 &&
-      findMaximumBy(people, (person) => scoreCandidate(createBodies(person), movement))) ||
-    getItem(people, 0)
-  );
+  return findMaximumBy(people, (person) => scoreCandidate(createBodies(person), movement)) ?? firstPerson;
 }

@@ -47,7 +47,7 @@ export function createHipsRiseFirstFault(window: Window, cue: string): Check {
     },
     met: {
       title: 'Hips and chest rise together',
-      finding: 'held the back angle out of the bottom',
+      finding: 'held the back angle as the legs drove',
       cue: 'Keep driving with your legs.',
     },
   };
@@ -117,7 +117,7 @@ export function createHipSagFault(statistic: Extract<Statistic, 'max' | 'median'
     ],
     missed: { title: 'Keep your hips up', finding: 'let the hips sag about {measured} out of line', cue },
     met: {
-      title: 'Straight body line',
+      title: 'No hip sag',
       finding: 'kept the hips from sagging',
       cue: 'Keep your glutes and abs tight.',
     },

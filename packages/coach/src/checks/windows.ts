@@ -7,6 +7,6 @@ export const WAY_OUT: Window = ['start', 'arrival'];
 export const TO_TURN: Window = ['start', 'turn'];
 export const AT_TURN: Window = ['arrival', 'departure'];
 export const AROUND_TURN: Window = ['outbound', 'inbound'];
-export const FROM_TURN: Window = ['turn', 'end'];
+export const FROM_TURN: Window = ['turnEnd', 'end'];
 export const WAY_BACK: Window = ['departure', 'end'];
 export const AFTER_REP: Window = ['inbound', 'restEnd'];

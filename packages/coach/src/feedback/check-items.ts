@@ -15,7 +15,12 @@ function createItem(
   findings: Finding[],
   setRepCount: number,
 ): WeightedItem[] {
-  const worst = findMaximumBy(findings, ({ measurement }) => -getMargin(measurement));
+  // A completed rep shows a fault better than an attempt does.
+  const completed = findings.filter(({ rep }) => rep.verdict !== 'attempt');
+  const worst = findMaximumBy(
+    completed.length > 0 ? completed : findings,
+    ({ measurement }) => -getMargin(measurement),
+  );
   if (!worst) return [];
   const repIndexes = findings.map(({ rep }) => rep.index);
   const { required, unit, atMs, result } = worst.measurement;

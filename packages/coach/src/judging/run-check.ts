@@ -6,7 +6,7 @@ import { getMeasureShapes, type Shape } from '../measures/measure';
 import { convertToPoint } from '../motion/body';
 import { getSampleTimeMs } from '../motion/resample';
 import type { Check, Criterion } from '../movement';
-import { readMetric, type Reading } from '../segmentation/metric';
+import { isClearlyVisible, readMetric, type Reading } from '../segmentation/metric';
 import type { RepSegment } from '../segmentation/segment';
 
 /** The set around the rep being judged. */
@@ -85,7 +85,7 @@ function getSummaryTemplate(check: Check, result: CheckResult): string {
   if (result === 'missed') return `You ${check.missed.finding}.`;
   if (result === 'close')
     return 'Close call: too near the limit for the video to settle, so it goes your way.';
-  return check.met ? `You ${check.met.finding}.` : 'Nothing to correct here.';
+  return check.met ? `You ${check.met.finding}.` : 'Within the limit.';
 }
 
 function createMeasurement(
@@ -150,7 +150,10 @@ export function runCheck(check: Check, { segments, aspectRatio }: SetContext): M
   return segments.map((segment, order) => {
     for (const { criterion, readings } of alternatives) {
       const reading = readings[order];
-      if (reading) return createMeasurement(check, criterion, reading, segment, aspectRatio);
+      if (!reading) continue;
+      const measurement = createMeasurement(check, criterion, reading, segment, aspectRatio);
+      // The athlete may have met the limit while the joints were hidden.
+      if (measurement.result !== 'missed' || isClearlyVisible(criterion.metric, segment)) return measurement;
     }
     return createUnseenMeasurement(check, segment);
   });

@@ -1,7 +1,7 @@
 import type { CueCategory, ScoreParts, Verdict } from '@formcoach/contract';
 import { sum } from 'simple-statistics';
 import { clampValue } from '../math/geometry';
-import { getItem, getMedian, getQuantile } from '../math/series';
+import { getInterdecileRange, getItem, getMedian } from '../math/series';
 import { TRUNK_TILT } from '../measures';
 import type { Movement } from '../movement';
 import { readMetric, readSamples } from '../segmentation/metric';
@@ -46,10 +46,6 @@ function readTurnTiltDeg({ segment }: MeasuredRep): number {
     readMetric({ measure: TRUNK_TILT, statistic: 'median', window: ['arrival', 'departure'] }, segment)
       ?.value ?? NaN
   );
-}
-
-function getInterdecileRange(values: number[]): number {
-  return getQuantile(values, 0.9) - getQuantile(values, 0.1) || 0;
 }
 
 function getTrunkSwayDeg({ segment }: MeasuredRep): number {

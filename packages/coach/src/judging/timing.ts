@@ -3,6 +3,7 @@ import { sum } from 'simple-statistics';
 import { getItem } from '../math/series';
 import { SAMPLE_RATE_HZ, getSampleTimeMs } from '../motion/resample';
 import type { Movement, PhaseRule } from '../movement';
+import { MAX_TURNAROUND_MS } from '../segmentation/positions';
 import { getWindowRange, type RepSegment } from '../segmentation/segment';
 
 export type RepTiming = Pick<
@@ -10,17 +11,15 @@ export type RepTiming = Pick<
   'startMs' | 'endMs' | 'turnMs' | 'phases' | 'eccentricSec' | 'concentricSec'
 >;
 
-/** A shorter stay is the turnaround of a continuous rep, and is split between the adjacent phases. */
-const MIN_PAUSE_MS = 600;
-
 interface TimedPhase extends Pick<PhaseRule, 'name' | 'action'> {
   startMs: number;
   endMs: number;
 }
 
+/** Splits the turnaround of a continuous rep between the phases on either side. */
 function mergeTurnarounds(phases: TimedPhase[]): TimedPhase[] {
   const isTurnaround = (phase: TimedPhase): boolean =>
-    phase.action === 'isometric' && phase.endMs - phase.startMs < MIN_PAUSE_MS;
+    phase.action === 'isometric' && phase.endMs - phase.startMs < MAX_TURNAROUND_MS;
   const getBoundaryMs = (neighbor: TimedPhase | undefined, ownMs: number): number =>
     neighbor && isTurnaround(neighbor) ? Math.round((neighbor.startMs + neighbor.endMs) / 2) : ownMs;
   return phases
@@ -55,8 +54,10 @@ export function getRepTiming(segment: RepSegment, movement: Movement): RepTiming
   };
 }
 
-/** Mean speed of the concentric phases, in progress per second. */
+/** Mean speed of the concentric phases, in progress per second; for cyclic work, cycles per second. */
 export function getConcentricSpeed(segment: RepSegment, movement: Movement): number {
+  if (movement.kind === 'cyclic')
+    return SAMPLE_RATE_HZ / Math.max(1, segment.positions.end - segment.positions.start);
   const ranges = movement.phases
     .filter(({ action }) => action === 'concentric')
     .map(({ window }) => getWindowRange(segment, window));

@@ -32,6 +32,11 @@ export function getQuantile(values: number[], fraction: number): number {
   return values.length === 0 ? NaN : quantile(values, fraction);
 }
 
+/** 0 for an empty array. */
+export function getInterdecileRange(values: number[]): number {
+  return getQuantile(values, 0.9) - getQuantile(values, 0.1) || 0;
+}
+
 /** Zero-phase Gaussian filter for a uniformly sampled series. */
 export function smoothSeries(values: number[], sigmaSamples: number): number[] {
   const radius = Math.ceil(sigmaSamples * 2);

@@ -22,6 +22,7 @@ function findHoldPositions(progress: number[], { first, last }: IndexRange): Pos
     outbound: start,
     arrival: start,
     turn,
+    turnEnd: turn,
     departure: end,
     inbound: end,
     end,

@@ -1,4 +1,4 @@
-import { findMaximumBy, getItem, getMedian } from '../math/series';
+import { findMaximumBy, getItem, getMedian, getQuantile } from '../math/series';
 import { getMeasureConfidence, getMeasureValue } from '../measures/measure';
 import { MIN_CONFIDENCE } from '../motion/body';
 import type { Bounds, Metric, MetricRule, Statistic } from '../movement';
@@ -11,6 +11,8 @@ export interface Reading {
 }
 
 const MIN_VISIBLE_FRACTION = 0.3;
+const MAX_UNCLEAR_FRACTION = 0.2;
+const MIN_CLEAR_CONFIDENCE = 0.27;
 
 export function isWithinBounds(value: number, { min = -Infinity, max = Infinity }: Bounds): boolean {
   return value >= min && value <= max;
@@ -73,4 +75,12 @@ export function satisfiesAll(rules: MetricRule[], segment: RepSegment): boolean 
     const reading = readMetric(rule.metric, segment);
     return !reading || isWithinBounds(reading.value, rule);
   });
+}
+
+export function isClearlyVisible({ measure, window }: Metric, segment: RepSegment): boolean {
+  const { first, last } = getWindowRange(segment, window);
+  const confidences = segment.bodies
+    .slice(first, last + 1)
+    .map((body) => getMeasureConfidence(measure, body, segment.side));
+  return getQuantile(confidences, MAX_UNCLEAR_FRACTION) >= MIN_CLEAR_CONFIDENCE;
 }

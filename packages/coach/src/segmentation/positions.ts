@@ -9,6 +9,8 @@ import { getWindowRange, type Positions, type RepSegment } from './segment';
 /** Within this fraction of either end of its range, the athlete counts as being at that end. */
 const END_ZONE_FRACTION = 0.06;
 const MIN_SETTLE_MS = 600;
+/** A longer stay at the far position is a pause. */
+export const MAX_TURNAROUND_MS = 600;
 
 interface Slope {
   top: number;
@@ -67,12 +69,18 @@ export function findBasePositions(
 ): Positions {
   const before = findSlope(progress, cycle.peak, cycle.valleyBefore, run.first, maxRestMs);
   const after = findSlope(progress, cycle.peak, cycle.valleyAfter, run.last, maxRestMs);
+  // The peak itself lands anywhere on a plateau, so the turn is placed from the plateau's edges.
+  const settleCount = Math.min(
+    Math.floor((after.top - before.top) / 2),
+    getSampleCount(MAX_TURNAROUND_MS / 2),
+  );
   return {
     restStart: before.restLimit,
     start: before.base,
     outbound: before.middle,
     arrival: before.top,
-    turn: cycle.peak,
+    turn: before.top + settleCount,
+    turnEnd: after.top - settleCount,
     departure: after.top,
     inbound: after.middle,
     end: after.base,
@@ -90,11 +98,10 @@ function locatePosition({ metric, pick, match }: PositionRule, segment: RepSegme
 }
 
 export function applyPositionRules(segment: RepSegment, rules: PositionRule[]): RepSegment {
-  return rules.reduce(
-    (current, rule) => ({
-      ...current,
-      positions: { ...current.positions, [rule.position]: locatePosition(rule, current) },
-    }),
-    segment,
-  );
+  const positions = { ...segment.positions };
+  for (const rule of rules) {
+    positions[rule.position] = locatePosition(rule, { ...segment, positions });
+    if (rule.position === 'turn') positions.turnEnd = positions.turn;
+  }
+  return { ...segment, positions };
 }

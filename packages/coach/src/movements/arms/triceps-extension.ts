@@ -1,6 +1,7 @@
 import {
   AFTER_REP,
   AROUND_TURN,
+  SIDE_OR_OBLIQUE_VIEW,
   TO_TURN,
   WHOLE_REP,
   createArmLockoutStandard,
@@ -28,7 +29,12 @@ const DEPTH: Standard = {
   requirement: 'Forearms lowered to level or beyond',
   category: 'range',
   severity: 4,
-  criteria: [requireAtMost(100, createMetric('min', FOREARM_ELEVATION, AROUND_TURN), { tolerance: 12 })],
+  criteria: [
+    requireAtMost(100, createMetric('min', FOREARM_ELEVATION, AROUND_TURN), {
+      tolerance: 12,
+      views: SIDE_OR_OBLIQUE_VIEW,
+    }),
+  ],
   missed: {
     title: 'Lower further',
     finding: 'stopped with the forearms about {margin} too high',

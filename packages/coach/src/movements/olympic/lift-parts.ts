@@ -12,6 +12,7 @@ import {
   requireAtMost,
 } from '../../checks';
 import {
+  ELAPSED_TIME,
   ELBOW_ANGLE,
   FOOT_POSITION,
   HIP_ANGLE,
@@ -49,6 +50,14 @@ export const PULL_POSITIONS: PositionRule[] = [
   },
 ];
 
+/** Dropping the bar is no part of the lift or of its bar path. */
+export const ENDS_BEFORE_DROP: PositionRule = {
+  position: 'end',
+  metric: createMetric('max', ELAPSED_TIME, AT_TURN),
+  pick: 'last',
+  match: 0,
+};
+
 /** The lowest point of the catch, and the stand after it, both before `until`. */
 export function createCatchPositions(until: 'departure' | 'dip'): PositionRule[] {
   return [
@@ -59,6 +68,13 @@ export function createCatchPositions(until: 'departure' | 'dip'): PositionRule[]
       match: 3,
     },
     { position: 'stand', metric: createMetric('min', SQUAT_DEPTH, ['turn', until]), pick: 'first', match: 8 },
+    {
+      position: 'bottom',
+      metric: createMetric('max', SQUAT_DEPTH, ['turn', 'stand']),
+      pick: 'last',
+      match: 5,
+    },
+    ENDS_BEFORE_DROP,
   ];
 }
 
@@ -73,8 +89,8 @@ export const MUSCLE_LIFT_POSITIONS: PositionRule[] = [
 
 const RECEIVING_PHASES: PhaseRule[] = [
   { name: 'turnover', window: ['extension', 'arrival'], action: 'concentric' },
-  { name: 'catch', window: ['arrival', 'turn'], action: 'eccentric' },
-  { name: 'recovery', window: ['turn', 'stand'], action: 'concentric' },
+  { name: 'catch', window: ['arrival', 'bottom'], action: 'eccentric' },
+  { name: 'recovery', window: ['bottom', 'stand'], action: 'concentric' },
 ];
 
 export const FLOOR_LIFT_PHASES: PhaseRule[] = [

@@ -17,13 +17,7 @@ import {
   createUnevenArmsFault,
   requireAtMost,
 } from '../../checks';
-import {
-  HIP_OVER_FLOOR,
-  KNEE_ANGLE,
-  KNEE_BEND,
-  UPPER_ARM_ELEVATION,
-  WRIST_OVER_SHOULDER,
-} from '../../measures';
+import { KNEE_ANGLE, KNEE_BEND, UPPER_ARM_ELEVATION, WRIST_OVER_SHOULDER } from '../../measures';
 import { defineMovement } from '../../movement';
 
 const LOCKOUT = createOverheadLockoutStandard(
@@ -58,7 +52,6 @@ export const OVERHEAD_PRESS = defineMovement({
           tolerance: 8,
           views: SIDE_OR_OBLIQUE_VIEW,
         }),
-        requireAtMost(14, createMetric('rise', HIP_OVER_FLOOR, ['dip', 'arrival']), { tolerance: 6 }),
       ],
       missed: {
         title: 'Keep your legs out of it',

@@ -32,7 +32,7 @@ const HEIGHT: Standard = {
   requirement: 'Chin above the bar',
   category: 'range',
   severity: 5,
-  criteria: [requireAtMost(12, createMetric('min', WRIST_OVER_SHOULDER, AROUND_TURN), { tolerance: 12 })],
+  criteria: [requireAtMost(12, createMetric('min', WRIST_OVER_SHOULDER, AROUND_TURN), { tolerance: 15 })],
   missed: {
     title: 'Pull higher',
     finding: 'stopped about {margin} of an arm’s length short of chin over the bar',

@@ -41,12 +41,11 @@ export const SQUAT = defineMovement({
   testedOnRealFootage: true,
   signal: [{ measure: KNEE_BEND, start: 10, target: 115 }],
   posture: [NOT_INVERTED],
-  requirements: [
-    ...FEET_PLANTED,
-    { metric: createMetric('max', SHALLOWER_THIGH_DEPTH, AT_TURN), min: 18 },
+  requirements: [...FEET_PLANTED, { metric: createMetric('max', SHALLOWER_THIGH_DEPTH, AT_TURN), min: 18 }],
+  partialRequirements: [
+    ...FEET_STILL,
     { metric: createMetric('median', KNEE_HEIGHT_DIFFERENCE, AT_TURN), max: 45 },
   ],
-  partialRequirements: FEET_STILL,
   unreturnedCycle: 'attempt',
   range: {
     metric: createMetric('max', THIGH_ELEVATION, AROUND_TURN),
