@@ -10,6 +10,13 @@ describe('createSquareCrop', () => {
     expect(createSquareCrop([createStandingPose({ length: -200 })]).axisSigns).toEqual({ x: -1, y: -1 });
   });
 
+  it('does not rotate a body whose knees are guesses', () => {
+    expect(createSquareCrop([createStandingPose({ length: -200, confidence: 0.1 })]).axisSigns).toEqual({
+      x: 1,
+      y: 1,
+    });
+  });
+
   it('does not rotate a lying body', () => {
     expect(createSquareCrop([LYING_POSE]).axisSigns).toEqual({ x: 1, y: 1 });
   });

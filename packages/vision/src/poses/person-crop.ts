@@ -2,7 +2,7 @@ import type { Keypoint } from '@formcoach/contract';
 import { median } from 'simple-statistics';
 import { type Crop, mapFrameToInput } from '../frames/crop';
 import { getBoundingBox, getDistance, getExtent } from '../geometry';
-import { getBodyLength, getMidpoint } from '../keypoints';
+import { getBodyLength, getKeypoint, getMidpoint, isConfident } from '../keypoints';
 import { INPUT_ALIGNMENT_PX } from '../model/inference-pool';
 
 /** The input size that Thunder was trained with. */
@@ -47,6 +47,8 @@ export function isWellFramed(pose: Keypoint[], crop: Crop): boolean {
 }
 
 function isInverted(pose: Keypoint[]): boolean {
+  // Knees that are out of view are guessed anywhere, also above the head.
+  if (![getKeypoint(pose, 'leftKnee'), getKeypoint(pose, 'rightKnee')].some(isConfident)) return false;
   const [shoulder, knee] = [getMidpoint(pose, 'Shoulder'), getMidpoint(pose, 'Knee')];
   return shoulder.y - knee.y > MIN_INVERTED_COSINE * getDistance(shoulder, knee);
 }
