@@ -1,4 +1,4 @@
-import { ELBOW_ANGLE, WRIST_OVER_HIP } from './arms';
+import { ELBOW_ANGLE, WRIST_OVER_ANKLE, WRIST_OVER_HIP } from './arms';
 import { createExtremeSideMeasure } from './factories';
 import { THIGH_ELEVATION } from './legs';
 import type { Measure } from './measure';
@@ -8,6 +8,7 @@ import { HIP_ANGLE } from './trunk';
 
 export const STRAIGHTER_ELBOW_ANGLE = createExtremeSideMeasure(ELBOW_ANGLE, 'max');
 export const HIGHER_WRIST_OVER_HIP = createExtremeSideMeasure(WRIST_OVER_HIP, 'max');
+export const HANDS_OVER_HIGHER_FOOT = createExtremeSideMeasure(WRIST_OVER_ANKLE, 'min');
 export const HIGHER_THIGH_ELEVATION = createExtremeSideMeasure(THIGH_ELEVATION, 'max');
 export const LOWER_THIGH_ELEVATION = createExtremeSideMeasure(THIGH_ELEVATION, 'min');
 export const MORE_BENT_HIP_ANGLE = createExtremeSideMeasure(HIP_ANGLE, 'min');

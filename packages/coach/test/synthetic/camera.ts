@@ -63,6 +63,7 @@ export function recordTracks(
 ): { poseTrack: PoseTrack; plateTrack: TimedPoint[] } {
   const getRandom = createRandom(seed);
   const [targetX, targetY] = animation.getJoints(0).leftHip;
+  // The athlete's axes are left-handed, so the picture is mirrored, as from a front camera.
   const yawDeg = -90 + (facing === 'right' ? 1 : -1) * AZIMUTH_DEG[view];
   const convertToCameraSpace = (point: Vector3) =>
     rotateVector(addScaled(point, [targetX, targetY, 0], -1), [0, 1, 0], yawDeg);

@@ -18,8 +18,8 @@ import {
   HIGHER_THIGH_ELEVATION,
   HIP_OVER_SHOULDER,
   KNEE_HEIGHT_DIFFERENCE,
-  KNEE_SEPARATION,
   MORE_BENT_HIP_ANGLE,
+  THIGH_SPLIT,
 } from '../../measures';
 import { defineMovement } from '../../movement';
 
@@ -96,7 +96,7 @@ const KNEE_DRIVE = createMetric('min', MORE_BENT_HIP_ANGLE, AROUND_TURN);
 
 export const MOUNTAIN_CLIMBER = defineMovement({
   ...RUNNING,
-  signal: [{ measure: KNEE_SEPARATION, start: 0, target: 50, baselineRadiusMs: 1000 }],
+  signal: [{ measure: THIGH_SPLIT, start: 0, target: 45, baselineRadiusMs: 1000 }],
   posture: [HORIZONTAL, HANDS_BELOW_SHOULDERS],
   range: { metric: KNEE_DRIVE, start: 220, target: 100 },
   phases: createConcentricFirstPhases('drive', 'switch'),

@@ -30,6 +30,7 @@ import { PARTIAL_SQUAT } from '../squat/partial-squat';
 import { BOX_JUMP } from './box-jump';
 
 const TAKE_OFF: Window = ['start', 'outbound'];
+const FLIGHT_HEIGHT = createMetric('rise', LOWER_FOOT_LEVEL, TO_TURN);
 const LANDING: Window = ['inbound', 'restEnd'];
 
 const LANDING_FAULTS: Check[] = [
@@ -86,9 +87,10 @@ export const JUMP_SQUAT = defineMovement({
   requirements: [
     { metric: createMetric('max', SHALLOWER_THIGH_DEPTH, TAKE_OFF), min: 22 },
     { metric: createMetric('rise', HIP_LEVEL, ['dip', 'inbound']), min: 28 },
+    { metric: FLIGHT_HEIGHT, min: 12 },
     { metric: createMetric('change', ELAPSED_TIME, AROUND_TURN), max: 1 },
   ],
-  range: { metric: createMetric('rise', LOWER_FOOT_LEVEL, TO_TURN), start: 0, target: 15 },
+  range: { metric: FLIGHT_HEIGHT, start: 0, target: 15 },
   phases: [
     { name: 'dip', window: ['start', 'dip'], action: 'eccentric' },
     { name: 'jump', window: ['dip', 'turn'], action: 'concentric' },

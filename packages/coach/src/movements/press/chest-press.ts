@@ -49,6 +49,7 @@ const LOCKOUT: Standard = {
 /** A horizontal press with an upright trunk: machine, cable or band. */
 export const CHEST_PRESS = defineMovement({
   pattern: 'press',
+  canBeUnilateral: true,
   signal: [
     ELBOWS_CLOSING,
     blendTermsByView({
@@ -59,6 +60,7 @@ export const CHEST_PRESS = defineMovement({
   posture: [UPRIGHT, { measure: HIGHER_WRIST_OVER_SHOULDER, min: -70 }],
   requirements: BODY_IN_PLACE,
   partialRequirements: FEET_STILL,
+  unreturnedCycle: 'rep',
   range: createRangeToStandard(LOCKOUT, 30),
   phases: createConcentricFirstPhases('press', 'return'),
   standards: [LOCKOUT],

@@ -34,6 +34,7 @@ const FORWARD_REACH: Standard = {
 /** Any row with an upright trunk and a horizontal pull. */
 export const SEATED_ROW = defineMovement({
   pattern: 'pull',
+  canBeUnilateral: true,
   signal: [
     blendTermsByView({
       side: { measure: ELBOW_AHEAD_OF_SHOULDER, start: 52, target: -8 },

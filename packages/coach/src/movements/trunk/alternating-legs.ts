@@ -17,9 +17,9 @@ import {
   FOOT_HEIGHT_DIFFERENCE,
   HIGHER_THIGH_ELEVATION,
   KNEE_HEIGHT_DIFFERENCE,
-  KNEE_SEPARATION,
   LOWER_THIGH_ELEVATION,
   THIGH_ELEVATION,
+  THIGH_SPLIT,
 } from '../../measures';
 import { defineMovement, type PostureRule, type Standard } from '../../movement';
 import { createChestLiftStandard } from './superman';
@@ -46,7 +46,7 @@ const LEG_REACH_STANDARD: Standard = {
 export const DEAD_BUG = defineMovement({
   pattern: 'other',
   signal: [
-    { measure: KNEE_SEPARATION, start: 15, target: 85 },
+    { measure: THIGH_SPLIT, start: 12, target: 80 },
     { measure: KNEE_HEIGHT_DIFFERENCE, start: 3, target: 50 },
   ],
   posture: ON_THE_BACK,

@@ -60,6 +60,7 @@ export const LYING_LEG_RAISE = defineMovement({
   requirements: [{ metric: createMetric('spread', TRUNK_TILT, WHOLE_REP), max: 50 }, HIPS_IN_PLACE],
   // The signal is relative, so walking must be excluded by the thigh's own height.
   partialRequirements: [{ metric: createMetric('max', THIGH_ELEVATION, AROUND_TURN), min: 95 }],
+  unreturnedCycle: 'rep',
   range: createRangeToStandard(LYING_HEIGHT, 190),
   phases: createConcentricFirstPhases('raise', 'lowering'),
   standards: [LYING_HEIGHT],

@@ -10,17 +10,23 @@ import {
   requireAtLeast,
   requireAtMost,
 } from '../../checks';
-import { THIGH_ELEVATION, TRUNK_TILT, WRIST_AHEAD_OF_ANKLE, WRIST_OVER_ANKLE } from '../../measures';
+import {
+  HANDS_OVER_HIGHER_FOOT,
+  THIGH_ELEVATION,
+  TRUNK_TILT,
+  WRIST_AHEAD_OF_ANKLE,
+  WRIST_OVER_ANKLE,
+} from '../../measures';
 import { defineMovement, type Standard } from '../../movement';
 
 const HEIGHT: Standard = {
   id: 'feetToBarRequired',
   label: 'Height',
-  requirement: 'Both feet up to the hands',
+  requirement: 'Feet up to the hands',
   category: 'range',
   severity: 5,
   // The toes reach a foot's length beyond the ankles.
-  criteria: [requireAtMost(35, createMetric('min', WRIST_OVER_ANKLE, AROUND_TURN), { tolerance: 20 })],
+  criteria: [requireAtMost(35, createMetric('min', HANDS_OVER_HIGHER_FOOT, AROUND_TURN), { tolerance: 20 })],
   missed: {
     title: 'Get your toes to your hands',
     finding: 'stopped with the feet low by about {margin} of your torso’s length',
@@ -42,6 +48,7 @@ export const TOES_TO_BAR = defineMovement({
   ],
   maxRestMs: 600,
   posture: [HANDS_OVERHEAD],
+  unreturnedCycle: 'rep',
   range: createRangeToStandard(HEIGHT, 350),
   phases: createConcentricFirstPhases('raise', 'backswing'),
   standards: [

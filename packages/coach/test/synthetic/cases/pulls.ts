@@ -174,7 +174,7 @@ export const PULL_CASES: MovementCases[] = [
         start: { arms: [75, 78, 15, 12] },
         turn: { arms: [-35, 88, 55, 0] },
       },
-      'Single-arm cable row': { base: { leftArm: [10, 55] } },
+      'Single-arm cable row': { base: { leftArm: [-5, 0] } },
       'Standing cable row': { base: { legs: [20, -12] } },
     },
   },
