@@ -133,11 +133,15 @@ export const SQUAT_CASES: MovementCases[] = [
     },
     misses: {
       frontThighDepthRequired: {
-        turn: { legs: [10, 10, 40, 40], leftLeg: [54, -26, 25, 0] },
+        turn: { legs: [10, 10, 40, 40], leftLeg: [56, -26, 25, 0] },
         start: { legs: [0, 0, 12, 12] },
         view: 'front',
       },
-      lockoutRequired: { ...TO_END, end: { trunk: 20, legs: [50, -22, 30, 10] } },
+      lockoutRequired: {
+        start: { trunk: 20, legs: [52, -22, 30, 10] },
+        turn: { legs: [20, 20, 68, 68], leftLeg: [112, -30, 28, -10] },
+        view: 'side',
+      },
       chestDrops: { view: 'side', turn: { trunk: 72 } },
       trailingKneeBends: { view: 'front', turn: { legs: [40, -20, 75, 20] } },
       fastLowering: RUSHED,
