@@ -11,7 +11,7 @@ export function createArmLockoutStandard(window: Window, cue: string): Standard 
     category: 'range',
     severity: 4,
     criteria: [
-      requireAtLeast(155, createMetric('max', ELBOW_ANGLE, window), { tolerance: 10, allowanceFromBest: 15 }),
+      requireAtLeast(155, createMetric('max', ELBOW_ANGLE, window), { tolerance: 10, allowanceFromBest: 11 }),
     ],
     missed: { title: 'Lock out your elbows', finding: 'stopped about {margin} short of straight arms', cue },
     met: {

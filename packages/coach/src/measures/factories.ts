@@ -9,6 +9,11 @@ import type { Body, JointName } from '../motion/body';
 import { SEGMENTS, type SegmentName } from '../motion/scale';
 import type { Measure, Shape } from './measure';
 
+/** Side-on, a segment that looks this much shorter is noise rather than foreshortening. */
+const SIDE_VIEW_LENGTH_NOISE = 0.3;
+/** Near vertical, this relative error in a segment's height would otherwise read as a tilt of 30°. */
+const HEIGHT_NOISE = 0.13;
+
 export function getTrunkPercent(distance: number, body: Body): number {
   return (100 * distance) / body.trunkLength;
 }
@@ -56,9 +61,10 @@ export function createElevationMeasure(segmentName: SegmentName): Measure {
     getValue: (joints, body, { view, segmentLengths }) => {
       const apparentLength = getDistance(joints[from], joints[to]);
       const fullLength = segmentLengths[segmentName] * body.trunkLength;
-      // Side-on, a change in apparent length is noise rather than foreshortening.
-      const length = Math.max(apparentLength, (view === 'side' ? 0.7 : 0.95) * fullLength);
-      return getInclinationFromHeightDeg(joints[to].y - joints[from].y, length);
+      const height = joints[to].y - joints[from].y;
+      const noiseLength =
+        view === 'side' ? SIDE_VIEW_LENGTH_NOISE * fullLength : HEIGHT_NOISE * Math.abs(height);
+      return getInclinationFromHeightDeg(height, Math.max(apparentLength, fullLength - noiseLength));
     },
     getShapes: (joints, body) => [
       createHorizontalLine(joints[from], body),

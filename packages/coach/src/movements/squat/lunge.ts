@@ -15,6 +15,7 @@ import {
   DEEPER_THIGH_DEPTH,
   FOOT_SEPARATION,
   HIP_OVER_FLOOR,
+  KNEE_ANGLE,
   REAR_KNEE_HEIGHT,
   TRUNK_TILT,
 } from '../../measures';
@@ -51,6 +52,7 @@ export const LUNGE = defineMovement({
   signal: [
     { measure: DEEPER_THIGH_DEPTH, start: 15, target: 90 },
     { measure: HIP_OVER_FLOOR, start: 145, target: 80 },
+    { measure: KNEE_ANGLE, start: 175, target: 90 },
   ],
   posture: [{ measure: TRUNK_TILT, max: 75 }],
   range: {
