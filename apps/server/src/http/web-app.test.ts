@@ -7,10 +7,12 @@ import { setUpTestServer } from '../../test/test-server';
 
 const INDEX_HTML = '<!doctype html><title>Form Coach</title>';
 const BUNDLE_PATH = '/_expo/static/js/web/entry-0123abcd.js';
+const WASM_PATH = '/assets/canvaskit.0123abcd.wasm';
 const FILES = {
   'outside.txt': 'private',
   'dist/index.html': INDEX_HTML,
-  'dist/canvaskit.wasm': 'wasm'.repeat(2000),
+  'dist/service-worker.js': 'void 0;',
+  [`dist${WASM_PATH}`]: 'wasm'.repeat(2000),
   [`dist${BUNDLE_PATH}`]: 'void 0;'.repeat(1000),
 };
 
@@ -40,13 +42,14 @@ test('a file outside the directory is not served', async () => {
 
 test.each([
   [BUNDLE_PATH, 'public, max-age=31536000, immutable'],
-  ['/canvaskit.wasm', 'public, max-age=0'],
+  [WASM_PATH, 'public, max-age=31536000, immutable'],
+  ['/service-worker.js', 'public, max-age=0'],
   ['/', 'public, max-age=0'],
 ])('%s is cached as %s', async (url, expectedHeader) => {
   expect((await anonymous.get(url)).headers.get('cache-control')).toBe(expectedHeader);
 });
 
-test.each([BUNDLE_PATH, '/canvaskit.wasm'])('%s is compressed', async (url) => {
+test.each([BUNDLE_PATH, WASM_PATH])('%s is compressed', async (url) => {
   expect((await anonymous.get(url, { 'accept-encoding': 'br' })).headers.get('content-encoding')).toBe('br');
 });
 
