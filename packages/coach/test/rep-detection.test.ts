@@ -1,4 +1,5 @@
 import { findExercise } from '@formcoach/catalog';
+import { KEYPOINT_INDEX } from '@formcoach/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { analyzeTrack } from '../src';
@@ -104,4 +105,22 @@ test('standing idle is refused as having no reps', () => {
 test('a squat whose legs are never seen is refused with that reason', () => {
   const track = mapKeypoints(oneSquat, (_, name) => (/Knee|Ankle/.test(name) ? { confidence: 0.05 } : {}));
   expect(() => getVerdicts(track)).toThrow(expect.objectContaining({ code: 'joints_not_visible' }));
+});
+
+test('a pull-up that the camera follows counts beside a rep like it', () => {
+  const track = createTrack(['valid', 'valid'], { exercise: 'pull-up' });
+  const getShoulderY = (timeMs) =>
+    track.frames.find((frame) => frame.timeMs === timeMs).keypoints[KEYPOINT_INDEX.leftShoulder].y;
+  const followedTrack = mapKeypoints(track, ({ y }, _, timeMs) => ({
+    y: timeMs < 3000 ? y : y - getShoulderY(timeMs) + getShoulderY(0),
+  }));
+  expect(getVerdicts(followedTrack, findExercise('pull-up'))).toEqual(['valid', 'valid']);
+});
+
+test('a press is not refused when the hands are hidden at lockout', () => {
+  const track = mapKeypoints(
+    createTrack(['valid'], { exercise: 'overhead-press', repDurationSec: 3 }),
+    (_, name, timeMs) => (name.endsWith('Wrist') && Math.abs(timeMs - 2300) < 600 ? { confidence: 0 } : {}),
+  );
+  expect(getVerdicts(track, findExercise('overhead press'))).toEqual(['valid']);
 });

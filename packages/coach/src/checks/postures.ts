@@ -18,7 +18,6 @@ export const HANDS_OVERHEAD: PostureRule = { measure: WRIST_OVER_SHOULDER, min: 
 
 /** Excludes walking, while allowing one step to regain balance. */
 export const FEET_PLANTED: MetricRule[] = [
-  { metric: createMetric('spread', FOOT_POSITION, AROUND_TURN), max: 70 },
   { metric: createMetric('spread', FOOT_SEPARATION, AROUND_TURN), max: 70 },
 ];
 

@@ -122,12 +122,11 @@ function getSetLimit(
   { limit, comparison, tolerance, allowanceFromBest }: Criterion,
   values: number[],
 ): number {
-  if (allowanceFromBest === undefined || values.length === 0) return limit;
+  if (allowanceFromBest === undefined || values.length < 2) return limit;
   const direction = comparison === 'at_least' ? 1 : -1;
-  const bestMargin = getQuantile(
-    values.map((value) => direction * (value - limit)),
-    BEST_REPS_QUANTILE,
-  );
+  const margins = values.map((value) => direction * (value - limit)).sort((first, second) => second - first);
+  // The single best reading may be noise, so a second rep must confirm it.
+  const bestMargin = Math.min(getItem(margins, 1), getQuantile(margins, BEST_REPS_QUANTILE));
   return (
     limit + direction * clampValue(bestMargin - allowanceFromBest, 0, MAX_TIGHTENING_TOLERANCES * tolerance)
   );

@@ -60,7 +60,7 @@ function findRunCandidates(
   });
 }
 
-function isWellTracked(segment: RepSegment, movement: Movement): boolean {
+export function isWellTracked(segment: RepSegment, movement: Movement): boolean {
   const repBodies = getRepBodies([segment]);
   const confidence = getQuantile(
     repBodies.map((body) => getSignalConfidence(body, movement, segment.side)),
@@ -78,14 +78,17 @@ function isWellTracked(segment: RepSegment, movement: Movement): boolean {
   );
 }
 
-function meetsRequirements(segment: RepSegment, { requirements, partialRequirements }: Movement): boolean {
+export function meetsRequirements(
+  segment: RepSegment,
+  { requirements, partialRequirements }: Movement,
+): boolean {
   const isFull = getPeakProgress(segment) >= MIN_FULL_PEAK_PROGRESS;
   return satisfiesAll(requirements, segment) && (isFull || satisfiesAll(partialRequirements, segment));
 }
 
-/** Every cycle of the signal that could be a rep when seen on its own. */
+/** Every well-tracked cycle of the signal whose start was seen. */
 export function findCandidates(bodies: Body[], signal: Signal, movement: Movement): RepSegment[] {
   return signal.runs
     .flatMap((run) => findRunCandidates(bodies, signal, run, movement))
-    .filter((segment) => isWellTracked(segment, movement) && meetsRequirements(segment, movement));
+    .filter((segment) => isWellTracked(segment, movement));
 }

@@ -3,10 +3,10 @@ import { getItem } from '../math/series';
 import type { Body } from '../motion/body';
 import { createViewContext, type ViewContext } from '../motion/context';
 import type { Movement } from '../movement';
-import { findCandidates } from './candidates';
+import { findCandidates, meetsRequirements } from './candidates';
 import { findHold } from './hold';
 import type { RepSegment } from './segment';
-import { filterByConsistency } from './set-consistency';
+import { filterByConsistency, isCopyOfNeighbor } from './set-consistency';
 import { filterUnreturnedCycles } from './unreturned-cycles';
 import { findOnWorkingSides } from './working-sides';
 
@@ -25,9 +25,15 @@ function removeOverlaps(segments: RepSegment[]): RepSegment[] {
   });
 }
 
+/** A moving camera or one bad pose can break a requirement, so a copy of an accepted rep passes too. */
+function filterByRequirements(candidates: RepSegment[], movement: Movement): RepSegment[] {
+  const accepted = candidates.filter((segment) => meetsRequirements(segment, movement));
+  return candidates.filter((segment) => accepted.includes(segment) || isCopyOfNeighbor(segment, accepted));
+}
+
 function findReps(bodies: Body[], movement: Movement, context: ViewContext): RepSegment[] {
   const candidates = findOnWorkingSides(bodies, movement, context, (signal) =>
-    findCandidates(bodies, signal, movement),
+    filterByRequirements(findCandidates(bodies, signal, movement), movement),
   );
   return filterByConsistency(filterUnreturnedCycles(candidates, movement));
 }

@@ -42,6 +42,6 @@ function getSlopeDistances(
 export function getPathDistance(segment: RepSegment, reference: RepSegment): number {
   return rootMeanSquare([
     ...getSlopeDistances(segment, reference, ['start', 'outbound', 'arrival']),
-    ...getSlopeDistances(segment, reference, ['end', 'inbound', 'departure']),
+    ...(segment.hasReturned ? getSlopeDistances(segment, reference, ['end', 'inbound', 'departure']) : []),
   ]);
 }

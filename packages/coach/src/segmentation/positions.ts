@@ -9,6 +9,8 @@ import { getWindowRange, type Positions, type RepSegment } from './segment';
 /** Within this fraction of either end of its range, the athlete counts as being at that end. */
 const END_ZONE_FRACTION = 0.06;
 const MIN_SETTLE_MS = 600;
+/** A slower slope may be slow motion, which stretches the rests in proportion. */
+const MAX_REAL_TIME_SLOPE_MS = 1500;
 /** A longer stay at the far position is a pause. */
 export const MAX_TURNAROUND_MS = 600;
 
@@ -52,10 +54,11 @@ function findSlope(
     settled,
     (value) => value <= interpolateValue(baseValue, peakValue, END_ZONE_FRACTION),
   );
+  const slowdown = Math.max(1, Math.abs(top - base) / getSampleCount(MAX_REAL_TIME_SLOPE_MS));
   const restLimit = scanToIndex(
     progress,
     base,
-    advance(base, getSampleCount(maxRestMs), runLimit),
+    advance(base, getSampleCount(maxRestMs * slowdown), runLimit),
     (value) => value > interpolateValue(baseValue, peakValue, 0.3),
   );
   return { top, middle, base, restLimit };

@@ -13,11 +13,15 @@ const MIN_FULL_AMPLITUDE_RATIO = 0.62;
 const MIN_PARTIAL_AMPLITUDE_RATIO = 0.2;
 /** In trunk lengths. */
 const MAX_PARTIAL_POSE_DISTANCE = 0.25;
+const MAX_COPY_POSE_DISTANCE = 0.15;
 const MAX_FULL_POSE_DISTANCE = 0.35;
 const MAX_PARTIAL_DISPLACEMENT = 0.7;
 const MAX_PARTIAL_SCALE_CHANGE = 0.25;
 const MAX_POSE_DISTANCE_RATIO = 3;
-const MAX_PARTIAL_GAP_MS = 6000;
+const MAX_COPY_GAP_MS = 2500;
+const MAX_COPY_DIFFERENCE = 0.35;
+const MIN_COPIED_AMPLITUDE = 0.6;
+const MAX_PARTIAL_GAP_MS = 5000;
 const MIN_PARTIAL_DURATION_RATIO = 0.22;
 const SUFFICIENT_PARTIAL_DURATION_MS = 600;
 
@@ -50,7 +54,9 @@ function dropDissimilarCycles(segments: RepSegment[]): RepSegment[] {
   );
   const distances = segments.map((segment) => (medoid ? getPathDistance(segment, medoid) : 0));
   const maxDistance = Math.max(MAX_FULL_POSE_DISTANCE, MAX_POSE_DISTANCE_RATIO * getMedian(distances));
-  return segments.filter((_, order) => getItem(distances, order) <= maxDistance);
+  // An odd cycle between two alike is a badly tracked rep rather than set-up.
+  const isAlike = (distance: number): boolean => distance <= maxDistance;
+  return segments.slice(distances.findIndex(isAlike), distances.findLastIndex(isAlike) + 1);
 }
 
 function isPartialRep(segment: RepSegment, fullReps: RepSegment[]): boolean {
@@ -77,6 +83,18 @@ function splitAtLongGaps(segments: RepSegment[]): RepSegment[][] {
     else groups.push([segment]);
   }
   return groups;
+}
+
+/** True if `segment` is a near copy of a full rep beside it. */
+export function isCopyOfNeighbor(segment: RepSegment, reps: RepSegment[]): boolean {
+  return reps.some(
+    (rep) =>
+      getGapSampleCount(segment, rep) <= getSampleCount(MAX_COPY_GAP_MS) &&
+      getAmplitude(rep) >= MIN_COPIED_AMPLITUDE &&
+      Math.abs(getAmplitude(segment) / getAmplitude(rep) - 1) <= MAX_COPY_DIFFERENCE &&
+      Math.abs(getDurationSampleCount(segment) / getDurationSampleCount(rep) - 1) <= MAX_COPY_DIFFERENCE &&
+      getPathDistance(segment, rep) <= MAX_COPY_POSE_DISTANCE,
+  );
 }
 
 /** Keeps the full cycles that resemble each other, and the partial ones that follow the same path near them. */

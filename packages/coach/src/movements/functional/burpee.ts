@@ -27,7 +27,7 @@ export const BURPEE = defineMovement({
     { measure: TRUNK_TILT, start: 10, target: 75 },
   ],
   maxProgress: 0.85,
-  resetFraction: 0.55,
+  resetFraction: 0.45,
   requirements: [
     { metric: createMetric('min', HIP_OVER_FLOOR, AROUND_TURN), max: 85 },
     // A deep landing lowers the hips too, but keeps the chest up.

@@ -43,7 +43,7 @@ const DEPTH: Standard = {
 export const ROMANIAN_DEADLIFT = defineMovement({
   pattern: 'hinge',
   testedOnRealFootage: true,
-  signal: [{ measure: TRUNK_TILT, start: 8, target: 70 }],
+  signal: [{ measure: TRUNK_TILT, start: 8, target: 62 }],
   requirements: FEET_PLANTED,
   // Leaning back tilts the trunk too, but does not close the hips.
   partialRequirements: [

@@ -114,7 +114,7 @@ export function omitCatchPhases(phases: PhaseRule[]): PhaseRule[] {
 
 export const STARTS_BELOW_KNEE: MetricRule = {
   metric: createMetric('min', WRIST_OVER_KNEE, ['restStart', 'extension']),
-  max: 25,
+  max: 45,
 };
 export const STARTS_WITH_HIP_DRIVE: MetricRule = {
   metric: createMetric('min', STANDING_HIP_ANGLE, ['restStart', 'stand']),

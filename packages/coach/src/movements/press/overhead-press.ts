@@ -21,7 +21,7 @@ import { KNEE_ANGLE, KNEE_BEND, UPPER_ARM_ELEVATION, WRIST_OVER_SHOULDER } from 
 import { defineMovement } from '../../movement';
 
 const LOCKOUT = createOverheadLockoutStandard(
-  AROUND_TURN,
+  AT_TURN,
   'Press until your elbows lock and your arms are by your ears.',
 );
 
