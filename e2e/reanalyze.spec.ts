@@ -53,19 +53,19 @@ test('a set can be analyzed as another exercise', async ({ page, account }) => {
 test('a set can be analyzed for the person tapped in the picture', async ({ page, account }) => {
   const script: AthleteScript = {
     ...SHORT_SET,
-    reps: ['valid', 'valid', 'valid'],
-    bystander: { repCount: 1 },
+    reps: ['valid'],
+    bystander: { repCount: 2 },
   };
-  const { bystanderPoint } = getScriptTruth(script);
+  const { athletePoint } = getScriptTruth(script);
   const session = await account.analyzeSet({ script });
   await page.goto(`/sets/${session.id}`);
-  await expect(getRepButtons(page)).toHaveCount(3);
+  await expect(getRepButtons(page)).toHaveCount(2);
 
   await page.getByRole('button', { name: 'Wrong exercise or person?' }).click();
   const picture = page.getByRole('img', { name: 'A frame of the video' });
   await expect(picture).toHaveAttribute('aria-busy', 'false');
   const { width, height } = await picture.boundingBox();
-  await picture.click({ position: { x: bystanderPoint.x * width, y: bystanderPoint.y * height } });
+  await picture.click({ position: { x: athletePoint.x * width, y: athletePoint.y * height } });
   await expectAccessible(page);
   await getButton(page, 'Analyze').click();
 
