@@ -24,7 +24,11 @@ async function recordSet(page: Page, durationSec: number): Promise<void> {
     const observer = new MutationObserver(() => {
       if (button.disabled) return;
       observer.disconnect();
-      setTimeout(() => button.click());
+      // Pressable ignores clicks until an effect has run, shortly after the attribute changes.
+      const timer = setInterval(
+        () => (button.ariaLabel === 'Record' ? button.click() : clearInterval(timer)),
+        50,
+      );
     });
     observer.observe(button, { attributeFilter: ['disabled'] });
   });
