@@ -28,7 +28,7 @@ function ScreenHeader({
     <View style={[styles.header, !hasBackButton && styles.largeHeader]}>
       {kind === 'stack' && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
       {kind === 'modal' && <IconButton icon="close" label="Close" onPress={onBack} />}
-      <View style={styles.fill}>
+      <View style={styles.title}>
         {title !== undefined && (
           <Text variant={hasBackButton ? 'heading' : 'title'} role="heading" numberOfLines={2}>
             {title}
@@ -120,7 +120,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
   },
-  largeHeader: { paddingLeft: PAGE_MARGIN, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
+  largeHeader: { paddingLeft: PAGE_MARGIN, paddingTop: SPACING.md },
+  title: { flex: 1, paddingVertical: SPACING.xs },
   scrollFrame: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1 },
   scrollContent: { ...COLUMN_STYLE, flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.xl },
   footer: { ...COLUMN_STYLE, gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.md },

@@ -11,8 +11,8 @@ import { Snackbar } from 'react-native-paper';
 import { COLUMN_STYLE, PAGE_MARGIN } from './theme';
 
 const DURATION_MS = 5000;
-/** Clears a footer button that sits above the tab bar. */
-const BOTTOM_OFFSET = 144;
+/** Clears the tab bar and Home's footer. */
+const BOTTOM_OFFSET = 176;
 
 interface SnackbarAction {
   label: string;

@@ -106,6 +106,8 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    paddingLeft: 0,
+    paddingRight: SPACING.md,
     minHeight: MIN_TARGET_SIZE,
     // No lineHeight: on iOS it shifts single-line input text off centre.
     fontFamily: TEXT_STYLES.body.fontFamily,
