@@ -17,7 +17,7 @@ const VARIANTS = {
   danger: { mode: 'text', textColor: 'noRep' },
 } as const;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { SPACING, usePalette } from './theme';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
   unit?: string;

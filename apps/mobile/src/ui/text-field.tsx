@@ -18,7 +18,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   hideLabel?: boolean;
   error?: string | null;
-  hint?: string;
   icon?: IconName;
   /** Text after the value, such as a unit. */
   suffix?: string;
@@ -31,7 +30,6 @@ export function TextField({
   label,
   hideLabel = false,
   error,
-  hint,
   icon,
   suffix,
   trailing,
@@ -87,7 +85,6 @@ export function TextField({
           {error}
         </Text>
       ) : null}
-      {!error && hint ? <Text variant="secondary">{hint}</Text> : null}
     </View>
   );
 }
