@@ -21,7 +21,9 @@ export class FakeApi {
   private revision = 0;
 
   constructor() {
-    XMLHttpRequest.onSend = (request) => {
+    XMLHttpRequest.onSend = (request, xhr) => {
+      // The mock leaves its timeout timer running after a network error, which would keep Jest from exiting.
+      xhr.timeout = 0;
       const [path, query] = request.url.replace(API_URL, '').split('?');
       const [sessionId] = /[0-9a-f-]{36}/.exec(path) ?? [];
       const route = `${request.method} ${path.replace(sessionId, ':id')}`;

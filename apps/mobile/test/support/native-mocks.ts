@@ -110,4 +110,3 @@ jest.mock('react-native-vision-camera', () => require('./fake-camera').visionCam
 
 // axios and tus-js-client both send through XMLHttpRequest, which FakeApi answers.
 globalThis.XMLHttpRequest = require('mock-xmlhttprequest').newMockXhr();
-XMLHttpRequest.timeoutEnabled = false;

@@ -177,6 +177,7 @@ export const uploadMachine = setup({
             stalled: 'backingOff',
           },
         },
+        // Every failed attempt enters here. It stays only if it is worth retrying soon.
         backingOff: {
           always: [
             { guard: ({ context }) => isQuotaExhausted(context.error), target: '#upload.quotaExhausted' },
