@@ -63,6 +63,8 @@ export function CameraStep({ context, onCaptured }: CameraStepProps): ReactEleme
   }
 
   const hasCamera = isRecording || cameraStatus === 'starting' || cameraStatus === 'ready';
+  // A denied camera stays mounted to observe its permission. A failed one is mounted again on retry.
+  const isCameraMounted = hasCamera || cameraStatus === 'denied';
   return (
     <Screen
       title={exercise.name}
@@ -77,7 +79,7 @@ export function CameraStep({ context, onCaptured }: CameraStepProps): ReactEleme
     >
       <View style={[styles.fill, isSideBySide && styles.row]}>
         <View style={styles.viewfinder}>
-          {cameraStatus !== 'unavailable' && (
+          {isCameraMounted && (
             <CameraView
               ref={cameraRef}
               facing={preferences.facing}
