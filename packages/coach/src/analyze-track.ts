@@ -10,12 +10,12 @@ import type { CueWriter } from './feedback/cue-writer';
 import { summarizeReps } from './feedback/summarize-reps';
 import { dropCutRep } from './judging/cut-reps';
 import { judgeReps } from './judging/judge-reps';
-import { createViewContext, detectView } from './motion/context';
+import { createViewContext } from './motion/context';
 import { createBodies } from './motion/create-bodies';
 import { getSampleTimeMs } from './motion/resample';
 import { resolveMovement } from './resolve-movement';
 import { findSegments } from './segmentation/find-segments';
-import { getRepBodies } from './segmentation/segment';
+import { getMainView } from './segmentation/segment';
 import { createSignal, isSignalVisible } from './segmentation/signal';
 
 /** Increment whenever the same video and exercise can yield a different report. */
@@ -46,7 +46,7 @@ export function analyzeTrack(
   return {
     analyzerVersion: ANALYZER_VERSION,
     exerciseId: exercise.id,
-    view: detectView(getRepBodies(set.segments)),
+    view: getMainView(set.segments),
     ...summarizeReps({ exercise: exercise.name, movement, reps }, options.cueWriter),
   };
 }

@@ -27,11 +27,11 @@ function formatCurrentTally({ missCount, checkedCount }: MissTally): string {
   return missCount === 0 ? 'none' : `${missCount} of ${checkedCount}`;
 }
 
-/** Null if the previous set had nothing to improve, or was another exercise. */
+/** Null unless the previous set is of the same exercise, and its top improvement is a missed check. */
 export function compareWithPreviousSet(previous: Analysis, current: Analysis): FollowUp | null {
   const checkId = previous.improvements[0]?.checkId;
   if (checkId === undefined || previous.exerciseId !== current.exerciseId) return null;
-  const label = findMeasurements(previous.reps, checkId)[0]?.measurement.label;
+  const label = findMisses(previous.reps, checkId)[0]?.measurement.label;
   if (label === undefined) return null;
 
   const previousTally = tallyMisses(previous, checkId);

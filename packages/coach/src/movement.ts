@@ -89,7 +89,10 @@ export interface Criterion {
   allowanceFromBest?: number;
 }
 
-/** User-facing text. `finding` continues "Reps 2 and 4 ..."; `{measured}` and `{margin}` are filled in. */
+/**
+ * User-facing text. `finding` continues both "You ..." and "Reps 2 and 4 ...". Its placeholders are `{measured}`,
+ * `{margin}` and `{maximum}`, the largest value measured.
+ */
 export interface Wording {
   title: string;
   finding: string;
@@ -108,9 +111,13 @@ export interface Check {
   isOptional?: boolean;
   /** Alternatives: the first that the view and the visible joints allow is used. */
   criteria: [Criterion, ...Criterion[]];
+  /** The check is skipped for a set in which most reps violate this. */
+  precondition?: MetricRule;
+  /** True if it compares the two arms, and so is skipped for a set of one-arm reps. */
+  isBilateral?: boolean;
   missed: Wording;
-  /** Absent where passing is unremarkable. */
-  met?: Wording;
+  /** Only a `finding` where passing is too unremarkable to be a strength. */
+  met: Wording | Pick<Wording, 'finding'>;
 }
 
 export interface Standard extends Check {
@@ -134,6 +141,8 @@ export interface Movement {
   testedOnRealFootage: boolean;
   /** True if the limbs may work singly or in turn; the set shows whether they do. */
   canBeUnilateral: boolean;
+  /** True if the feet stay where they are, so that a cycle made while walking is not a rep. */
+  isStationary: boolean;
   /** Finds the reps: the confidence-weighted mean of these terms. */
   signal: [SignalTerm, ...SignalTerm[]];
   /** Progress is capped here, which turns everything beyond it into one plateau. */
@@ -169,6 +178,7 @@ const MOVEMENT_DEFAULTS = {
   sampleRateHz: 6,
   testedOnRealFootage: false,
   canBeUnilateral: false,
+  isStationary: false,
   maxProgress: Infinity,
   resetFraction: 0.7,
   maxRestMs: 1200,
@@ -181,7 +191,7 @@ const MOVEMENT_DEFAULTS = {
   standards: [],
 } satisfies Partial<Movement>;
 
-export type MovementDefinition = Omit<Movement, keyof typeof MOVEMENT_DEFAULTS> & Partial<Movement>;
+type MovementDefinition = Omit<Movement, keyof typeof MOVEMENT_DEFAULTS> & Partial<Movement>;
 
 export function defineMovement(definition: MovementDefinition): Movement {
   return { ...MOVEMENT_DEFAULTS, ...definition };

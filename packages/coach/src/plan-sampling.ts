@@ -1,7 +1,9 @@
-import type { Exercise, PoseTrack } from '@formcoach/contract';
-import { runCheck } from './judging/run-check';
+import type { Exercise, Measurement, PoseTrack } from '@formcoach/contract';
+import { hasPlaceholder } from './feedback/format';
+import { getMargin, runCheck } from './judging/run-check';
 import { createBodies } from './motion/create-bodies';
 import { getSampleTimeMs } from './motion/resample';
+import type { Standard } from './movement';
 import { resolveMovement } from './resolve-movement';
 import { findSegments } from './segmentation/find-segments';
 
@@ -12,17 +14,28 @@ export interface TimeInterval {
 
 const REFINEMENT_OFFSETS_MS = [-67, 0, 67];
 const MIN_FRAME_SPACING_MS = 50;
+const CLEAR_MARGIN_TOLERANCES = 0.75;
 
 export function getSampleRateHz(exercise: Exercise): number {
   return resolveMovement(exercise).sampleRateHz;
 }
 
-/** Times around each standard's deciding frame that the track has no pose near yet. */
+/** More poses change neither a clear pass nor what was not seen; they do sharpen a value that the report quotes. */
+function needsRefinement({ met, criteria }: Standard, measurement: Measurement): boolean {
+  if (measurement.result === 'unseen') return false;
+  return (
+    hasPlaceholder(met.finding) || getMargin(measurement) < CLEAR_MARGIN_TOLERANCES * criteria[0].tolerance
+  );
+}
+
+/** Times around the standards' deciding frames that the track has no pose near yet. */
 export function planRefinementTimes(track: PoseTrack, exercise: Exercise): number[] {
   const movement = resolveMovement(exercise);
   const set = { segments: findSegments(createBodies(track), movement), aspectRatio: track.aspectRatio };
   const candidateTimesMs = movement.standards
-    .flatMap((standard) => runCheck(standard, set))
+    .flatMap((standard) =>
+      runCheck(standard, set).filter((measurement) => needsRefinement(standard, measurement)),
+    )
     .flatMap(({ atMs }) => REFINEMENT_OFFSETS_MS.map((offsetMs) => atMs + offsetMs))
     .filter((timeMs) => timeMs >= 0 && timeMs < track.durationMs);
 

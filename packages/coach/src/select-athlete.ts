@@ -15,8 +15,10 @@ import { createSignal } from './segmentation/signal';
 const MAX_TAP_DISTANCE_TRUNK_LENGTHS = 1.5;
 
 const MAX_TAP_OFFSET_MS = 1500;
-/** The activity of an idle person; an active one has up to 1 more. */
+/** The activity of an idle person; one full rep adds 1. */
 const BASE_ACTIVITY = 0.2;
+/** Enough to tell a set from a bystander who bends down once. */
+const MAX_COUNTED_REPS = 3;
 
 function getTapDistance({ frames, aspectRatio }: PoseTrack, point: TimedPoint): number {
   const frame = findMaximumBy(frames, ({ timeMs }) => -Math.abs(timeMs - point.ms));
@@ -44,13 +46,14 @@ function getProminence(bodies: Body[]): number {
   );
 }
 
-/** From 0 to 1. The signal's spread counts beside whole reps, which a sparse track can miss. */
+/** The signal's spread counts beside whole reps, which a sparse track can miss. */
 function getActivity(bodies: Body[], movement: Movement): number {
-  const repProgress = Math.min(1, sum(findSegments(bodies, movement).map(getPeakProgress)));
-  if (movement.kind === 'hold') return repProgress;
+  const repFractions = findSegments(bodies, movement).map((segment) => Math.min(1, getPeakProgress(segment)));
+  const repCount = Math.min(MAX_COUNTED_REPS, sum(repFractions));
+  if (movement.kind === 'hold') return repCount;
   const { progress, runs } = createSignal(bodies, movement, 'both', createViewContext(bodies));
   const spread = getInterdecileRange(runs.flatMap(({ first, last }) => progress.slice(first, last + 1)));
-  return (repProgress + Math.min(1, spread)) / 2;
+  return (repCount + Math.min(1, spread)) / 2;
 }
 
 function scoreCandidate(bodies: Body[], movement: Movement): number {

@@ -40,3 +40,33 @@ test('an edit still applies when a re-analysis shifts the turn', () => {
 test('an edit outside every rep changes nothing', () => {
   expect(applyRepEdits(analysis, [{ turnMs: 0, verdict: 'struck' }], AIR_SQUAT)).toEqual(analysis);
 });
+
+test.each([
+  ['no_rep', 'Rep 1 missed the standard, by your own call.'],
+  ['attempt', 'Rep 1 did not reach the finish position.'],
+])('a clean rep edited to %s becomes an improvement', (verdict, expectedDetail) => {
+  const { improvements } = applyRepEdits(analysis, [{ turnMs: analysis.reps[0].turnMs, verdict }], AIR_SQUAT);
+  expect(improvements.map(({ detail }) => detail)).toContain(expectedDetail);
+});
+
+test('a rep edited to a no-rep is not praised for meeting a standard', () => {
+  const single = analyzeSquats(['valid']);
+  const { strengths } = applyRepEdits(
+    single,
+    [{ turnMs: single.reps[0].turnMs, verdict: 'no_rep' }],
+    AIR_SQUAT,
+  );
+  expect(strengths.filter(({ category }) => category === 'range')).toEqual([]);
+});
+
+test('striking every rep leaves an empty summary', () => {
+  const edits = analysis.reps.map(({ turnMs }) => ({ turnMs, verdict: 'struck' }));
+  expect(applyRepEdits(analysis, edits, AIR_SQUAT)).toMatchObject({
+    avgScore: 0,
+    validCount: 0,
+    bestRepIndex: null,
+    notices: [],
+    strengths: [],
+    improvements: [],
+  });
+});

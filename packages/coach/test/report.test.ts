@@ -2,12 +2,21 @@ import { getScriptTruth } from '@formcoach/athlete';
 import { findExercise } from '@formcoach/catalog';
 import { analysisSchema } from '@formcoach/contract';
 import { describe, expect, test } from 'vitest';
-import { analyzeTrack } from '../src';
+import { analyzeTrack, resolveMovement } from '../src';
+import { RULE_BASED_CUE_WRITER } from '../src/feedback/rule-based-writer';
 import { formatFinding } from '../src/feedback/format';
 import { calculateScore } from '../src/judging/score';
 import { AIR_SQUAT, analyzeSquats, createTrack, mapKeypoints, spliceTrack } from './support/tracks';
 
 const analysis = analyzeSquats(['valid', 'no_rep', 'valid', 'no_rep', 'valid']);
+
+function writeFeedback(reps) {
+  return RULE_BASED_CUE_WRITER.writeFeedback({
+    exercise: AIR_SQUAT.name,
+    movement: resolveMovement(AIR_SQUAT),
+    reps,
+  });
+}
 
 test('the analysis matches the contract', () => {
   expect(analysisSchema.parse(analysis)).toEqual(analysis);
@@ -80,8 +89,38 @@ describe('feedback', () => {
 
   test('a finding gives the range of values that differ', () => {
     expect(formatFinding('stopped about {margin} high', [70, 46], 90, 'deg')).toBe(
-      'stopped about 20° to 44° high',
+      'stopped about 20–44° high',
     );
+  });
+
+  test('a finding gives the largest value as its maximum', () => {
+    expect(formatFinding('stayed within {maximum}', [36, 42], 58, 'deg')).toBe('stayed within 42°');
+  });
+
+  test('a valid rep with a low score is given a reason', () => {
+    const [rep] = analysis.reps;
+    const lowRep = { ...rep, score: 88, parts: { ...rep.parts, postureStability: 60 } };
+    expect(writeFeedback([lowRep]).improvements).toMatchObject([{ category: 'posture', repIndexes: [1] }]);
+  });
+
+  test('a set of close calls still has a strength', () => {
+    const [rep] = analysis.reps;
+    const closeRep = {
+      ...rep,
+      faultChecks: [],
+      checks: rep.checks.map((check) => ({ ...check, result: 'close' })),
+    };
+    expect(writeFeedback([closeRep]).strengths).toMatchObject([{ checkId: 'validReps' }]);
+  });
+
+  test('a notice names its reps if the others were checked', () => {
+    const track = mapKeypoints(
+      createTrack(['valid', 'valid'], { exercise: 'overhead-press' }),
+      (_, name, timeMs) => (/Knee|Ankle/.test(name) && timeMs > 2500 ? { confidence: 0 } : {}),
+    );
+    expect(analyzeTrack(track, findExercise('overhead press')).notices).toEqual([
+      expect.stringMatching(/This affects rep 2\.$/),
+    ]);
   });
 
   test('a standard whose joints are hidden is reported as not checked, and the rep stays valid', () => {

@@ -22,6 +22,11 @@ test('selects the athlete over their smaller reflection', () => {
   expect(selectAthlete([createPerson(['valid', 'valid'], 0.7, 0.4), athlete], AIR_SQUAT)).toBe(athlete);
 });
 
+test('selects the athlete over a larger bystander who squats once', () => {
+  const setOfThree = createPerson(['valid', 'valid', 'valid'], 0.2, 0.7);
+  expect(selectAthlete([createPerson(['valid'], 0.6, 1), setOfThree], AIR_SQUAT)).toBe(setOfThree);
+});
+
 test('a point selects the person under it', () => {
   expect(selectAthlete([idleCoach, athlete], AIR_SQUAT, { x: 0.45, y: 0.5, ms: 1000 })).toBe(idleCoach);
 });

@@ -7,6 +7,9 @@ const NOT_STANDING: Standards = { noLegDriveRequired: false, loadForward: false,
 /** A backrest reclines the trunk. */
 const SEATED: Standards = { ...NOT_STANDING, leanBack: -28 };
 
+/** The name does not say which, and the legs are often out of the picture. */
+const SEATED_OR_STANDING: Standards = { ...SEATED, loadForward: true };
+
 export const OVERHEAD_PRESSES: ExerciseGroup[] = [
   {
     movement: 'overhead-press',
@@ -19,14 +22,14 @@ export const OVERHEAD_PRESSES: ExerciseGroup[] = [
       },
       {
         name: 'Dumbbell shoulder press',
-        aliases: [
-          'dumbbell overhead press',
-          'dumbbell strict press',
-          'dumbbell military press',
-          'standing dumbbell press',
-        ],
+        aliases: ['dumbbell overhead press'],
         equipment: 'dumbbell',
-        standards: { leanBack: -22 },
+        standards: SEATED_OR_STANDING,
+      },
+      {
+        name: 'Standing dumbbell press',
+        aliases: ['dumbbell strict press', 'dumbbell military press', 'standing dumbbell shoulder press'],
+        equipment: 'dumbbell',
       },
       {
         name: 'Seated dumbbell press',
@@ -43,7 +46,7 @@ export const OVERHEAD_PRESSES: ExerciseGroup[] = [
         aliases: ['seated overhead press', 'seated military press'],
         standards: SEATED,
       },
-      { name: 'Arnold press', equipment: 'dumbbell', standards: { leanBack: -22 } },
+      { name: 'Arnold press', equipment: 'dumbbell', standards: SEATED_OR_STANDING },
       { name: 'Seated Arnold press', equipment: 'dumbbell', standards: SEATED },
       { name: 'Curl to press', aliases: ['biceps curl to shoulder press'], equipment: 'dumbbell' },
       {

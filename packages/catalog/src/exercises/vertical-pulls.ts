@@ -3,7 +3,7 @@ import type { ExerciseGroup } from '../exercise-entry';
 import { EXPLOSIVE, ONE_ARM } from './variants';
 
 const STRICT: Standards = { noKipRequired: true };
-const KIPPING: Standards = { ...EXPLOSIVE, bodySwings: false, kneesKick: false };
+const STRICT_PULL_UP: Standards = { ...STRICT, bodySwings: true, kneesKick: true };
 
 export const VERTICAL_PULLS: ExerciseGroup[] = [
   {
@@ -13,14 +13,14 @@ export const VERTICAL_PULLS: ExerciseGroup[] = [
     exercises: [
       { name: 'Pull-up', aliases: ['overhand pull-up'] },
       { name: 'Chin-up', aliases: ['underhand pull-up', 'chin'] },
-      { name: 'Strict pull-up', aliases: ['dead-hang pull-up'], standards: STRICT },
-      { name: 'Strict chin-up', standards: STRICT },
-      { name: 'Kipping pull-up', standards: KIPPING },
-      { name: 'Butterfly pull-up', standards: KIPPING },
+      { name: 'Strict pull-up', aliases: ['dead-hang pull-up'], standards: STRICT_PULL_UP },
+      { name: 'Strict chin-up', standards: STRICT_PULL_UP },
+      { name: 'Kipping pull-up', standards: EXPLOSIVE },
+      { name: 'Butterfly pull-up', standards: EXPLOSIVE },
       {
         name: 'Chest-to-bar pull-up',
         aliases: ['C2B', 'CTB', 'chest-to-bar'],
-        standards: { ...KIPPING, chestToBarRequired: true },
+        standards: { ...EXPLOSIVE, chestToBarRequired: true },
       },
       {
         name: 'Strict chest-to-bar pull-up',
@@ -28,24 +28,22 @@ export const VERTICAL_PULLS: ExerciseGroup[] = [
         standards: {
           ...STRICT,
           chestToBarRequired: true,
-          bodySwings: false,
-          kneesKick: false,
           fastLowering: false,
         },
       },
       {
         name: 'Butterfly chest-to-bar pull-up',
         aliases: ['butterfly C2B'],
-        standards: { ...KIPPING, chestToBarRequired: true },
+        standards: { ...EXPLOSIVE, chestToBarRequired: true },
       },
-      { name: 'Jumping pull-up', standards: KIPPING },
+      { name: 'Jumping pull-up', standards: EXPLOSIVE },
       {
         name: 'Negative pull-up',
         aliases: ['eccentric pull-up'],
-        standards: { fullExtensionRequired: false, kneesKick: false, fastLowering: 1.5 },
+        standards: { fullExtensionRequired: false, pullStalls: false, fastLowering: 1.5 },
       },
-      { name: 'Weighted pull-up', equipment: 'other', category: 'strength', standards: STRICT },
-      { name: 'Weighted chin-up', equipment: 'other', category: 'strength', standards: STRICT },
+      { name: 'Weighted pull-up', equipment: 'other', category: 'strength', standards: STRICT_PULL_UP },
+      { name: 'Weighted chin-up', equipment: 'other', category: 'strength', standards: STRICT_PULL_UP },
       { name: 'Wide-grip pull-up', aliases: ['wide pull-up'] },
       { name: 'Close-grip pull-up', aliases: ['narrow pull-up'] },
       { name: 'Neutral-grip pull-up', aliases: ['hammer-grip pull-up', 'parallel-grip pull-up'] },

@@ -54,8 +54,8 @@ export function createBentArmsFault(limitDeg: number, window: Window, cue: strin
         views: SIDE_OR_OBLIQUE_VIEW,
       }),
     ],
-    missed: { title: 'Keep your arms long', finding: 'bent the elbows to about {measured}', cue },
-    met: { title: 'Long arms', finding: 'kept the arms long', cue: 'Keep your elbows quiet.' },
+    missed: { title: 'Keep your arms long', finding: 'bent your elbows to about {measured}', cue },
+    met: { title: 'Long arms', finding: 'kept your arms long', cue: 'Keep your elbows quiet.' },
   };
 }
 
@@ -71,8 +71,8 @@ export function createBentLegsFault(window: Window, cue: string): Check {
         views: SIDE_VIEW,
       }),
     ],
-    missed: { title: 'Keep your legs long', finding: 'bent the knees to about {measured}', cue },
-    met: { title: 'Long legs', finding: 'kept the legs long', cue: 'Keep reaching through your feet.' },
+    missed: { title: 'Keep your legs long', finding: 'bent your knees to about {measured}', cue },
+    met: { title: 'Long legs', finding: 'kept your legs long', cue: 'Keep reaching through your feet.' },
   };
 }
 
@@ -96,10 +96,10 @@ export function createHandsLeadFault(cue: string): Check {
     criteria: [requireAtMost(18, createMetric('median', WRIST_OVER_ELBOW, AT_TURN), { tolerance: 8 })],
     missed: {
       title: 'Lead with your elbows',
-      finding: 'had the hands above the elbows by {measured} of your torso’s length',
+      finding: 'had your hands above your elbows by {measured} of your torso’s length',
       cue,
     },
-    met: { title: 'Elbows lead', finding: 'led the pull with the elbows', cue: 'Keep your elbows high.' },
+    met: { title: 'Elbows lead', finding: 'led the pull with your elbows', cue: 'Keep your elbows high.' },
   };
 }
 
@@ -112,10 +112,11 @@ export function createHipTravelFault(limitPercent: number, title: string, cue: s
     criteria: [
       requireAtMost(limitPercent, createMetric('spread', HIP_POSITION, WHOLE_REP), {
         tolerance: 10,
-        views: SIDE_VIEW,
+        views: SIDE_OR_OBLIQUE_VIEW,
       }),
     ],
-    missed: { title, finding: 'moved the hips back and forth by {measured} of your torso’s length', cue },
+    missed: { title, finding: 'moved your hips back and forth by {measured} of your torso’s length', cue },
+    met: { finding: 'kept your hips in place' },
   };
 }
 

@@ -1,6 +1,14 @@
 import { ARM_FORWARD_TILT, ELBOW_ANGLE, ELBOW_FLARE, HAND_TILT, UPPER_ARM_ELEVATION } from '../measures';
 import type { Check, Standard, Window } from '../movement';
-import { FRONT_VIEW, SIDE_VIEW, createMetric, requireAtLeast, requireAtMost } from './criteria';
+import {
+  FRONT_VIEW,
+  OBLIQUE_VIEW,
+  SIDE_OR_OBLIQUE_VIEW,
+  SIDE_VIEW,
+  createMetric,
+  requireAtLeast,
+  requireAtMost,
+} from './criteria';
 import { AT_TURN, WHOLE_REP } from './windows';
 
 export function createArmLockoutStandard(window: Window, cue: string): Standard {
@@ -33,6 +41,11 @@ export function createOverheadLockoutStandard(window: Window, cue: string): Stan
       ...standard.criteria,
       requireAtLeast(135, createMetric('max', UPPER_ARM_ELEVATION, window), { tolerance: 20 }),
     ],
+    met: {
+      title: 'Locked out overhead',
+      finding: 'locked the weight out overhead',
+      cue: 'Keep punching up to straight elbows.',
+    },
   };
 }
 
@@ -46,7 +59,7 @@ export function createStraightArmsStandard(window: Window, cue: string): Standar
     criteria: [requireAtLeast(145, createMetric('max', ELBOW_ANGLE, window), { tolerance: 10 })],
     missed: {
       title: 'Straighten your arms',
-      finding: 'started with the elbows still bent to about {measured}',
+      finding: 'started with your elbows still bent to about {measured}',
       cue,
     },
     met: {
@@ -64,17 +77,20 @@ export function createLoadForwardFault(window: Window): Check {
     category: 'posture',
     severity: 3,
     criteria: [
-      requireAtMost(15, createMetric('median', ARM_FORWARD_TILT, window), { tolerance: 6, views: SIDE_VIEW }),
+      requireAtMost(15, createMetric('median', ARM_FORWARD_TILT, window), {
+        tolerance: 6,
+        views: SIDE_OR_OBLIQUE_VIEW,
+      }),
     ],
     missed: {
       title: 'Stack the weight overhead',
-      finding: 'held the arms about {measured} in front of vertical',
+      finding: 'held your arms about {measured} in front of vertical',
       cue: 'Push your head through and hold the weight over your mid-foot.',
     },
     met: {
       title: 'Stacked overhead',
-      finding: 'held the weight over the shoulders',
-      cue: 'Keep your arms by your ears.',
+      finding: 'held the weight over your shoulders',
+      cue: 'Keep the weight stacked over your shoulders.',
     },
   };
 }
@@ -85,12 +101,13 @@ export function createUnevenArmsFault(window: Window, cue: string): Check {
     label: 'Even arms',
     category: 'control',
     severity: 2,
+    isBilateral: true,
     criteria: [
       requireAtMost(12, createMetric('median', HAND_TILT, window), { tolerance: 5, views: FRONT_VIEW }),
     ],
     missed: {
       title: 'Work both arms evenly',
-      finding: 'had the hands about {measured} out of level with the shoulders',
+      finding: 'had your hands about {measured} out of level with your shoulders',
       cue,
     },
     met: { title: 'Even arms', finding: 'kept both hands level', cue: 'Keep both sides moving together.' },
@@ -108,9 +125,10 @@ export function createElbowFlareFault(cue: string): Check {
     ],
     missed: {
       title: 'Keep your elbows in',
-      finding: 'flared the elbows wider than the hands by {measured} of your torso’s length',
+      finding: 'flared your elbows wider than your hands by {measured} of your torso’s length',
       cue,
     },
+    met: { finding: 'kept your elbows in' },
   };
 }
 
@@ -125,15 +143,19 @@ export function createLowElbowsFault(window: Window, cue: string): Check {
         tolerance: 10,
         views: SIDE_VIEW,
       }),
+      requireAtLeast(35, createMetric('median', UPPER_ARM_ELEVATION, window), {
+        tolerance: 10,
+        views: OBLIQUE_VIEW,
+      }),
     ],
     missed: {
       title: 'Keep your elbows up',
-      finding: 'had the upper arms only {measured} up from vertical',
+      finding: 'had your upper arms only {measured} up from vertical',
       cue,
     },
     met: {
       title: 'High elbows',
-      finding: 'kept the elbows up in the rack',
+      finding: 'kept your elbows up in the rack',
       cue: 'Keep leading with your elbows.',
     },
   };
@@ -148,17 +170,17 @@ export function createUpperArmDriftFault(limitDeg: number, cue: string): Check {
     criteria: [
       requireAtMost(limitDeg, createMetric('spread', UPPER_ARM_ELEVATION, WHOLE_REP), {
         tolerance: 8,
-        views: SIDE_VIEW,
+        views: SIDE_OR_OBLIQUE_VIEW,
       }),
     ],
     missed: {
       title: 'Keep your elbows still',
-      finding: 'swung the upper arms through about {measured}',
+      finding: 'swung your upper arms through about {measured}',
       cue,
     },
     met: {
       title: 'Still elbows',
-      finding: 'kept the upper arms within {measured}',
+      finding: 'kept your upper arms within {maximum}',
       cue: 'Keep moving only at the elbow.',
     },
   };

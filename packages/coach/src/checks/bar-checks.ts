@@ -23,7 +23,7 @@ export function createBarDriftFault(limitPercent: number, window: Window, cue: s
     },
     met: {
       title: 'Straight bar path',
-      finding: 'kept the bar’s drift within {measured} of your torso’s length',
+      finding: 'kept the bar’s drift within {maximum} of your torso’s length',
       cue: 'Keep the bar over your mid-foot.',
     },
   };

@@ -2,8 +2,12 @@ import type { CameraView } from '@formcoach/contract';
 import type { Measure } from '../measures/measure';
 import type { Criterion, Metric, RangeRule, Standard, Statistic, Window } from '../movement';
 
+// An oblique view shortens horizontal distances and straightens upright joints. It can check a fault that is
+// too much of such a distance or bend, since it only under-reads those.
+
 export const SIDE_VIEW: readonly CameraView[] = ['side'];
 export const SIDE_OR_OBLIQUE_VIEW: readonly CameraView[] = ['side', 'oblique'];
+export const OBLIQUE_VIEW: readonly CameraView[] = ['oblique'];
 export const FRONT_VIEW: readonly CameraView[] = ['front'];
 export const FRONT_OR_OBLIQUE_VIEW: readonly CameraView[] = ['front', 'oblique'];
 

@@ -4,17 +4,10 @@ import {
   KNEE_TRACKING,
   SQUAT_DEPTH,
   STANDING_HIP_ANGLE,
-  THIGH_ELEVATION,
+  THIGH_TILT,
 } from '../measures';
 import type { Check, Standard, Window } from '../movement';
-import {
-  FRONT_VIEW,
-  SIDE_OR_OBLIQUE_VIEW,
-  SIDE_VIEW,
-  createMetric,
-  requireAtLeast,
-  requireAtMost,
-} from './criteria';
+import { FRONT_VIEW, SIDE_OR_OBLIQUE_VIEW, createMetric, requireAtLeast, requireAtMost } from './criteria';
 import { WHOLE_REP } from './windows';
 
 export function createSquatDepthStandard(window: Window): Standard {
@@ -50,7 +43,7 @@ export function createStandTallStandard(window: Window): Standard {
         tolerance: 10,
         views: SIDE_OR_OBLIQUE_VIEW,
       }),
-      requireAtMost(28, createMetric('min', THIGH_ELEVATION, window), { tolerance: 10 }),
+      requireAtMost(28, createMetric('min', THIGH_TILT, window), { tolerance: 10 }),
     ],
     missed: {
       title: 'Stand all the way up',
@@ -61,6 +54,25 @@ export function createStandTallStandard(window: Window): Standard {
       title: 'Standing tall',
       finding: 'finished with straight knees',
       cue: 'Keep standing all the way up.',
+    },
+  };
+}
+
+export function createStandUpStandard(window: Window): Standard {
+  return {
+    ...createStandTallStandard(window),
+    id: 'standUpRequired',
+    label: 'Finish',
+    requirement: 'Standing tall with the weight before it comes down',
+    missed: {
+      title: 'Stand up with the weight',
+      finding: 'did not stand all the way up with the weight, stopping about {margin} short',
+      cue: 'Stay tight under the weight and drive up until your knees are straight.',
+    },
+    met: {
+      title: 'Tall finish',
+      finding: 'stood all the way up with the weight',
+      cue: 'Keep finishing on straight legs.',
     },
   };
 }
@@ -86,7 +98,7 @@ export function createHipExtensionStandard(window: Window): Standard {
     },
     met: {
       title: 'Full lockout',
-      finding: 'finished tall with the hips open',
+      finding: 'finished tall with your hips open',
       cue: 'Keep finishing with your glutes.',
     },
   };
@@ -103,12 +115,12 @@ export function createKneeCaveFault(window: Window): Check {
     ],
     missed: {
       title: 'Keep your knees out',
-      finding: 'let the knees fall in to {measured} of your stance’s width',
+      finding: 'let your knees fall in to {measured} of your stance’s width',
       cue: 'Push your knees out over your toes.',
     },
     met: {
       title: 'Knees track well',
-      finding: 'kept the knees out over the feet',
+      finding: 'kept your knees out over your feet',
       cue: 'Keep pushing your knees out.',
     },
   };
@@ -120,11 +132,15 @@ export const LOST_BALANCE: Check = {
   category: 'control',
   severity: 3,
   criteria: [
-    requireAtMost(14, createMetric('change', FOOT_SEPARATION, WHOLE_REP), { tolerance: 5, views: SIDE_VIEW }),
+    requireAtMost(10, createMetric('change', FOOT_SEPARATION, WHOLE_REP), {
+      tolerance: 5,
+      views: SIDE_OR_OBLIQUE_VIEW,
+    }),
   ],
   missed: {
     title: 'Stay balanced',
     finding: 'took a step of about {measured} of your torso’s length',
     cue: 'Grip the floor and keep your weight over mid-foot.',
   },
+  met: { finding: 'kept your feet planted' },
 };

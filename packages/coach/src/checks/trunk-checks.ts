@@ -2,6 +2,7 @@ import { APPARENT_TRUNK_TILT, HEAD_LIFT, HIP_SAG, TRUNK_LEAN, TRUNK_TILT } from 
 import type { Check, Statistic, Window } from '../movement';
 import {
   FRONT_VIEW,
+  OBLIQUE_VIEW,
   SIDE_OR_OBLIQUE_VIEW,
   SIDE_VIEW,
   createMetric,
@@ -25,7 +26,7 @@ export function createChestDropFault(limitDeg: number, window: Window, cue: stri
     missed: { title: 'Keep your chest up', finding: 'leaned forward to about {measured} from upright', cue },
     met: {
       title: 'Chest stays up',
-      finding: 'leaned forward no more than about {measured}',
+      finding: 'kept your trunk within {maximum} of upright, as the camera sees it',
       cue: 'Keep that same trunk angle.',
     },
   };
@@ -39,16 +40,18 @@ export function createHipsRiseFirstFault(window: Window, cue: string): Check {
     severity: 3,
     criteria: [
       requireAtMost(12, createMetric('rise', TRUNK_TILT, window), { tolerance: 4, views: SIDE_VIEW }),
+      // Recovered from heights, the tilt is noisier.
+      requireAtMost(18, createMetric('rise', TRUNK_TILT, window), { tolerance: 4, views: OBLIQUE_VIEW }),
     ],
     missed: {
       title: 'Rise with hips and chest together',
-      finding: 'let the hips rise first, tipping the trunk a further {measured}',
+      finding: 'let your hips rise first, tipping your trunk a further {measured}',
       cue,
     },
     met: {
       title: 'Hips and chest rise together',
-      finding: 'held the back angle as the legs drove',
-      cue: 'Keep driving with your legs.',
+      finding: 'brought your chest up as fast as your hips',
+      cue: 'Keep your chest and hips rising together.',
     },
   };
 }
@@ -60,9 +63,13 @@ export function createLeanBackFault(limitDeg: number, window: Window, cue: strin
     category: 'posture',
     severity: 3,
     criteria: [
-      requireAtLeast(-limitDeg, createMetric('min', TRUNK_LEAN, window), { tolerance: 4, views: SIDE_VIEW }),
+      requireAtLeast(-limitDeg, createMetric('min', TRUNK_LEAN, window), {
+        tolerance: 4,
+        views: SIDE_OR_OBLIQUE_VIEW,
+      }),
     ],
     missed: { title: 'Don’t lean back', finding: 'leaned back about {measured}', cue },
+    met: { finding: 'finished without leaning back too far' },
   };
 }
 
@@ -78,10 +85,10 @@ export function createTrunkSwingFault(limitDeg: number, cue: string): Check {
         views: SIDE_OR_OBLIQUE_VIEW,
       }),
     ],
-    missed: { title: 'Keep your trunk still', finding: 'swung the trunk through about {measured}', cue },
+    missed: { title: 'Keep your trunk still', finding: 'swung your trunk through about {measured}', cue },
     met: {
       title: 'Steady trunk',
-      finding: 'kept the trunk within about {measured}',
+      finding: 'moved your trunk by no more than {maximum}, as the camera sees it',
       cue: 'Keep bracing so that momentum does none of the work.',
     },
   };
@@ -100,6 +107,7 @@ export function createSideLeanFault(window: Window, cue: string): Check {
       }),
     ],
     missed: { title: 'Stay level', finding: 'leaned about {measured} to one side', cue },
+    met: { finding: 'stayed level from side to side' },
   };
 }
 
@@ -115,10 +123,10 @@ export function createHipSagFault(statistic: Extract<Statistic, 'max' | 'median'
         views: SIDE_OR_OBLIQUE_VIEW,
       }),
     ],
-    missed: { title: 'Keep your hips up', finding: 'let the hips sag about {measured} out of line', cue },
+    missed: { title: 'Keep your hips up', finding: 'let your hips sag about {measured} out of line', cue },
     met: {
       title: 'No hip sag',
-      finding: 'kept the hips from sagging',
+      finding: 'kept your hips from sagging',
       cue: 'Keep your glutes and abs tight.',
     },
   };
@@ -133,7 +141,8 @@ export function createHipPikeFault(cue: string): Check {
     criteria: [
       requireAtLeast(-24, createMetric('median', HIP_SAG, WHOLE_REP), { tolerance: 6, views: SIDE_VIEW }),
     ],
-    missed: { title: 'Lower your hips', finding: 'piked the hips about {measured} out of line', cue },
+    missed: { title: 'Lower your hips', finding: 'piked your hips about {measured} out of line', cue },
+    met: { finding: 'kept your hips from piking' },
   };
 }
 
@@ -147,7 +156,8 @@ export const HEAD_DROP: Check = {
   ],
   missed: {
     title: 'Keep your head in line',
-    finding: 'dropped the head about {measured} below the line of the trunk',
+    finding: 'dropped your head about {measured} below the line of your trunk',
     cue: 'Look just ahead of your hands and keep your neck long.',
   },
+  met: { finding: 'kept your head in line with your trunk' },
 };

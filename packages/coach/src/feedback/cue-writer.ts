@@ -1,6 +1,8 @@
-import { MAX_REPORT_ITEM_COUNT, feedbackSchema, type Feedback, type Rep } from '@formcoach/contract';
+import { feedbackSchema, type Feedback, type Rep } from '@formcoach/contract';
 import type { Movement } from '../movement';
 import { findMisses } from './findings';
+import { createImprovement, rankItems } from './report-items';
+import { describeUnfinishedReps, describeValidReps } from './verdict-items';
 
 export interface CueInput {
   exercise: string;
@@ -17,26 +19,27 @@ export interface CueWriter {
 const RETRY_COUNT = 2;
 
 function writeFallbackFeedback({ movement, reps }: CueInput): Feedback {
-  const improvements = movement.standards
-    .map((standard) => ({ standard, repIndexes: findMisses(reps, standard.id).map(({ rep }) => rep.index) }))
-    .filter(({ repIndexes }) => repIndexes.length > 0)
-    .sort(
-      (first, second) =>
-        second.repIndexes.length * second.standard.severity -
-        first.repIndexes.length * first.standard.severity,
-    )
-    .slice(0, MAX_REPORT_ITEM_COUNT)
-    .map(({ standard, repIndexes }, order) => ({
-      priority: order + 1,
-      title: standard.label,
-      detail: `${standard.requirement}.`,
-      cue: standard.missed.cue,
-      category: standard.category,
-      checkId: standard.id,
-      repIndexes,
-      evidence: null,
-    }));
-  return { strengths: [], improvements };
+  const improvements = movement.standards.flatMap(
+    ({ id, category, severity, label, requirement, missed }) => {
+      const misses = findMisses(reps, id);
+      const [firstMiss] = misses;
+      if (!firstMiss) return [];
+      const content = {
+        checkId: id,
+        category,
+        severity,
+        title: label,
+        detail: `${requirement}.`,
+        cue: missed.cue,
+      };
+      const missedReps = misses.map(({ rep }) => rep);
+      return [createImprovement(content, missedReps, firstMiss.rep, firstMiss.measurement.atMs)];
+    },
+  );
+  return {
+    strengths: rankItems(describeValidReps(reps)),
+    improvements: rankItems([...improvements, ...describeUnfinishedReps(reps)]),
+  };
 }
 
 /** Retries a writer that throws or returns invalid output, then falls back to the standards' own cues. */

@@ -1,20 +1,22 @@
-import type { Measurement, Rep, ReportItem } from '@formcoach/contract';
+import type { Measurement, Rep } from '@formcoach/contract';
 
 export interface Finding {
   rep: Rep;
   measurement: Measurement;
 }
 
-/** A report item before ranking; a higher `weight` ranks first. */
-export type WeightedItem = Omit<ReportItem, 'priority'> & { weight: number };
+/** True if the user's verdict contradicts the standard's result. */
+function isStandardOverruled({ verdict, edit }: Rep, { result }: Measurement): boolean {
+  return verdict === 'valid' ? result === 'missed' : edit?.machineVerdict === 'valid';
+}
 
-/** The reps on which a check could be measured. A standard counts as met on a rep that the user ruled valid. */
+/** The reps on which a check could be measured. An overruled standard is `close`: neither faulted nor praised. */
 export function findMeasurements(reps: Rep[], checkId: string): Finding[] {
   return reps.flatMap((rep): Finding[] => {
     const standardCheck = rep.checks.find(({ standard }) => standard === checkId);
     const measurement = standardCheck ?? rep.faultChecks.find(({ fault }) => fault === checkId);
     if (!measurement || measurement.result === 'unseen') return [];
-    const isOverruled = standardCheck?.result === 'missed' && rep.verdict === 'valid';
+    const isOverruled = standardCheck !== undefined && isStandardOverruled(rep, standardCheck);
     return [{ rep, measurement: isOverruled ? { ...measurement, result: 'close' } : measurement }];
   });
 }

@@ -1,4 +1,4 @@
-import type { MeasurementUnit } from '@formcoach/contract';
+import type { MeasurementUnit, Rep } from '@formcoach/contract';
 import { extent } from 'simple-statistics';
 
 /** Beyond this many reps, a list of numbers is harder to read than a count. */
@@ -6,9 +6,14 @@ const MAX_LISTED_REP_COUNT = 5;
 
 const MAX_ALIKE_SPREAD: Record<MeasurementUnit, number> = { deg: 8, percent: 10, sec: 0.3 };
 
+const UNIT_SUFFIXES: Record<MeasurementUnit, string> = { deg: '°', percent: '%', sec: ' s' };
+
+function formatNumber(value: number, unit: MeasurementUnit): string {
+  return Math.abs(value).toFixed(unit === 'sec' ? 1 : 0);
+}
+
 export function formatValue(value: number, unit: MeasurementUnit): string {
-  if (unit === 'sec') return `${Math.abs(value).toFixed(1)} s`;
-  return `${Math.round(Math.abs(value))}${unit === 'deg' ? '°' : '%'}`;
+  return formatNumber(value, unit) + UNIT_SUFFIXES[unit];
 }
 
 /** Their midpoint where the values are alike, otherwise their range, so that the text is true of each. */
@@ -16,7 +21,11 @@ function formatValues(values: number[], unit: MeasurementUnit): string {
   const [min, max] = extent(values.map(Math.abs));
   return max - min <= MAX_ALIKE_SPREAD[unit]
     ? formatValue((min + max) / 2, unit)
-    : `${formatValue(min, unit)} to ${formatValue(max, unit)}`;
+    : `${formatNumber(min, unit)}–${formatValue(max, unit)}`;
+}
+
+export function hasPlaceholder(template: string): boolean {
+  return template.includes('{');
 }
 
 export function formatFinding(
@@ -28,11 +37,13 @@ export function formatFinding(
   const margins = measuredValues.map((value) => value - required);
   return template
     .replace('{measured}', formatValues(measuredValues, unit))
-    .replace('{margin}', formatValues(margins, unit));
+    .replace('{margin}', formatValues(margins, unit))
+    .replace('{maximum}', formatValue(Math.max(...measuredValues), unit));
 }
 
 /** The subject of a sentence about some reps, such as "Reps 2 and 4". */
-export function formatRepSubject(repIndexes: number[], setRepCount: number): string {
+export function formatRepSubject(reps: Rep[], setRepCount: number): string {
+  const repIndexes = reps.map(({ index }) => index);
   if (setRepCount === 1) return 'You';
   if (repIndexes.length === setRepCount) return setRepCount === 2 ? 'Both reps' : `All ${setRepCount} reps`;
   if (repIndexes.length === 1) return `Rep ${repIndexes.join('')}`;

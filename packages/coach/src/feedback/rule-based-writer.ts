@@ -1,25 +1,32 @@
-import { MAX_REPORT_ITEM_COUNT, type Feedback, type ReportItem } from '@formcoach/contract';
+import type { Feedback } from '@formcoach/contract';
 import { describeMisses, describePasses } from './check-items';
 import type { CueInput, CueWriter } from './cue-writer';
-import type { WeightedItem } from './findings';
-import { describeSet } from './set-items';
-
-function rankItems(items: WeightedItem[]): ReportItem[] {
-  return items
-    .toSorted((first, second) => second.weight - first.weight)
-    .slice(0, MAX_REPORT_ITEM_COUNT)
-    .map(({ weight, ...item }, order) => ({ priority: order + 1, ...item }));
-}
+import { describeLowScores } from './low-score-items';
+import { rankItems } from './report-items';
+import { describeEvenTempo, describeUnevenTempo } from './tempo-items';
+import {
+  describeHoldTime,
+  describeOverruledReps,
+  describeUnfinishedReps,
+  describeValidReps,
+} from './verdict-items';
 
 function writeFeedback({ movement, reps }: CueInput): Feedback {
   const checks = [...movement.standards, ...movement.faults];
-  const items = [
-    ...checks.flatMap((check) => [...describeMisses(check, reps), ...describePasses(check, reps)]),
-    ...describeSet(reps, movement),
+  const errors = [
+    ...checks.flatMap((check) => describeMisses(check, reps)),
+    ...describeUnfinishedReps(reps),
+    ...describeOverruledReps(reps),
+    ...describeUnevenTempo(reps, movement),
   ];
+  const improvements = [...errors, ...describeLowScores(reps, checks, errors)];
+  const strengths = [
+    ...checks.flatMap((check) => describePasses(check, reps)),
+    ...(movement.kind === 'hold' ? describeHoldTime(reps) : describeEvenTempo(reps, movement)),
+  ].filter((strength) => !improvements.some(({ checkId }) => checkId === strength.checkId));
   return {
-    strengths: rankItems(items.filter(({ evidence }) => evidence === null)),
-    improvements: rankItems(items.filter(({ evidence }) => evidence !== null)),
+    strengths: rankItems(strengths.length > 0 ? strengths : describeValidReps(reps)),
+    improvements: rankItems(improvements),
   };
 }
 

@@ -2,9 +2,10 @@ import type { Analysis, Rep, Verdict } from '@formcoach/contract';
 import { mean } from 'simple-statistics';
 import { findMaximumBy, getItem, getMedian } from '../math/series';
 import { writeValidatedFeedback, type CueInput, type CueWriter } from './cue-writer';
+import { writeNotices } from './notices';
 import { RULE_BASED_CUE_WRITER } from './rule-based-writer';
 
-export type SetSummary = Omit<Analysis, 'analyzerVersion' | 'exerciseId' | 'view'>;
+type SetSummary = Omit<Analysis, 'analyzerVersion' | 'exerciseId' | 'view'>;
 
 const MIN_FADE_POINTS = 10;
 const MIN_BASELINE_REP_COUNT = 2;
@@ -39,7 +40,6 @@ export function summarizeReps(input: CueInput, cueWriter: CueWriter = RULE_BASED
   const scoredReps = [...validReps, ...filterByVerdict('no_rep')];
   const bestCandidates = [validReps, scoredReps, reps].find(({ length }) => length > 0) ?? [];
   const hold = input.movement.kind === 'hold' ? reps[0] : undefined;
-  const unseenChecks = reps.flatMap(({ checks }) => checks).filter(({ result }) => result === 'unseen');
 
   return {
     avgScore: scoredReps.length === 0 ? 0 : Number(mean(scoredReps.map(({ score }) => score)).toFixed(1)),
@@ -50,7 +50,7 @@ export function summarizeReps(input: CueInput, cueWriter: CueWriter = RULE_BASED
     formFadeRepIndex: findFormFadeRep(reps)?.index ?? null,
     holdSec: hold ? Math.round((hold.endMs - hold.startMs) / 100) / 10 : null,
     cadencePerMin: input.movement.kind === 'cyclic' ? getCadencePerMin(reps) : null,
-    notices: [...new Set(unseenChecks.map(({ summary }) => summary))],
+    notices: writeNotices(reps, input.movement),
     ...writeValidatedFeedback(cueWriter, { ...input, reps }),
     reps: input.reps,
   };

@@ -1,11 +1,11 @@
 import type { Rep, TimedPoint, Verdict } from '@formcoach/contract';
-import { UNFINISHED_REP_CUE } from '../feedback/set-items';
+import { UNFINISHED_REP_CUE } from '../feedback/verdict-items';
 import { getItem } from '../math/series';
 import { convertToPoint } from '../motion/body';
 import { getSampleTimeMs } from '../motion/resample';
 import type { Check, Movement } from '../movement';
 import { getRepBodies, type RepSegment } from '../segmentation/segment';
-import { runCheck, type CheckOutcome, type SetContext } from './run-check';
+import { isCheckApplicable, runCheck, type CheckOutcome, type SetContext } from './run-check';
 import { calculateScore } from './score';
 import { calculateScoreParts } from './score-parts';
 import { getConcentricSpeed, getRepTiming } from './timing';
@@ -30,9 +30,11 @@ function getBarPath(segment: RepSegment, aspectRatio: number): TimedPoint[] | nu
   return points.length >= MIN_BAR_PATH_COVERAGE * repBodies.length ? points : null;
 }
 
-/** Per rep, the outcome of each check. */
+/** Per rep, the outcome of each check that applies to the set. */
 function runChecks(checks: Check[], set: SetContext): CheckOutcome[][] {
-  const results = checks.map((check) => ({ check, measurements: runCheck(check, set) }));
+  const results = checks
+    .filter((check) => isCheckApplicable(check, set))
+    .map((check) => ({ check, measurements: runCheck(check, set) }));
   return set.segments.map((_, order) =>
     results.map(({ check, measurements }) => ({ check, measurement: getItem(measurements, order) })),
   );
@@ -52,7 +54,9 @@ function getRepCues(outcomes: CheckOutcome[], verdict: Verdict): string[] {
   if (corrections.length > 0) return [...new Set(corrections)];
   if (verdict === 'attempt') return [UNFINISHED_REP_CUE];
   return outcomes
-    .flatMap(({ check, measurement }) => (check.met && measurement.result === 'met' ? [check.met.cue] : []))
+    .flatMap(({ check, measurement }) =>
+      'cue' in check.met && measurement.result === 'met' ? [check.met.cue] : [],
+    )
     .slice(0, 1);
 }
 

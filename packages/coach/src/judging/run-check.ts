@@ -5,8 +5,8 @@ import { getItem, getQuantile } from '../math/series';
 import { getMeasureShapes, type Shape } from '../measures/measure';
 import { convertToPoint } from '../motion/body';
 import { getSampleTimeMs } from '../motion/resample';
-import type { Check, Criterion } from '../movement';
-import { isClearlyVisible, readMetric, type Reading } from '../segmentation/metric';
+import type { Check, Criterion, Metric, Statistic } from '../movement';
+import { getWindowConfidence, readMetric, satisfiesAll, type Reading } from '../segmentation/metric';
 import type { RepSegment } from '../segmentation/segment';
 
 /** The set around the rep being judged. */
@@ -22,6 +22,10 @@ export interface CheckOutcome {
 
 const BEST_REPS_QUANTILE = 0.75;
 const MAX_TIGHTENING_TOLERANCES = 2.5;
+const MIN_CLEAR_CONFIDENCE = 0.27;
+/** The jitter of a half-hidden joint only ever adds to these statistics, so they need more confidence. */
+const VARIATION_STATISTICS: Statistic[] = ['spread', 'rise', 'fall'];
+const MIN_CLEAR_VARIATION_CONFIDENCE = 0.35;
 
 const VIEW_ADVICE: Record<CameraView, string> = {
   side: 'Film from the side',
@@ -31,6 +35,13 @@ const VIEW_ADVICE: Record<CameraView, string> = {
 
 function isViewSupported({ views }: Criterion, segment: RepSegment): boolean {
   return !views || views.includes(segment.context.view);
+}
+
+function isClearlyVisible(metric: Metric, segment: RepSegment): boolean {
+  const minConfidence = VARIATION_STATISTICS.includes(metric.statistic)
+    ? MIN_CLEAR_VARIATION_CONFIDENCE
+    : MIN_CLEAR_CONFIDENCE;
+  return getWindowConfidence(metric, segment) >= minConfidence;
 }
 
 /** Positive when the requirement is met. */
@@ -85,7 +96,7 @@ function getSummaryTemplate(check: Check, result: CheckResult): string {
   if (result === 'missed') return `You ${check.missed.finding}.`;
   if (result === 'close')
     return 'Close call: too near the limit for the video to settle, so it goes your way.';
-  return check.met ? `You ${check.met.finding}.` : 'Within the limit.';
+  return `You ${check.met.finding}.`;
 }
 
 function createMeasurement(
@@ -141,6 +152,13 @@ function readCriterion(
   );
   const values = readings.flatMap((reading) => (reading ? [reading.value] : []));
   return { criterion: { ...criterion, limit: getSetLimit(criterion, values) }, readings };
+}
+
+/** Decided for the whole set, so that its reps all have the same checks. */
+export function isCheckApplicable({ precondition, isBilateral }: Check, { segments }: SetContext): boolean {
+  if (isBilateral && segments.some(({ isSingleLimb }) => isSingleLimb)) return false;
+  if (!precondition) return true;
+  return 2 * segments.filter((segment) => satisfiesAll([precondition], segment)).length >= segments.length;
 }
 
 /** One measurement per segment. */

@@ -1,5 +1,6 @@
 import type { Rep } from '@formcoach/contract';
 import { sum } from 'simple-statistics';
+import { clampValue } from '../math/geometry';
 import { getItem } from '../math/series';
 import { SAMPLE_RATE_HZ, getSampleTimeMs } from '../motion/resample';
 import type { Movement, PhaseRule } from '../movement';
@@ -32,10 +33,13 @@ function mergeTurnarounds(phases: TimedPhase[]): TimedPhase[] {
 }
 
 export function getRepTiming(segment: RepSegment, movement: Movement): RepTiming {
+  const { start, turn, end } = segment.positions;
+  // A neighbouring rep or a position rule can move the rep's bounds past its other positions.
+  const getClampedTimeMs = (index: number): number => getSampleTimeMs(clampValue(index, start, end));
   const phases = mergeTurnarounds(
     movement.phases.map(({ name, action, window }) => {
       const { first, last } = getWindowRange(segment, window);
-      return { name, action, startMs: getSampleTimeMs(first), endMs: getSampleTimeMs(last) };
+      return { name, action, startMs: getClampedTimeMs(first), endMs: getClampedTimeMs(last) };
     }),
   );
   const getActionSec = (action: PhaseRule['action']): number =>
@@ -43,11 +47,11 @@ export function getRepTiming(segment: RepSegment, movement: Movement): RepTiming
       sum(phases.filter((phase) => phase.action === action).map(({ startMs, endMs }) => endMs - startMs)) /
         10,
     ) / 100;
-  const { positions } = segment;
   return {
-    startMs: getSampleTimeMs(positions.start),
-    endMs: getSampleTimeMs(positions.end),
-    turnMs: getSampleTimeMs(positions.turn),
+    startMs: getSampleTimeMs(start),
+    endMs: getSampleTimeMs(end),
+    // An edit is keyed by `turnMs`, and matches only a time before `endMs`.
+    turnMs: getClampedTimeMs(Math.min(turn, end - 1)),
     phases: phases.map(({ name, startMs, endMs }) => ({ name, startMs, endMs })),
     eccentricSec: getActionSec('eccentric'),
     concentricSec: getActionSec('concentric'),

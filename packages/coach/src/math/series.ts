@@ -37,6 +37,15 @@ export function getInterdecileRange(values: number[]): number {
   return getQuantile(values, 0.9) - getQuantile(values, 0.1) || 0;
 }
 
+/** Each value's increase from the minimum up to it. */
+export function getRisesFromMinimum(values: number[]): number[] {
+  let minimum = Infinity;
+  return values.map((value) => {
+    minimum = Math.min(minimum, value);
+    return value - minimum;
+  });
+}
+
 /** Zero-phase Gaussian filter for a uniformly sampled series. */
 export function smoothSeries(values: number[], sigmaSamples: number): number[] {
   const radius = Math.ceil(sigmaSamples * 2);
@@ -46,12 +55,12 @@ export function smoothSeries(values: number[], sigmaSamples: number): number[] {
   return values.map((_, index) => {
     let weightedSum = 0;
     let weightSum = 0;
-    kernel.forEach((weight, tap) => {
-      const value = values[index + tap - radius];
-      if (value === undefined) return;
-      weightedSum += weight * value;
+    const last = Math.min(values.length - 1, index + radius);
+    for (let source = Math.max(0, index - radius); source <= last; source++) {
+      const weight = kernel[source - index + radius] ?? 0;
+      weightedSum += weight * (values[source] ?? 0);
       weightSum += weight;
-    });
+    }
     return weightedSum / weightSum;
   });
 }

@@ -1,4 +1,5 @@
-import { getAngleDeg, getDistance, getInclinationFromHeightDeg } from '../math/geometry';
+import { getAngleDeg, getDistance, getInclinationDeg, getInclinationFromHeightDeg } from '../math/geometry';
+import type { Body, JointSet } from '../motion/body';
 import {
   createAngleMeasure,
   createDistanceMeasure,
@@ -13,6 +14,9 @@ import {
 } from './factories';
 import type { Measure } from './measure';
 
+/** In trunk lengths. */
+const MAX_LEVEL_HAND_DIFFERENCE = 0.5;
+
 /** Rescales a distance from percent of the trunk to percent of the arm, which removes differences in build. */
 function scaleToArmLength(measure: Measure): Measure {
   return {
@@ -24,8 +28,6 @@ function scaleToArmLength(measure: Measure): Measure {
 }
 
 export const ELBOW_ANGLE = createAngleMeasure('shoulder', 'elbow', 'wrist');
-/** Between the trunk and the upper arm. */
-export const SHOULDER_ANGLE = createAngleMeasure('hip', 'shoulder', 'elbow');
 
 /** 0° hanging, 90° level, 180° pointing up. */
 export const UPPER_ARM_ELEVATION = createElevationMeasure('upperArm');
@@ -57,7 +59,6 @@ export const WRIST_OVER_ELBOW = createHeightMeasure('wrist', 'elbow');
 export const WRIST_OVER_HIP = createHeightMeasure('wrist', 'hip');
 export const WRIST_OVER_KNEE = createHeightMeasure('wrist', 'knee');
 export const WRIST_OVER_ANKLE = createHeightMeasure('wrist', 'ankle');
-export const NOSE_OVER_WRIST = createHeightMeasure('nose', 'wrist');
 export const FOOT_TO_HAND_DISTANCE = createDistanceMeasure('ankle', 'wrist');
 
 export const WRIST_AHEAD_OF_HIP = createForwardOffsetMeasure('wrist', 'hip');
@@ -65,17 +66,27 @@ export const WRIST_AHEAD_OF_ANKLE = createForwardOffsetMeasure('wrist', 'ankle')
 export const HAND_SEPARATION = createPairMeasure('wrist', getDistance);
 export const ELBOW_SEPARATION = createPairMeasure('elbow', getDistance);
 
+/** The midpoint of two raised arms, which cancels the grip's width, or the only arm that is raised. */
+function getRaisedArm({ left, right, center, trunkLength }: Body): JointSet {
+  if (Math.abs(left.wrist.y - right.wrist.y) <= MAX_LEVEL_HAND_DIFFERENCE * trunkLength) return center;
+  return left.wrist.y > right.wrist.y ? left : right;
+}
+
 /** How far a raised arm leans forward of vertical. */
 export const ARM_FORWARD_TILT: Measure = {
   unit: 'deg',
   joints: ['shoulder', 'wrist'],
-  getValue: (_, { center: { shoulder, wrist } }, { facing }) =>
-    Math.sign(facing * (wrist.x - shoulder.x)) *
-    getAngleDeg({ x: shoulder.x, y: shoulder.y + 1 }, shoulder, wrist),
-  getShapes: (_, { center: { shoulder, wrist } }) => [
-    createVerticalLine(shoulder, wrist.y),
-    { kind: 'angle', from: { x: shoulder.x, y: wrist.y }, vertex: shoulder, to: wrist },
-  ],
+  getValue: (_, body, { facing }) => {
+    const { shoulder, wrist } = getRaisedArm(body);
+    return Math.sign(facing * (wrist.x - shoulder.x)) * getInclinationDeg(shoulder, wrist);
+  },
+  getShapes: (_, body) => {
+    const { shoulder, wrist } = getRaisedArm(body);
+    return [
+      createVerticalLine(shoulder, wrist.y),
+      { kind: 'angle', from: { x: shoulder.x, y: wrist.y }, vertex: shoulder, to: wrist },
+    ];
+  },
 };
 
 /** The angle between the line through the hands and that through the shoulders. */

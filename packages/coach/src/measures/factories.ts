@@ -85,21 +85,6 @@ export function createHeightMeasure(joint: JointName, reference: JointName): Mea
   };
 }
 
-/** Height as a percentage of the limb that the segments form, which removes differences in build. */
-export function createLimbHeightMeasure(
-  joint: JointName,
-  reference: JointName,
-  segments: [SegmentName, SegmentName],
-): Measure {
-  const height = createHeightMeasure(joint, reference);
-  return {
-    ...height,
-    getValue: (joints, body, context) =>
-      height.getValue(joints, body, context) /
-      (context.segmentLengths[segments[0]] + context.segmentLengths[segments[1]]),
-  };
-}
-
 /** Horizontal distance by which `joint` is in front of `reference`, between the two sides' midpoints. */
 export function createForwardOffsetMeasure(joint: JointName, reference: JointName): Measure {
   return {

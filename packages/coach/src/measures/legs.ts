@@ -1,4 +1,4 @@
-import { getDistance } from '../math/geometry';
+import { getDistance, interpolateVector, type Vector } from '../math/geometry';
 import { MIN_CONFIDENCE, type Body, type JointSet } from '../motion/body';
 import {
   createAngleMeasure,
@@ -24,6 +24,15 @@ const MAX_SHIN_TILT_DEG = 27;
 export const KNEE_ANGLE = createAngleMeasure('hip', 'knee', 'ankle');
 export const SHIN_ELEVATION = createElevationMeasure('shin');
 export const THIGH_ELEVATION = createElevationMeasure('thigh');
+
+/** `THIGH_ELEVATION`, drawn against the vertical. */
+export const THIGH_TILT: Measure = {
+  ...THIGH_ELEVATION,
+  getShapes: ({ hip, knee }, { trunkLength }) => [
+    createVerticalLine(knee, knee.y + trunkLength),
+    createMeasuredLine(knee, hip),
+  ],
+};
 
 /** The thigh's angle from vertical by body surfaces, as a judge sees it: 90° is parallel. */
 export const SQUAT_DEPTH: Measure = {
@@ -80,6 +89,21 @@ export const REAR_KNEE_HEIGHT: Measure = {
     return [createHorizontalLine(floor, body), createMeasuredLine(floor, knee)];
   },
 };
+
+/** In a plank, the knee's height above the line from ankle to wrist, which stands for the floor. */
+export const PLANK_KNEE_HEIGHT: Measure = {
+  unit: 'percent',
+  joints: ['wrist', 'knee', 'ankle'],
+  getValue: (joints, body) => getTrunkPercent(joints.knee.y - getFloorUnderKnee(joints).y, body),
+  getShapes: (joints) => [
+    { kind: 'line', role: 'reference', from: joints.ankle, to: joints.wrist },
+    createMeasuredLine(getFloorUnderKnee(joints), joints.knee),
+  ],
+};
+
+function getFloorUnderKnee({ wrist, knee, ankle }: JointSet): Vector {
+  return interpolateVector(ankle, wrist, (knee.x - ankle.x) / (wrist.x - ankle.x));
+}
 
 export const FOOT_SEPARATION = createPairMeasure('ankle', getDistance);
 export const KNEE_SEPARATION = createPairMeasure('knee', getDistance);

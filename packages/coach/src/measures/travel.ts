@@ -39,8 +39,12 @@ export const ELAPSED_TIME: Measure = {
 };
 
 export const SHOULDER_LEVEL = createFrameHeightMeasure('shoulder');
-export const WRIST_LEVEL = createFrameHeightMeasure('wrist');
 export const HIP_LEVEL = createFrameHeightMeasure('hip');
+export const TRUNK_LEVEL: Measure = {
+  ...HIP_LEVEL,
+  joints: ['shoulder', 'hip'],
+  getValue: (...pose) => (SHOULDER_LEVEL.getValue(...pose) + HIP_LEVEL.getValue(...pose)) / 2,
+};
 export const LOWER_FOOT_LEVEL = createExtremeSideMeasure(createFrameHeightMeasure('ankle'), 'min');
 
 export const HIP_POSITION = createForwardPositionMeasure('hip');

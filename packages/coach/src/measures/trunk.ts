@@ -5,7 +5,6 @@ import {
   createAnteriorAngleMeasure,
   createElevationMeasure,
   createExtremeSideMeasure,
-  createForwardOffsetMeasure,
   createHeightMeasure,
   createVerticalLine,
 } from './factories';
@@ -75,6 +74,5 @@ export const STANDING_HIP_ANGLE: Measure = {
 
 export const SHOULDER_OVER_KNEE = createHeightMeasure('shoulder', 'knee');
 export const SHOULDER_OVER_FLOOR = createExtremeSideMeasure(createHeightMeasure('shoulder', 'ankle'), 'max');
-export const SHOULDER_AHEAD_OF_ANKLE = createForwardOffsetMeasure('shoulder', 'ankle');
-export const EAR_OVER_SHOULDER = createHeightMeasure('ear', 'shoulder');
 export const EAR_OVER_HIP = createHeightMeasure('ear', 'hip');
+export const NOSE_OVER_EAR = createHeightMeasure('nose', 'ear');

@@ -1,5 +1,5 @@
 import { KEYPOINT_INDEX, type Point, type PoseFrame } from '@formcoach/contract';
-import { interpolateVector, type Vector } from '../math/geometry';
+import type { Vector } from '../math/geometry';
 import { getItem } from '../math/series';
 
 export const JOINT_NAMES = ['nose', 'ear', 'shoulder', 'elbow', 'wrist', 'hip', 'knee', 'ankle'] as const;
@@ -89,9 +89,10 @@ export function getRightWeight(leftConfidence: number, rightConfidence: number):
   return weightSum === 0 ? 0.5 : rightConfidence ** 3 / weightSum;
 }
 
-export function getCenterJoints({ left, right }: Skeleton): JointSet {
+export function getCenterJoints(left: JointSet, right: JointSet): JointSet {
   return createJointSet((name) => ({
-    ...interpolateVector(left[name], right[name], 0.5),
+    x: (left[name].x + right[name].x) / 2,
+    y: (left[name].y + right[name].y) / 2,
     confidence: Math.max(left[name].confidence, right[name].confidence),
   }));
 }

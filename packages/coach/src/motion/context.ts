@@ -1,6 +1,6 @@
 import type { CameraView } from '@formcoach/contract';
 import { sum } from 'simple-statistics';
-import { getDistance, getSignedAngleDeg } from '../math/geometry';
+import { getAngleDeg, getDistance, getInclinationDeg, getSignedAngleDeg } from '../math/geometry';
 import { getMedian, getQuantile } from '../math/series';
 import { MIN_CONFIDENCE, type Body, type Joint } from './body';
 import { SEGMENTS, type Segment, type SegmentName } from './scale';
@@ -21,7 +21,12 @@ const MAX_SIDE_VIEW_WIDTH = 0.42;
 const MIN_FRONT_VIEW_WIDTH = 0.8;
 const MIDLINE_SPREAD_WEIGHT = 0.6;
 const MIDLINE_SPREAD_QUANTILE = 0.8;
+const MIN_SIDE_LEAN_DEG = 14;
+const MAX_SHOULDER_SKEW_DEG = 6;
+const VIEW_HYSTERESIS = 0.15;
 const MAX_CONTEXT_SAMPLE_COUNT = 300;
+/** Neighbouring samples are interpolated from the same poses. */
+const MIN_CONTEXT_STRIDE = 3;
 const FULL_LENGTH_QUANTILE = 0.85;
 const MIN_VERTICAL_RATIO = 0.75;
 const MIN_TYPICAL_LENGTH_RATIO = 0.75;
@@ -30,19 +35,33 @@ function getApparentWidth({ left, right, trunkLength }: Body): number {
   return (getDistance(left.shoulder, right.shoulder) + getDistance(left.hip, right.hip)) / trunkLength;
 }
 
-/** Horizontal extent of the body's midline, in trunk lengths; near 0 in any pose seen from straight ahead. */
-function getMidlineSpread({ center: { nose, shoulder, hip, knee }, trunkLength }: Body): number {
-  const xValues = [nose, shoulder, hip, knee]
-    .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
-    .map(({ x }) => x);
-  return xValues.length > 0 ? (Math.max(...xValues) - Math.min(...xValues)) / trunkLength : 0;
+/** A side lean tilts the shoulder line with the trunk; a forward lean seen obliquely leaves that line level. */
+function isLeaningSideways({ right, center: { shoulder, hip } }: Body): boolean {
+  return (
+    getInclinationDeg(hip, shoulder) >= MIN_SIDE_LEAN_DEG &&
+    Math.abs(getAngleDeg(hip, shoulder, right.shoulder) - 90) <= MAX_SHOULDER_SKEW_DEG
+  );
 }
 
-export function detectView(bodies: Body[]): CameraView {
+/** Horizontal extent of the body's midline, in trunk lengths; near 0 in any pose seen from straight ahead. */
+function getMidlineSpread(body: Body): number {
+  const { nose, shoulder, hip, knee } = body.center;
+  const joints = isLeaningSideways(body) ? [hip, knee] : [nose, shoulder, hip, knee];
+  const xValues = joints.filter(({ confidence }) => confidence >= MIN_CONFIDENCE).map(({ x }) => x);
+  return xValues.length > 0 ? (Math.max(...xValues) - Math.min(...xValues)) / body.trunkLength : 0;
+}
+
+/** Keeps `expectedView` unless `bodies` clearly show another, as after a cut or a turn. */
+export function detectView(bodies: Body[], expectedView?: CameraView): CameraView {
+  const getHysteresis = (view: CameraView): number => {
+    if (!expectedView) return 0;
+    return view === expectedView ? VIEW_HYSTERESIS : -VIEW_HYSTERESIS;
+  };
   const width = getMedian(bodies.map(getApparentWidth));
-  if (width <= MAX_SIDE_VIEW_WIDTH) return 'side';
+  if (width <= MAX_SIDE_VIEW_WIDTH + getHysteresis('side')) return 'side';
   const midlineSpread = getQuantile(bodies.map(getMidlineSpread), MIDLINE_SPREAD_QUANTILE);
-  return width - MIDLINE_SPREAD_WEIGHT * midlineSpread >= MIN_FRONT_VIEW_WIDTH ? 'front' : 'oblique';
+  const frontWidth = width - MIDLINE_SPREAD_WEIGHT * midlineSpread;
+  return frontWidth >= MIN_FRONT_VIEW_WIDTH - getHysteresis('front') ? 'front' : 'oblique';
 }
 
 function getBendVote(from: Joint, vertex: Joint, to: Joint): number {
@@ -50,10 +69,14 @@ function getBendVote(from: Joint, vertex: Joint, to: Joint): number {
   return confidence * Math.sin((getSignedAngleDeg(from, vertex, to) * Math.PI) / 180);
 }
 
-/** The nose is in front of the ears, and knees bend only one way. */
+/** The nose is in front of the ears, and knees and hips bend only one way. */
 function getFacingVote({ center: { nose, ear, shoulder, hip, knee, ankle } }: Body): number {
-  const aboveEar = { ...ear, x: ear.x + shoulder.x - hip.x, y: ear.y + shoulder.y - hip.y };
-  return getBendVote(nose, ear, aboveEar) + getBendVote(hip, knee, ankle);
+  const aboveEar = {
+    x: ear.x + shoulder.x - hip.x,
+    y: ear.y + shoulder.y - hip.y,
+    confidence: ear.confidence,
+  };
+  return getBendVote(nose, ear, aboveEar) + getBendVote(hip, knee, ankle) + getBendVote(knee, hip, shoulder);
 }
 
 function estimateSegmentLength(bodies: Body[], { from, to, typicalLength }: Segment): number {
@@ -74,11 +97,11 @@ function estimateSegmentLength(bodies: Body[], { from, to, typicalLength }: Segm
   return Math.max(estimate, MIN_TYPICAL_LENGTH_RATIO * typicalLength);
 }
 
-export function createViewContext(allBodies: Body[]): ViewContext {
-  const stride = Math.ceil(allBodies.length / MAX_CONTEXT_SAMPLE_COUNT);
+export function createViewContext(allBodies: Body[], expectedView?: CameraView): ViewContext {
+  const stride = Math.max(MIN_CONTEXT_STRIDE, Math.ceil(allBodies.length / MAX_CONTEXT_SAMPLE_COUNT));
   const bodies = allBodies.filter((_, index) => index % stride === 0);
   return {
-    view: detectView(bodies),
+    view: detectView(bodies, expectedView),
     facing: sum(bodies.map(getFacingVote)) < 0 ? -1 : 1,
     medianTrunkLength: getMedian(bodies.map(({ trunkLength }) => trunkLength)),
     segmentLengths: {

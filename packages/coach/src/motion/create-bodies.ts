@@ -62,14 +62,13 @@ export function createBodies(track: PoseTrack, plateTrack: TimedPoint[] = []): B
   const plates = resamplePlate(plateTrack, track.aspectRatio, sampleCount);
 
   return findBrackets(scaledSkeletons, sampleCount).map(({ before, after, fraction }, index) => {
-    const skeleton = {
-      timeMs: getSampleTimeMs(index),
-      left: getItem(leftSets, index),
-      right: getItem(rightSets, index),
-    };
+    const left = getItem(leftSets, index);
+    const right = getItem(rightSets, index);
     return {
-      ...skeleton,
-      center: getCenterJoints(skeleton),
+      timeMs: getSampleTimeMs(index),
+      left,
+      right,
+      center: getCenterJoints(left, right),
       trunkLength: interpolateValue(before.trunkLength, after.trunkLength, fraction),
       plate: plates[index] ?? null,
     };

@@ -18,7 +18,7 @@ export const SEGMENTS = {
 } as const satisfies Record<string, Segment>;
 export type SegmentName = keyof typeof SEGMENTS;
 
-export const TYPICAL_SHOULDER_WIDTH = 0.68;
+const TYPICAL_SHOULDER_WIDTH = 0.68;
 const SCALE_WINDOW_RADIUS_MS = 2000;
 /** Foreshortening only shortens a segment, so the longer estimates are the accurate ones. */
 const UNFORESHORTENED_QUANTILE = 0.75;

@@ -1,11 +1,12 @@
 import { clampValue } from '../math/geometry';
 import { getItem } from '../math/series';
 import type { Body } from '../motion/body';
-import { createViewContext, type ViewContext } from '../motion/context';
+import { createViewContext, detectView, type ViewContext } from '../motion/context';
 import type { Movement } from '../movement';
 import { findCandidates, meetsRequirements } from './candidates';
 import { findHold } from './hold';
-import type { RepSegment } from './segment';
+import { areRequiredLegsHidden, isWalking } from './leg-evidence';
+import { getRepBodies, type RepSegment } from './segment';
 import { filterByConsistency, isCopyOfNeighbor } from './set-consistency';
 import { filterUnreturnedCycles } from './unreturned-cycles';
 import { findOnWorkingSides } from './working-sides';
@@ -31,11 +32,18 @@ function filterByRequirements(candidates: RepSegment[], movement: Movement): Rep
   return candidates.filter((segment) => accepted.includes(segment) || isCopyOfNeighbor(segment, accepted));
 }
 
+function dropWalkingCycles(candidates: RepSegment[], { isStationary }: Movement): RepSegment[] {
+  return isStationary ? candidates.filter((segment) => !isWalking(segment)) : candidates;
+}
+
 function findReps(bodies: Body[], movement: Movement, context: ViewContext): RepSegment[] {
   const candidates = findOnWorkingSides(bodies, movement, context, (signal) =>
     filterByRequirements(findCandidates(bodies, signal, movement), movement),
   );
-  return filterByConsistency(filterUnreturnedCycles(candidates, movement));
+  const segments = filterByConsistency(
+    filterUnreturnedCycles(dropWalkingCycles(candidates, movement), movement),
+  );
+  return areRequiredLegsHidden(segments, movement) ? [] : segments;
 }
 
 /** The set's reps in time order, not yet judged. */
@@ -51,5 +59,9 @@ export function findSegments(bodies: Body[], movement: Movement): RepSegment[] {
     getItem(roughSegments, 0).positions.restStart,
     getItem(roughSegments, -1).positions.restEnd + 1,
   );
-  return removeOverlaps(findReps(bodies, movement, createViewContext(setBodies)));
+  const view = detectView(getRepBodies(roughSegments));
+  const isCalibrated = setBodies.length === bodies.length && view === clipContext.view;
+  return removeOverlaps(
+    isCalibrated ? roughSegments : findReps(bodies, movement, { ...createViewContext(setBodies), view }),
+  );
 }

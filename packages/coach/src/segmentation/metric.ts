@@ -1,4 +1,4 @@
-import { findMaximumBy, getItem, getMedian, getQuantile } from '../math/series';
+import { findMaximumBy, getItem, getMedian, getQuantile, getRisesFromMinimum } from '../math/series';
 import { getMeasureConfidence, getMeasureValue } from '../measures/measure';
 import { MIN_CONFIDENCE } from '../motion/body';
 import type { Bounds, Metric, MetricRule, Statistic } from '../movement';
@@ -12,7 +12,6 @@ export interface Reading {
 
 const MIN_VISIBLE_FRACTION = 0.3;
 const MAX_UNCLEAR_FRACTION = 0.2;
-const MIN_CLEAR_CONFIDENCE = 0.27;
 
 export function isWithinBounds(value: number, { min = -Infinity, max = Infinity }: Bounds): boolean {
   return value >= min && value <= max;
@@ -25,12 +24,9 @@ function findExtreme(samples: Reading[], direction: number): Reading {
 }
 
 function findLargestMove(samples: Reading[], direction: number): Reading {
-  let origin = Infinity;
-  const moves = samples.map(({ value, index }) => {
-    origin = Math.min(origin, direction * value);
-    return { value: direction * value - origin, index };
-  });
-  return findExtreme(moves, 1);
+  const moves = getRisesFromMinimum(samples.map(({ value }) => direction * value));
+  const value = Math.max(...moves);
+  return { value, index: getItem(samples, moves.indexOf(value)).index };
 }
 
 function findMedianSample(samples: Reading[]): Reading {
@@ -77,10 +73,11 @@ export function satisfiesAll(rules: MetricRule[], segment: RepSegment): boolean 
   });
 }
 
-export function isClearlyVisible({ measure, window }: Metric, segment: RepSegment): boolean {
+/** The confidence that the measure's joints have for most of the window. */
+export function getWindowConfidence({ measure, window }: Metric, segment: RepSegment): number {
   const { first, last } = getWindowRange(segment, window);
   const confidences = segment.bodies
     .slice(first, last + 1)
     .map((body) => getMeasureConfidence(measure, body, segment.side));
-  return getQuantile(confidences, MAX_UNCLEAR_FRACTION) >= MIN_CLEAR_CONFIDENCE;
+  return getQuantile(confidences, MAX_UNCLEAR_FRACTION);
 }

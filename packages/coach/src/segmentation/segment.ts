@@ -1,9 +1,9 @@
+import { cameraViewSchema, type CameraView } from '@formcoach/contract';
+import { findMaximumBy, getItem, type IndexRange } from '../math/series';
 import type { WorkingSide } from '../measures/measure';
 import type { Body } from '../motion/body';
 import { createViewContext, type ViewContext } from '../motion/context';
 import type { BasePosition, ExtraPosition, Position, Window } from '../movement';
-import { getItem, type IndexRange } from '../math/series';
-
 import type { Signal } from './signal';
 
 /** Sample index of each position. */
@@ -15,6 +15,8 @@ export interface RepSegment {
   progress: number[];
   positions: Positions;
   side: WorkingSide;
+  /** True if the other limb rests or moves in turn, rather than merely lagging. */
+  isSingleLimb: boolean;
   context: ViewContext;
   /** False if the athlete did not come back from the far position while in view. */
   hasReturned: boolean;
@@ -22,17 +24,24 @@ export interface RepSegment {
 
 export function createSegment(
   bodies: Body[],
-  { progress, side }: Signal,
+  { progress, side, view }: Signal,
   positions: Positions,
   hasReturned: boolean,
 ): RepSegment {
-  const context = createViewContext(bodies.slice(positions.restStart, positions.restEnd + 1));
-  return { bodies, progress, positions, side, context, hasReturned };
+  const context = createViewContext(bodies.slice(positions.restStart, positions.restEnd + 1), view);
+  return { bodies, progress, positions, side, isSingleLimb: false, context, hasReturned };
 }
 
 /** The samples within the given reps, without the time before, between and after them. */
 export function getRepBodies(segments: RepSegment[]): Body[] {
   return segments.flatMap(({ bodies, positions }) => bodies.slice(positions.start, positions.end + 1));
+}
+
+/** The view from which most reps were judged. */
+export function getMainView(segments: RepSegment[]): CameraView {
+  const countReps = (view: CameraView): number =>
+    segments.filter(({ context }) => context.view === view).length;
+  return findMaximumBy(cameraViewSchema.options, countReps) ?? 'side';
 }
 
 export function getPeakProgress({ progress, positions }: RepSegment): number {
@@ -47,7 +56,7 @@ export function getAmplitude(segment: RepSegment): number {
   );
 }
 
-export function getPositionIndex({ positions }: RepSegment, position: Position): number {
+function getPositionIndex({ positions }: RepSegment, position: Position): number {
   const index = positions[position];
   if (index === undefined) throw new Error(`position "${position}" is used before a PositionRule defines it`);
   return index;

@@ -1,3 +1,4 @@
+import type { CameraView } from '@formcoach/contract';
 import { clampValue, interpolateValue } from '../math/geometry';
 import { findRuns, getItem, smoothSeries, type IndexRange } from '../math/series';
 import { getMeasureConfidence, getMeasureValue, type WorkingSide } from '../measures/measure';
@@ -9,6 +10,7 @@ import { isWithinBounds } from './metric';
 
 export interface Signal {
   side: WorkingSide;
+  view: CameraView;
   progress: number[];
   /** The stretches in which the athlete is visible and in the movement's posture. */
   runs: IndexRange[];
@@ -95,5 +97,5 @@ export function createSignal(
       (run) => ({ first: first + run.first, last: first + run.last }),
     ),
   );
-  return { side, progress: getProgress(bodies, movement, side, context), runs };
+  return { side, view: context.view, progress: getProgress(bodies, movement, side, context), runs };
 }

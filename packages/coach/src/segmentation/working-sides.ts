@@ -8,14 +8,18 @@ import { getAmplitude, type RepSegment } from './segment';
 import { createSignal, type Signal } from './signal';
 
 const MIN_BILATERAL_CORRELATION = 0.5;
-const MIN_BILATERAL_AMPLITUDE_RATIO = 0.55;
+/** Bounds on `getUnison`. Between them, one limb lags. */
+const MIN_BILATERAL_UNISON = 0.55;
+const MAX_SINGLE_LIMB_UNISON = 0.25;
 
-function areInUnison(left: number[], right: number[]): boolean {
-  const deviations = [standardDeviation(left), standardDeviation(right)];
-  return (
-    Math.min(...deviations) >= MIN_BILATERAL_AMPLITUDE_RATIO * Math.max(...deviations) &&
-    sampleCorrelation(left, right) >= MIN_BILATERAL_CORRELATION
-  );
+/** The smaller side's amplitude over the larger's during the cycle; 0 unless they move together. */
+function getUnison({ positions: { start, end } }: RepSegment, left: Signal, right: Signal): number {
+  const leftValues = left.progress.slice(start, end + 2);
+  const rightValues = right.progress.slice(start, end + 2);
+  const deviations = [standardDeviation(leftValues), standardDeviation(rightValues)];
+  const areCorrelated =
+    Math.min(...deviations) > 0 && sampleCorrelation(leftValues, rightValues) >= MIN_BILATERAL_CORRELATION;
+  return areCorrelated ? Math.min(...deviations) / Math.max(...deviations) : 0;
 }
 
 function isDuring({ positions }: RepSegment, other: RepSegment): boolean {
@@ -46,14 +50,15 @@ export function findOnWorkingSides(
     const right = createSignal(bodies, movement, 'right', context);
     const segments = dropSimultaneousCycles([...findInSignal(left), ...findInSignal(right)], movement);
     const unilateralVote = segments.reduce((vote, segment) => {
-      const { start, end } = segment.positions;
-      const isBilateral = areInUnison(
-        left.progress.slice(start, end + 2),
-        right.progress.slice(start, end + 2),
-      );
+      const isBilateral = getUnison(segment, left, right) >= MIN_BILATERAL_UNISON;
       return vote + (isBilateral ? -1 : 1) * getAmplitude(segment) ** 2;
     }, 0);
-    if (unilateralVote > 0) return segments;
+    if (unilateralVote > 0) {
+      return segments.map((segment) => ({
+        ...segment,
+        isSingleLimb: getUnison(segment, left, right) <= MAX_SINGLE_LIMB_UNISON,
+      }));
+    }
   }
   return findInSignal(createSignal(bodies, movement, 'both', context));
 }

@@ -14,12 +14,17 @@ function getMissedIds({ checks, faultChecks }: Rep): string[] {
   ];
 }
 
-function analyzeSet(reps: RepScript[][], facing: Facing) {
+/** Each rep is a list of script layers. */
+export function analyzeScripts(reps: RepScript[][], facing: Facing = 'right') {
   const { exercise: exerciseName, view = 'side' } = mergeSettings(reps[0]);
   const exercise = findExercise(exerciseName);
   const settings = { view, facing, sampleRateHz: getSampleRateHz(exercise), seed: SEEDS[facing] };
   const { poseTrack, plateTrack } = recordTracks(createAnimation(reps), settings);
-  return analyzeTrack(poseTrack, exercise, { plateTrack }).reps.map((rep) => ({
+  return analyzeTrack(poseTrack, exercise, { plateTrack });
+}
+
+function analyzeSet(reps: RepScript[][], facing: Facing) {
+  return analyzeScripts(reps, facing).reps.map((rep) => ({
     verdict: rep.verdict,
     missedIds: getMissedIds(rep),
   }));

@@ -24,7 +24,7 @@ export const CABLE_TRICEPS_EXTENSION = defineMovement({
     createUpperArmDriftFault(35, 'Keep your upper arms beside your ears.'),
     createShortStretchFault(
       requireAtMost(95, createMetric('min', ELBOW_ANGLE, BEFORE_REP), { tolerance: 10, views: SIDE_VIEW }),
-      'started with the elbows already open to about {measured}',
+      'started with your elbows already open to about {measured}',
       'Let your hands travel well behind your head.',
     ),
     createTrunkSwingFault(15, 'Hold your lean and move only your forearms.'),

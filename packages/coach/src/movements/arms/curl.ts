@@ -32,6 +32,7 @@ const HEIGHT: Standard = {
 
 export const CURL = defineMovement({
   pattern: 'pull',
+  isStationary: true,
   testedOnRealFootage: true,
   canBeUnilateral: true,
   signal: [

@@ -5,6 +5,7 @@ import {
   createArmLockoutStandard,
   createConcentricFirstPhases,
   createFastLoweringFault,
+  createFastReturnFault,
   createMetric,
   createRangeToStandard,
   createTrunkSwingFault,
@@ -27,6 +28,7 @@ const LOCKOUT: Standard = {
 
 export const PUSHDOWN = defineMovement({
   pattern: 'press',
+  isStationary: true,
   testedOnRealFootage: true,
   canBeUnilateral: true,
   signal: [
@@ -40,7 +42,7 @@ export const PUSHDOWN = defineMovement({
   faults: [
     createUpperArmDriftFault(35, 'Pin your elbows to your ribs.'),
     createTrunkSwingFault(15, 'Hold your trunk still instead of leaning into the push.'),
-    createFastLoweringFault(FROM_TURN, 'Resist the pull on the way back.'),
+    createFastReturnFault('Resist the pull on the way back.'),
   ],
 });
 

@@ -37,12 +37,12 @@ const DEPTH: Standard = {
   ],
   missed: {
     title: 'Lower further',
-    finding: 'stopped with the forearms about {margin} too high',
+    finding: 'stopped with your forearms about {margin} too high',
     cue: 'Bend your elbows until you feel a full stretch in your triceps.',
   },
   met: {
     title: 'Full stretch',
-    finding: 'lowered the forearms to level or beyond',
+    finding: 'lowered your forearms to level or beyond',
     cue: 'Keep using that whole range.',
   },
 };

@@ -14,6 +14,7 @@ import { defineMovement } from '../../movement';
 /** Each wave is one cycle, whether the arms move together or in turn. */
 export const BATTLE_ROPE = defineMovement({
   pattern: 'other',
+  isStationary: true,
   kind: 'cyclic',
   bestView: 'oblique',
   sampleRateHz: 15,
@@ -39,7 +40,7 @@ export const BATTLE_ROPE = defineMovement({
       ],
       missed: {
         title: 'Sit into your stance',
-        finding: 'had the knees open to about {measured}',
+        finding: 'had your knees open to about {measured}',
         cue: 'Bend your knees and sit into a quarter squat.',
       },
       met: { title: 'Athletic stance', finding: 'came from bent knees', cue: 'Keep sitting into it.' },

@@ -51,7 +51,7 @@ export const ROWING = defineMovement({
       ...createBentArmsFault(138, EARLY_DRIVE, 'Legs first, then body, then arms.'),
       missed: {
         title: 'Push before you pull',
-        finding: 'bent the elbows to about {measured} early in the drive',
+        finding: 'bent your elbows to about {measured} early in the drive',
         cue: 'Legs first, then body, then arms.',
       },
     },
@@ -65,12 +65,12 @@ export const ROWING = defineMovement({
       ],
       missed: {
         title: 'Move seat and handle together',
-        finding: 'let the seat shoot back, tipping the trunk a further {measured}',
+        finding: 'let the seat shoot back, tipping your trunk a further {measured}',
         cue: 'Brace at the catch, so that the handle moves as soon as the seat does.',
       },
       met: {
         title: 'Connected drive',
-        finding: 'held the back angle as the legs drove',
+        finding: 'held your back angle as your legs drove',
         cue: 'Keep hanging off the handle.',
       },
     },
@@ -87,12 +87,12 @@ export const ROWING = defineMovement({
       ],
       missed: {
         title: 'Hands away first',
-        finding: 'still had the elbows at about {measured} halfway up the slide',
+        finding: 'still had your elbows at about {measured} halfway up the slide',
         cue: 'Send your hands past your knees before your knees bend.',
       },
       met: {
         title: 'Tidy recovery',
-        finding: 'sent the hands away before the slide',
+        finding: 'sent your hands away before the slide',
         cue: 'Keep it arms, body, legs.',
       },
     },
@@ -129,13 +129,14 @@ export const SKI_ERG = defineMovement({
       criteria: [requireAtMost(65, createMetric('max', THIGH_ELEVATION, AROUND_TURN), { tolerance: 8 })],
       missed: {
         title: 'Hinge, don’t squat',
-        finding: 'sank until the thighs were {measured} from vertical',
+        finding: 'sank until your thighs were {measured} from vertical',
         cue: 'Keep a soft knee and fold at the hips.',
       },
+      met: { finding: 'hinged without sinking into a squat' },
     },
     createShortStretchFault(
       requireAtLeast(25, createMetric('max', WRIST_OVER_SHOULDER, BEFORE_REP), { tolerance: 10 }),
-      'started with the hands about {margin} of an arm’s length too low',
+      'started with your hands about {margin} of an arm’s length too low',
       'Stand tall and start each pull with your hands above your eyes.',
     ),
   ],
@@ -169,12 +170,12 @@ export const CYCLING = defineMovement({
       ],
       missed: {
         title: 'Raise the saddle',
-        finding: 'opened the knee to only about {measured}',
+        finding: 'opened your knee to only about {measured}',
         cue: 'Set the saddle so that your knee is only slightly bent at the bottom.',
       },
       met: {
         title: 'Good leg extension',
-        finding: 'opened the knee to about {measured}',
+        finding: 'opened your knee to about {measured}',
         cue: 'Keep that saddle height.',
       },
     },
@@ -189,7 +190,7 @@ export const CYCLING = defineMovement({
         finding: 'bounced by {measured} of your torso’s length',
         cue: 'Sit heavy and pedal in smooth circles.',
       },
-      met: { title: 'Quiet hips', finding: 'kept the hips steady', cue: 'Keep pedalling in circles.' },
+      met: { title: 'Quiet hips', finding: 'kept your hips steady', cue: 'Keep pedalling in circles.' },
     },
   ],
 });

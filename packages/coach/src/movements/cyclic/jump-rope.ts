@@ -50,12 +50,12 @@ export const JUMP_ROPE = defineMovement({
       ],
       missed: {
         title: 'Keep your legs long',
-        finding: 'bent the knees to about {measured} in the air',
+        finding: 'bent your knees to about {measured} in the air',
         cue: 'Bounce from your ankles with your legs long.',
       },
       met: {
         title: 'Efficient bounce',
-        finding: 'kept the legs long in the air',
+        finding: 'kept your legs long in the air',
         cue: 'Keep bouncing from your ankles.',
       },
     },
@@ -72,9 +72,10 @@ export const JUMP_ROPE = defineMovement({
       ],
       missed: {
         title: 'Keep your elbows in',
-        finding: 'held the upper arms about {measured} from the body',
+        finding: 'held your upper arms about {measured} from your body',
         cue: 'Tuck your elbows and turn the rope with your wrists.',
       },
+      met: { finding: 'kept your elbows close to your body' },
     },
   ],
 });

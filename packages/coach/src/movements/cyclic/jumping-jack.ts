@@ -32,10 +32,10 @@ export const JUMPING_JACK = defineMovement({
       criteria: [requireAtLeast(125, createMetric('max', ARM_ELEVATION, AROUND_TURN), { tolerance: 12 })],
       missed: {
         title: 'Reach overhead',
-        finding: 'stopped with the arms about {margin} too low',
+        finding: 'stopped with your arms about {margin} too low',
         cue: 'Bring your hands together above your head.',
       },
-      met: { title: 'Full reach', finding: 'took the hands overhead', cue: 'Keep reaching tall.' },
+      met: { title: 'Full reach', finding: 'took your hands overhead', cue: 'Keep reaching tall.' },
     },
     {
       id: 'narrowFeet',
@@ -50,9 +50,10 @@ export const JUMPING_JACK = defineMovement({
       ],
       missed: {
         title: 'Jump wider',
-        finding: 'spread the feet only {measured} of your torso’s length',
+        finding: 'spread your feet only {measured} of your torso’s length',
         cue: 'Land with your feet wider than your shoulders.',
       },
+      met: { finding: 'jumped your feet out wide' },
     },
   ],
 });

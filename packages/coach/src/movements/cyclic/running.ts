@@ -49,12 +49,12 @@ export const RUNNING = defineMovement({
       ],
       missed: {
         title: 'Bend your arms',
-        finding: 'had the elbows open to about {measured}',
+        finding: 'had your elbows open to about {measured}',
         cue: 'Hold your elbows near a right angle and swing them back.',
       },
       met: {
         title: 'Compact arms',
-        finding: 'kept the elbows bent to about {measured}',
+        finding: 'kept your elbows bent to about {measured}',
         cue: 'Keep your arms relaxed.',
       },
     },
@@ -79,12 +79,12 @@ export const HIGH_KNEES = defineMovement({
       criteria: [requireAtLeast(68, KNEE_HEIGHT, { tolerance: 10 })],
       missed: {
         title: 'Lift your knees higher',
-        finding: 'stopped with the thigh about {margin} too low',
+        finding: 'stopped with your thigh about {margin} too low',
         cue: 'Drive each knee up to hip height.',
       },
       met: {
         title: 'High knees',
-        finding: 'drove the knee close to hip height',
+        finding: 'drove your knee close to hip height',
         cue: 'Keep that knee drive.',
       },
     },
@@ -109,12 +109,12 @@ export const MOUNTAIN_CLIMBER = defineMovement({
       criteria: [requireAtMost(100, KNEE_DRIVE, { tolerance: 10, views: SIDE_VIEW })],
       missed: {
         title: 'Drive your knees further',
-        finding: 'stopped with the knee about {margin} short',
+        finding: 'stopped with your knee about {margin} short',
         cue: 'Bring each knee up under your chest.',
       },
       met: {
         title: 'Full knee drive',
-        finding: 'brought the knee under the body',
+        finding: 'brought your knee under your body',
         cue: 'Keep that knee drive.',
       },
     },
@@ -131,10 +131,10 @@ export const MOUNTAIN_CLIMBER = defineMovement({
       ],
       missed: {
         title: 'Lower your hips',
-        finding: 'had the hips {measured} of your torso’s length above the shoulders',
+        finding: 'had your hips {measured} of your torso’s length above your shoulders',
         cue: 'Keep your hips level with your shoulders.',
       },
-      met: { title: 'Level hips', finding: 'kept the hips down', cue: 'Keep holding that plank.' },
+      met: { title: 'Level hips', finding: 'kept your hips down', cue: 'Keep holding that plank.' },
     },
   ],
 });

@@ -1,7 +1,7 @@
 import {
   AT_TURN,
   FROM_TURN,
-  SIDE_VIEW,
+  SIDE_OR_OBLIQUE_VIEW,
   TO_TURN,
   createKneeCaveFault,
   createMetric,
@@ -66,7 +66,15 @@ export const BOX_JUMP = defineMovement({
     { name: 'return', window: FROM_TURN, action: 'eccentric' },
   ],
   standards: [
-    { ...createStandTallStandard(['bottom', 'departure']), requirement: 'Standing tall on the box' },
+    {
+      ...createStandTallStandard(['bottom', 'departure']),
+      requirement: 'Standing tall on the box',
+      met: {
+        title: 'Tall finish',
+        finding: 'stood all the way up on the box',
+        cue: 'Keep standing tall before you come down.',
+      },
+    },
   ],
   faults: [
     {
@@ -94,15 +102,15 @@ export const BOX_JUMP = defineMovement({
       criteria: [
         requireAtLeast(140, createMetric('max', HIP_ANGLE, ['dip', 'bottom']), {
           tolerance: 12,
-          views: SIDE_VIEW,
+          views: SIDE_OR_OBLIQUE_VIEW,
         }),
       ],
       missed: {
         title: 'Open your hips on take-off',
-        finding: 'opened the hips to only about {measured}',
+        finding: 'opened your hips to only about {measured}',
         cue: 'Jump tall before you pull your knees up.',
       },
-      met: { title: 'Strong take-off', finding: 'opened the hips on take-off', cue: 'Keep jumping tall.' },
+      met: { title: 'Strong take-off', finding: 'opened your hips on take-off', cue: 'Keep jumping tall.' },
     },
     createKneeCaveFault(['bottom', 'bottom']),
   ],

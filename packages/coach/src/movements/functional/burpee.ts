@@ -2,7 +2,6 @@ import {
   AFTER_REP,
   AROUND_TURN,
   AT_TURN,
-  createEccentricFirstPhases,
   createHipExtensionStandard,
   createMetric,
   requireAtLeast,
@@ -13,10 +12,14 @@ import {
   HIP_OVER_FLOOR,
   SHOULDER_OVER_FLOOR,
   STANDING_HIP_ANGLE,
+  TRUNK_LEVEL,
   TRUNK_TILT,
   WRIST_OVER_SHOULDER,
 } from '../../measures';
-import { defineMovement } from '../../movement';
+import { defineMovement, type Window } from '../../movement';
+
+const LOWEST_TRUNK_LEVEL = createMetric('min', TRUNK_LEVEL, AT_TURN);
+const ON_FLOOR: Window = ['bottom', 'release'];
 
 export const BURPEE = defineMovement({
   pattern: 'other',
@@ -28,6 +31,12 @@ export const BURPEE = defineMovement({
   ],
   maxProgress: 0.85,
   resetFraction: 0.45,
+  // The signal's plateau includes the crouch on either side of the time on the floor.
+  positions: [
+    { position: 'bottom', metric: LOWEST_TRUNK_LEVEL, pick: 'first', match: 12 },
+    { position: 'turn', metric: LOWEST_TRUNK_LEVEL, pick: 'first', match: 3 },
+    { position: 'release', metric: LOWEST_TRUNK_LEVEL, pick: 'last', match: 12 },
+  ],
   requirements: [
     { metric: createMetric('min', HIP_OVER_FLOOR, AROUND_TURN), max: 85 },
     // A deep landing lowers the hips too, but keeps the chest up.
@@ -39,7 +48,11 @@ export const BURPEE = defineMovement({
     target: 70,
     standardId: 'chestToFloorRequired',
   },
-  phases: createEccentricFirstPhases('drop', 'rise'),
+  phases: [
+    { name: 'drop', window: ['start', 'bottom'], action: 'eccentric' },
+    { name: 'bottom', window: ON_FLOOR, action: 'isometric' },
+    { name: 'rise', window: ['release', 'end'], action: 'concentric' },
+  ],
   standards: [
     {
       id: 'chestToFloorRequired',
@@ -47,10 +60,10 @@ export const BURPEE = defineMovement({
       requirement: 'Chest down to the floor',
       category: 'range',
       severity: 5,
-      criteria: [requireAtLeast(-48, createMetric('max', WRIST_OVER_SHOULDER, AT_TURN), { tolerance: 12 })],
+      criteria: [requireAtLeast(-48, createMetric('max', WRIST_OVER_SHOULDER, ON_FLOOR), { tolerance: 12 })],
       missed: {
         title: 'Get your chest to the floor',
-        finding: 'kept the chest about {margin} of an arm’s length too high',
+        finding: 'kept your chest about {margin} of an arm’s length too high',
         cue: 'Drop until your chest and thighs touch the floor.',
       },
       met: {
@@ -75,22 +88,23 @@ export const BURPEE = defineMovement({
       criteria: [requireAtLeast(20, createMetric('max', WRIST_OVER_SHOULDER, AFTER_REP), { tolerance: 15 })],
       missed: {
         title: 'Finish with your hands overhead',
-        finding: 'finished with the hands about {margin} of an arm’s length too low',
+        finding: 'finished with your hands about {margin} of an arm’s length too low',
         cue: 'Jump and reach both hands above your head.',
       },
-      met: { title: 'Tall finish', finding: 'finished with the hands overhead', cue: 'Keep reaching tall.' },
+      met: { title: 'Tall finish', finding: 'finished with your hands overhead', cue: 'Keep reaching tall.' },
     },
     {
       id: 'restsOnFloor',
       label: 'Time on the floor',
       category: 'tempo',
       severity: 1,
-      criteria: [requireAtMost(3.5, createMetric('change', ELAPSED_TIME, AT_TURN), { tolerance: 0.5 })],
+      criteria: [requireAtMost(2.5, createMetric('change', ELAPSED_TIME, ON_FLOOR), { tolerance: 0.5 })],
       missed: {
         title: 'Get off the floor sooner',
         finding: 'stayed down for about {measured}',
         cue: 'Rebound off the floor and take your breath standing.',
       },
+      met: { finding: 'got straight back up off the floor' },
     },
   ],
 });

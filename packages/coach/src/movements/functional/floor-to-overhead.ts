@@ -11,6 +11,7 @@ import {
   createMetric,
   createOverheadLockoutStandard,
   createRangeToStandard,
+  createStandUpStandard,
   getCheck,
   requireAtLeast,
 } from '../../checks';
@@ -21,8 +22,7 @@ import {
   WRIST_OVER_ANKLE,
   WRIST_OVER_SHOULDER,
 } from '../../measures';
-import { defineMovement, type SignalTerm, type Standard, type Window } from '../../movement';
-import { createStandUpStandard } from '../press/push-press';
+import { defineMovement, type Standard, type Window, type SignalTerm } from '../../movement';
 import { BURPEE } from './burpee';
 
 const HANDS_RISING: SignalTerm = { measure: WRIST_OVER_ANKLE, start: 30, target: 330 };
@@ -74,7 +74,7 @@ export const BALL_SLAM = defineMovement({
       },
       met: {
         title: 'Whole-body drive',
-        finding: 'followed through with the trunk',
+        finding: 'followed through with your trunk',
         cue: 'Keep driving with your abs.',
       },
     },

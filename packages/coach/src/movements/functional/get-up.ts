@@ -36,7 +36,7 @@ export const GET_UP = defineMovement({
       },
       met: {
         title: 'Vertical arm',
-        finding: 'kept the weight stacked over the shoulder',
+        finding: 'kept the weight stacked over your shoulder',
         cue: 'Keep punching up.',
       },
     },
@@ -51,6 +51,7 @@ export const GET_UP = defineMovement({
         finding: 'stood up in only {measured}',
         cue: 'Stop for a beat at the elbow, the hand and the knee.',
       },
+      met: { finding: 'took about {measured} to stand up' },
     },
   ],
 });

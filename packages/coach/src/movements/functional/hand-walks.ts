@@ -26,7 +26,7 @@ const HEIGHT: Standard = {
   criteria: [requireAtLeast(152, createMetric('max', TRUNK_TILT, AROUND_TURN), { tolerance: 8 })],
   missed: {
     title: 'Walk closer to the wall',
-    finding: 'stopped with the trunk about {margin} too flat',
+    finding: 'stopped with your trunk about {margin} too flat',
     cue: 'Take another step with each hand, until your chest is near the wall.',
   },
   met: { title: 'Full height', finding: 'walked up to a handstand', cue: 'Keep pushing tall at the top.' },
@@ -61,7 +61,7 @@ const PLANK_POSITION: Standard = {
   requirement: 'Hands walked out to a plank',
   missed: {
     title: 'Walk all the way out',
-    finding: 'kept the hips folded to about {measured}',
+    finding: 'kept your hips folded to about {measured}',
     cue: 'Walk your hands out until your body is one straight line.',
   },
   met: { title: 'Full plank', finding: 'walked out to a straight body', cue: 'Keep hitting that plank.' },

@@ -26,8 +26,8 @@ import {
   THIGH_ELEVATION,
 } from '../../measures';
 import { defineMovement, type Check, type Standard, type Window } from '../../movement';
-import { PARTIAL_SQUAT } from '../squat/partial-squat';
 import { BOX_JUMP } from './box-jump';
+import { PARTIAL_SQUAT } from '../squat/partial-squat';
 
 const TAKE_OFF: Window = ['start', 'outbound'];
 const FLIGHT_HEIGHT = createMetric('rise', LOWER_FOOT_LEVEL, TO_TURN);
@@ -44,12 +44,12 @@ const LANDING_FAULTS: Check[] = [
     ],
     missed: {
       title: 'Land softly',
-      finding: 'landed with the knees open to about {measured}',
+      finding: 'landed with your knees open to about {measured}',
       cue: 'Bend your knees and hips as you land, and make no noise.',
     },
     met: {
       title: 'Soft landing',
-      finding: 'absorbed the landing with the legs',
+      finding: 'absorbed the landing with your legs',
       cue: 'Keep landing quietly.',
     },
   },
@@ -116,12 +116,12 @@ export const JUMP_SQUAT = defineMovement({
       criteria: [requireAtLeast(70, createMetric('max', THIGH_ELEVATION, AROUND_TURN), { tolerance: 12 })],
       missed: {
         title: 'Pull your knees higher',
-        finding: 'stopped with the thighs about {margin} too low',
+        finding: 'stopped with your thighs about {margin} too low',
         cue: 'Jump tall, then snap your knees up to your hips.',
       },
       met: {
         title: 'High tuck',
-        finding: 'pulled the knees up to the hips',
+        finding: 'pulled your knees up to your hips',
         cue: 'Keep snapping your knees up.',
       },
     },
@@ -152,9 +152,10 @@ export const BROAD_JUMP = defineMovement({
       ],
       missed: {
         title: 'Jump from both feet',
-        finding: 'had the feet {measured} of your torso’s length apart in the air',
+        finding: 'had your feet {measured} of your torso’s length apart in the air',
         cue: 'Push off and land with your feet side by side.',
       },
+      met: { finding: 'jumped with both feet together' },
     },
   ],
   faults: [
@@ -169,12 +170,12 @@ export const BROAD_JUMP = defineMovement({
       ],
       missed: {
         title: 'Use your arms',
-        finding: 'swung the arms up only {measured}',
+        finding: 'swung your arms up only {measured}',
         cue: 'Load your arms behind you and throw them forward.',
       },
       met: {
         title: 'Strong arm swing',
-        finding: 'threw the arms into the jump',
+        finding: 'threw your arms into the jump',
         cue: 'Keep that arm swing.',
       },
     },

@@ -23,7 +23,7 @@ const PLANK_POSITION: Standard = {
   ],
   missed: {
     title: 'Kick all the way back',
-    finding: 'kept the hips folded to about {measured}',
+    finding: 'kept your hips folded to about {measured}',
     cue: 'Shoot your feet back until your body is one straight line.',
   },
   met: { title: 'Full plank', finding: 'kicked back to a straight body', cue: 'Keep hitting that plank.' },

@@ -11,12 +11,12 @@ import {
   createOverheadLockoutStandard,
   createRangeToStandard,
   createSquatDepthStandard,
+  createStandUpStandard,
   requireAtMost,
 } from '../../checks';
 import { SQUAT_DEPTH, THIGH_ELEVATION, WRIST_OVER_SHOULDER } from '../../measures';
 import { defineMovement, type Check, type Window } from '../../movement';
 import { OVERHEAD_PRESS } from '../press/overhead-press';
-import { createStandUpStandard } from '../press/push-press';
 
 const SQUAT_WINDOW: Window = ['start', 'outbound'];
 const DEPTH = createSquatDepthStandard(SQUAT_WINDOW);
@@ -33,12 +33,12 @@ function createEarlyPressFault(cue: string): Check {
     ],
     missed: {
       title: 'Finish with your legs first',
-      finding: 'had the arms halfway up with the thighs still {measured} from vertical',
+      finding: 'had your arms halfway up with your thighs still {measured} from vertical',
       cue,
     },
     met: {
       title: 'Legs, then arms',
-      finding: 'drove with the legs before the arms took over',
+      finding: 'drove with your legs before your arms took over',
       cue: 'Keep that timing.',
     },
   };

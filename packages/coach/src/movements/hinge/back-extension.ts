@@ -33,7 +33,7 @@ const DEPTH: Standard = {
   },
   met: {
     title: 'Full stretch',
-    finding: 'folded the hips to about {measured}',
+    finding: 'folded your hips to about {measured}',
     cue: 'Keep using that whole range.',
   },
 };
@@ -67,7 +67,7 @@ export const BACK_EXTENSION = defineMovement({
       },
       met: {
         title: 'Full extension',
-        finding: 'came up in line with the legs',
+        finding: 'came up in line with your legs',
         cue: 'Keep finishing with your glutes.',
       },
     },
@@ -86,6 +86,7 @@ export const BACK_EXTENSION = defineMovement({
         finding: 'swung about {margin} too high',
         cue: 'Stop when your body is straight, with your ribs down.',
       },
+      met: { finding: 'stopped in line with your legs' },
     },
     createFastLoweringFault(TO_TURN, 'Lower your chest slowly instead of dropping.'),
   ],

@@ -28,7 +28,7 @@ const LOCKOUT: Standard = {
   ],
   missed: {
     title: 'Lift your hips higher',
-    finding: 'stopped with the hips about {measured} below a straight line',
+    finding: 'stopped with your hips about {measured} below a straight line',
     cue: 'Drive through your heels until your hips are in line with your knees and shoulders.',
   },
   met: {
@@ -61,12 +61,12 @@ export const BRIDGE = defineMovement({
       ],
       missed: {
         title: 'Bring your feet closer',
-        finding: 'had the knees open to about {measured} at the top',
+        finding: 'had your knees open to about {measured} at the top',
         cue: 'Walk your heels in until your shins are vertical at the top.',
       },
       met: {
         title: 'Good foot position',
-        finding: 'had the knees at about {measured} at the top',
+        finding: 'had your knees at about {measured} at the top',
         cue: 'Keep your heels where they are.',
       },
     },

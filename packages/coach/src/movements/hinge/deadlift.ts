@@ -19,6 +19,7 @@ import {
   KNEE_ANGLE,
   LOWER_WRIST_OVER_SHOULDER,
   SHOULDER_OVER_KNEE,
+  THIGH_ELEVATION,
   TRUNK_TILT,
   WRIST_OVER_ANKLE,
   WRIST_OVER_KNEE,
@@ -36,13 +37,20 @@ export const DEADLIFT = defineMovement({
     { measure: TRUNK_TILT, start: 75, target: 5 },
   ],
   resetFraction: 0.5,
-  // Hips that rise first lower the signal, which puts `start` after them; `bottom` is the lift-off itself.
+  // Hips that rise first lower the signal, which puts `start` after them. `bottom` is the lift-off itself,
+  // and `dip` the set-up before it, with the hips at their lowest.
   positions: [
     {
       position: 'bottom',
       metric: createMetric('min', WRIST_OVER_ANKLE, ['restStart', 'start']),
       pick: 'last',
       match: 6,
+    },
+    {
+      position: 'dip',
+      metric: createMetric('max', THIGH_ELEVATION, ['restStart', 'bottom']),
+      pick: 'last',
+      match: 4,
     },
   ],
   posture: [{ measure: LOWER_WRIST_OVER_SHOULDER, max: -30 }],
@@ -62,14 +70,15 @@ export const DEADLIFT = defineMovement({
       criteria: [requireAtLeast(155, createMetric('max', KNEE_ANGLE, AROUND_TURN), { tolerance: 10 })],
       missed: {
         title: 'Lock your knees',
-        finding: 'finished with the knees about {margin} short of straight',
+        finding: 'finished with your knees about {margin} short of straight',
         cue: 'Tighten your quads at the top until your knees are straight.',
       },
+      met: { finding: 'finished with straight knees' },
     },
   ],
   faults: [
     createHipsRiseFirstFault(
-      ['bottom', 'outbound'],
+      ['dip', 'outbound'],
       'Push the floor away, and let your chest and hips rise together.',
     ),
     {
@@ -82,9 +91,10 @@ export const DEADLIFT = defineMovement({
       ],
       missed: {
         title: 'Start with your chest higher',
-        finding: 'started with the trunk {measured} from upright, the shoulders no higher than the hips',
+        finding: 'started with your trunk {measured} from upright, your shoulders no higher than your hips',
         cue: 'Bend your knees and lift your chest before the weight leaves the floor.',
       },
+      met: { finding: 'started with your shoulders above your hips' },
     },
     createLeanBackFault(20, AROUND_TURN, 'Finish tall with your glutes; don’t lean back past upright.'),
     {
@@ -95,12 +105,12 @@ export const DEADLIFT = defineMovement({
       criteria: [requireAtLeast(150, createMetric('median', ELBOW_ANGLE, WAY_OUT), { tolerance: 10 })],
       missed: {
         title: 'Keep your arms long',
-        finding: 'pulled with the elbows bent to about {measured}',
+        finding: 'pulled with your elbows bent to about {measured}',
         cue: 'Let your arms hang like ropes and lift with your legs and hips.',
       },
       met: {
         title: 'Long arms',
-        finding: 'kept the arms straight through the pull',
+        finding: 'kept your arms straight through the pull',
         cue: 'Keep your arms relaxed and long.',
       },
     },
@@ -117,9 +127,10 @@ export const DEADLIFT = defineMovement({
       ],
       missed: {
         title: 'Pull in one motion',
-        finding: 're-bent the knees by about {measured} on the way up',
+        finding: 're-bent your knees by about {measured} on the way up',
         cue: 'Keep your knees back and drive your hips through.',
       },
+      met: { finding: 'pulled in one motion, with no hitch' },
     },
     createBarDriftFault(25, WAY_OUT, 'Pull the bar in with your lats and drag it up your legs.'),
   ],

@@ -67,12 +67,12 @@ export const ROMANIAN_DEADLIFT = defineMovement({
       ],
       missed: {
         title: 'Hinge, don’t squat',
-        finding: 'bent the knees to about {measured}',
+        finding: 'bent your knees to about {measured}',
         cue: 'Keep a soft, fixed knee and send your hips back.',
       },
       met: {
         title: 'True hinge',
-        finding: 'kept the knees at about {measured} at the bottom',
+        finding: 'kept your knees at about {measured} at the bottom',
         cue: 'Keep moving from your hips.',
       },
     },
@@ -119,12 +119,12 @@ export const SINGLE_LEG_DEADLIFT = defineMovement({
       ],
       missed: {
         title: 'Lift your back leg',
-        finding: 'let the back leg hang about {margin} too low',
+        finding: 'let your back leg hang about {margin} too low',
         cue: 'Reach your heel back, so that leg and trunk tip as one.',
       },
       met: {
         title: 'Long line',
-        finding: 'kept the back leg in line with the trunk',
+        finding: 'kept your back leg in line with your trunk',
         cue: 'Keep reaching through your heel.',
       },
     },

@@ -32,14 +32,19 @@ const HEIGHT: Standard = {
   criteria: [requireAtLeast(68, createMetric('max', ARM_ELEVATION, AROUND_TURN), { tolerance: 12 })],
   missed: {
     title: 'Swing higher',
-    finding: 'stopped with the arms about {margin} too low',
+    finding: 'stopped with your arms about {margin} too low',
     cue: 'Snap your hips harder and let the weight float up.',
   },
-  met: { title: 'Full height', finding: 'swung the arms up to about {measured}', cue: 'Keep that hip snap.' },
+  met: {
+    title: 'Full height',
+    finding: 'swung your arms up about {measured} from hanging',
+    cue: 'Keep that hip snap.',
+  },
 };
 
 export const SWING = defineMovement({
   pattern: 'hinge',
+  isStationary: true,
   testedOnRealFootage: true,
   sampleRateHz: 7.5,
   canBeUnilateral: true,
@@ -64,12 +69,12 @@ export const SWING = defineMovement({
       criteria: [requireAtMost(65, createMetric('max', THIGH_ELEVATION, BEFORE_REP), { tolerance: 8 })],
       missed: {
         title: 'Hinge, don’t squat',
-        finding: 'sank until the thighs were {measured} from vertical',
+        finding: 'sank until your thighs were {measured} from vertical',
         cue: 'Send your hips back, not down, and keep your shins upright.',
       },
       met: {
         title: 'True hinge',
-        finding: 'loaded the hips without squatting',
+        finding: 'loaded your hips without squatting',
         cue: 'Keep sending your hips back.',
       },
     },
@@ -86,9 +91,10 @@ export const SWING = defineMovement({
       ],
       missed: {
         title: 'Let your hips do the lifting',
-        finding: 'pulled with the elbows bent to about {measured}',
+        finding: 'pulled with your elbows bent to about {measured}',
         cue: 'Keep your arms loose and throw the weight with your hips.',
       },
+      met: { finding: 'kept your arms long' },
     },
     createLeanBackFault(18, AROUND_TURN, 'Finish in a standing plank: ribs down, glutes tight.'),
     {
@@ -104,9 +110,10 @@ export const SWING = defineMovement({
       ],
       missed: {
         title: 'Keep the weight high between your legs',
-        finding: 'let the hands drop {measured} of your torso’s length below the knees',
+        finding: 'let your hands drop {measured} of your torso’s length below your knees',
         cue: 'Wait until your arms touch your body before you hinge.',
       },
+      met: { finding: 'kept the weight high in the backswing' },
     },
   ],
 });

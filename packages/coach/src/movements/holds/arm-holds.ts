@@ -33,8 +33,8 @@ export function createLockedArmsStandard(cue: string): Standard {
     category: 'range',
     severity: 5,
     criteria: [requireAtLeast(148, createMetric('median', ELBOW_ANGLE, WHOLE_REP), { tolerance: 10 })],
-    missed: { title: 'Straighten your arms', finding: 'held the elbows at about {measured}', cue },
-    met: { title: 'Straight arms', finding: 'kept the elbows straight', cue: 'Keep your arms long.' },
+    missed: { title: 'Straighten your arms', finding: 'held your elbows at about {measured}', cue },
+    met: { title: 'Straight arms', finding: 'kept your elbows straight', cue: 'Keep your arms long.' },
   };
 }
 
@@ -83,10 +83,10 @@ const THIGHS_LEVEL: Standard = {
   criteria: [requireAtLeast(78, createMetric('median', THIGH_ELEVATION, WHOLE_REP), { tolerance: 8 })],
   missed: {
     title: 'Lift your legs',
-    finding: 'held the thighs about {margin} too low',
+    finding: 'held your thighs about {margin} too low',
     cue: 'Push down hard and lift your knees level with your hips.',
   },
-  met: { title: 'Legs level', finding: 'held the thighs level', cue: 'Keep pushing your shoulders down.' },
+  met: { title: 'Legs level', finding: 'held your thighs level', cue: 'Keep pushing your shoulders down.' },
 };
 
 export const L_SIT = defineMovement({

@@ -39,7 +39,7 @@ const TALL: Standard = {
     finding: 'leaned forward about {measured}',
     cue: 'Lift your chest and look ahead.',
   },
-  met: { title: 'Tall posture', finding: 'walked with the trunk upright', cue: 'Keep walking tall.' },
+  met: { title: 'Tall posture', finding: 'walked with your trunk upright', cue: 'Keep walking tall.' },
 };
 
 export const CARRY = defineMovement({

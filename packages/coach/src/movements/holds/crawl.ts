@@ -30,10 +30,10 @@ const LOW_HIPS: Standard = {
   ],
   missed: {
     title: 'Lower your hips',
-    finding: 'had the hips {measured} of your torso’s length above the shoulders',
+    finding: 'had your hips {measured} of your torso’s length above your shoulders',
     cue: 'Bend your knees until they hover just above the floor.',
   },
-  met: { title: 'Level hips', finding: 'kept the hips low', cue: 'Keep taking small steps.' },
+  met: { title: 'Level hips', finding: 'kept your hips low', cue: 'Keep taking small steps.' },
 };
 
 export const BEAR_CRAWL = defineMovement({

@@ -21,12 +21,12 @@ const DEPTH: Standard = {
   criteria: [requireAtLeast(75, createMetric('median', SQUAT_DEPTH, WHOLE_REP), { tolerance: 10 })],
   missed: {
     title: 'Sit lower',
-    finding: 'held the thighs about {margin} too high',
+    finding: 'held your thighs about {margin} too high',
     cue: 'Slide down until your thighs are level with the floor.',
   },
   met: {
     title: 'Good depth',
-    finding: 'held the thighs about {measured} from vertical',
+    finding: 'held your thighs about {measured} from vertical',
     cue: 'Keep sitting that low.',
   },
 };

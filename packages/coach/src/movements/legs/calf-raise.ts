@@ -53,6 +53,7 @@ const BODY_RISE = createMetric('rise', SHOULDER_LEVEL, TO_TURN);
 
 export const CALF_RAISE = defineMovement({
   pattern: 'other',
+  isStationary: true,
   sampleRateHz: 7.5,
   signal: [
     { measure: HIP_LEVEL, ...RISE },
@@ -78,12 +79,12 @@ export const CALF_RAISE = defineMovement({
       ],
       missed: {
         title: 'Keep your knees straight',
-        finding: 'pushed through about {measured} at the knees',
+        finding: 'pushed through about {measured} at your knees',
         cue: 'Hold your knees still and lift with your calves alone.',
       },
       met: {
         title: 'Strict reps',
-        finding: 'rose with no help from the knees',
+        finding: 'rose with no help from your knees',
         cue: 'Keep your knees still.',
       },
     },

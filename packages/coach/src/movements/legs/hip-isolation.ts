@@ -28,12 +28,12 @@ const LEG_HEIGHT: Standard = {
   criteria: [requireAtLeast(65, createMetric('max', HIGHER_THIGH_ELEVATION, AROUND_TURN), { tolerance: 10 })],
   missed: {
     title: 'Lift higher',
-    finding: 'stopped with the thigh about {margin} too low',
+    finding: 'stopped with your thigh about {margin} too low',
     cue: 'Squeeze your glute and finish the lift.',
   },
   met: {
     title: 'Full height',
-    finding: 'lifted the thigh to about {measured}',
+    finding: 'lifted your thigh to about {measured}',
     cue: 'Keep squeezing at the top.',
   },
 };
@@ -71,12 +71,12 @@ const KNEE_TRAVEL: Standard = {
   ],
   missed: {
     title: 'Use the whole range',
-    finding: 'moved the knees by only {measured} of your torso’s length',
+    finding: 'moved your knees by only {measured} of your torso’s length',
     cue: 'Open as wide as you can without twisting your hips.',
   },
   met: {
     title: 'Full range',
-    finding: 'moved the knees by about {measured} of your torso’s length',
+    finding: 'moved your knees by about {measured} of your torso’s length',
     cue: 'Keep using that whole range.',
   },
 };

@@ -28,7 +28,7 @@ import {
   THIGH_ELEVATION,
   TRUNK_TILT,
 } from '../../measures';
-import { defineMovement, type Check, type Movement, type SignalTerm, type Standard } from '../../movement';
+import { defineMovement, type Check, type Standard, type Movement, type SignalTerm } from '../../movement';
 import { KNEES_OPENING, LEG_EXTENSION, SHINS_RISING } from './leg-extension';
 
 const CURL_RANGE: Standard = {
@@ -45,12 +45,12 @@ const CURL_RANGE: Standard = {
   ],
   missed: {
     title: 'Curl all the way',
-    finding: 'bent the knees to only about {measured}',
+    finding: 'bent your knees to only about {measured}',
     cue: 'Pull your heels as close to your glutes as you can.',
   },
   met: {
     title: 'Full curl',
-    finding: 'bent the knees to about {measured}',
+    finding: 'bent your knees to about {measured}',
     cue: 'Keep squeezing your hamstrings.',
   },
 };
@@ -58,7 +58,7 @@ const CURL_RANGE: Standard = {
 const CURL_FAULTS: Check[] = [
   createShortStretchFault(
     requireAtLeast(140, createMetric('max', KNEE_ANGLE, BEFORE_REP), { tolerance: 10, views: SIDE_VIEW }),
-    'started with the knees still bent to about {measured}',
+    'started with your knees still bent to about {measured}',
     'Let your legs go almost straight before you curl again.',
   ),
   createFastReturnFault('Take two seconds to let your legs straighten.'),
@@ -91,10 +91,10 @@ export const LYING_LEG_CURL = defineMovement({
       ],
       missed: {
         title: 'Keep your hips down',
-        finding: 'lifted the hips into a bend of a further {measured}',
+        finding: 'lifted your hips into a bend of a further {measured}',
         cue: 'Press your hips down as you curl.',
       },
-      met: { title: 'Hips stay down', finding: 'kept the hips down', cue: 'Keep moving only at the knee.' },
+      met: { title: 'Hips stay down', finding: 'kept your hips down', cue: 'Keep moving only at the knee.' },
     },
     ...CURL_FAULTS,
   ],
@@ -122,12 +122,12 @@ const LEAN: Standard = {
   criteria: [requireAtLeast(45, createMetric('max', THIGH_ELEVATION, AROUND_TURN), { tolerance: 8 })],
   missed: {
     title: 'Lower further',
-    finding: 'leaned only about {measured} from the knees',
+    finding: 'leaned only about {measured} from your knees',
     cue: 'Lean further from the knees; use a band for help if you need it.',
   },
   met: {
     title: 'Long range',
-    finding: 'leaned about {measured} from the knees',
+    finding: 'leaned about {measured} from your knees',
     cue: 'Keep owning that range.',
   },
 };
@@ -154,7 +154,7 @@ export const NORDIC_CURL = defineMovement({
       ],
       missed: {
         title: 'Keep your hips open',
-        finding: 'folded the hips to about {measured}',
+        finding: 'folded your hips to about {measured}',
         cue: 'Squeeze your glutes and stay straight from knees to shoulders.',
       },
       met: {

@@ -15,7 +15,7 @@ import {
   requireAtMost,
 } from '../../checks';
 import { ANKLE_OVER_KNEE, KNEE_ANGLE, SHIN_ELEVATION, THIGH_ELEVATION } from '../../measures';
-import { defineMovement, type SignalTerm, type Standard } from '../../movement';
+import { defineMovement, type Standard, type SignalTerm } from '../../movement';
 
 const LOCKOUT: Standard = {
   id: 'lockoutRequired',
@@ -34,7 +34,7 @@ const LOCKOUT: Standard = {
   },
   met: {
     title: 'Full extension',
-    finding: 'straightened the knees at the top',
+    finding: 'straightened your knees at the top',
     cue: 'Keep squeezing at the top.',
   },
 };
@@ -59,7 +59,7 @@ export const LEG_EXTENSION = defineMovement({
   faults: [
     createShortStretchFault(
       requireAtMost(115, createMetric('min', KNEE_ANGLE, BEFORE_REP), { tolerance: 8, views: SIDE_VIEW }),
-      'started with the knees already open to about {measured}',
+      'started with your knees already open to about {measured}',
       'Lower until your knees make a right angle.',
     ),
     createTrunkSwingFault(14, 'Hold on and keep your back against the seat.'),

@@ -31,12 +31,12 @@ const DEPTH: Standard = {
   ],
   missed: {
     title: 'Reach full depth',
-    finding: 'bent the knees to only about {measured}',
+    finding: 'bent your knees to only about {measured}',
     cue: 'Lower until your knees make a right angle; take weight off if you have to.',
   },
   met: {
     title: 'Full depth',
-    finding: 'bent the knees to about {measured}',
+    finding: 'bent your knees to about {measured}',
     cue: 'Keep lowering to that same depth.',
   },
 };
@@ -75,7 +75,7 @@ export const LEG_PRESS = defineMovement({
       ],
       missed: {
         title: 'Press all the way out',
-        finding: 'started with the knees still bent to about {measured}',
+        finding: 'started with your knees still bent to about {measured}',
         cue: 'Press until your legs are almost straight before you lower again.',
       },
       met: {

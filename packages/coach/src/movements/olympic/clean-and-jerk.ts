@@ -1,9 +1,14 @@
-import { AT_TURN, createLoadForwardFault, createMetric, createOverheadLockoutStandard } from '../../checks';
+import {
+  AT_TURN,
+  createLoadForwardFault,
+  createMetric,
+  createOverheadLockoutStandard,
+  createStandUpStandard,
+} from '../../checks';
 import { DEEPER_THIGH_DEPTH, SQUAT_DEPTH, WRIST_OVER_SHOULDER } from '../../measures';
 import { defineMovement, type Window } from '../../movement';
 import { CLEAN } from './clean';
 import { CATCH_DEPTH, FLOOR_LIFT_PHASES, PULL_POSITIONS, createCatchPositions } from './lift-parts';
-import { createStandUpStandard } from '../press/push-press';
 
 const OVERHEAD: Window = ['overhead', 'release'];
 const BAR_HEIGHT = createMetric('max', WRIST_OVER_SHOULDER, AT_TURN);

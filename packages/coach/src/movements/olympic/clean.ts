@@ -1,4 +1,4 @@
-import { AROUND_TURN, createLowElbowsFault, createMetric } from '../../checks';
+import { AROUND_TURN, createLowElbowsFault, createMetric, createStandUpStandard } from '../../checks';
 import { WRIST_OVER_HIP, WRIST_OVER_SHOULDER } from '../../measures';
 import { defineMovement, type MetricRule } from '../../movement';
 import {
@@ -16,10 +16,9 @@ import {
   createCatchPositions,
   omitCatchPhases,
 } from './lift-parts';
-import { createStandUpStandard } from '../press/push-press';
 
 const FINISH = createStandUpStandard(['turn', 'inbound']);
-export const SLOW_ELBOWS = createLowElbowsFault(
+const SLOW_ELBOWS = createLowElbowsFault(
   ['turn', 'stand'],
   'Whip your elbows around and up as you meet the weight.',
 );

@@ -1,6 +1,6 @@
 import {
   AT_TURN,
-  SIDE_VIEW,
+  SIDE_OR_OBLIQUE_VIEW,
   TO_TURN,
   WAY_OUT,
   createBarDriftFault,
@@ -51,7 +51,7 @@ export const PULL_POSITIONS: PositionRule[] = [
 ];
 
 /** Dropping the bar is no part of the lift or of its bar path. */
-export const ENDS_BEFORE_DROP: PositionRule = {
+const ENDS_BEFORE_DROP: PositionRule = {
   position: 'end',
   metric: createMetric('max', ELAPSED_TIME, AT_TURN),
   pick: 'last',
@@ -138,7 +138,7 @@ export const NO_REBEND: Standard = {
   ],
   missed: {
     title: 'Stay tall',
-    finding: 'dipped under the bar until the thighs were {measured} from vertical',
+    finding: 'dipped under the bar until your thighs were {measured} from vertical',
     cue: 'Keep your legs locked and turn the bar over with your arms.',
   },
   met: {
@@ -163,12 +163,12 @@ export const EARLY_ARM_BEND: Check = {
   ],
   missed: {
     title: 'Keep your arms long',
-    finding: 'pulled with the elbows bent to about {measured} before the hips opened',
+    finding: 'pulled with your elbows bent to about {measured} before your hips opened',
     cue: 'Keep your arms loose until your hips have finished.',
   },
   met: {
     title: 'Long arms',
-    finding: 'kept the arms straight through the pull',
+    finding: 'kept your arms straight through the pull',
     cue: 'Keep letting your legs do the lifting.',
   },
 };
@@ -183,17 +183,17 @@ export const SECOND_PULL_FAULTS: Check[] = [
     criteria: [
       requireAtLeast(155, createMetric('max', HIP_ANGLE, ['knee', 'arrival']), {
         tolerance: 12,
-        views: SIDE_VIEW,
+        views: SIDE_OR_OBLIQUE_VIEW,
       }),
     ],
     missed: {
       title: 'Finish the pull',
-      finding: 'opened the hips to only about {measured} before going under',
+      finding: 'opened your hips to only about {measured} before going under',
       cue: 'Stand all the way up before you pull under.',
     },
     met: {
       title: 'Full extension',
-      finding: 'opened the hips fully before going under',
+      finding: 'opened your hips fully before going under',
       cue: 'Keep finishing tall.',
     },
   },
@@ -203,13 +203,17 @@ export const SECOND_PULL_FAULTS: Check[] = [
     category: 'control',
     severity: 2,
     criteria: [
-      requireAtMost(22, createMetric('change', FOOT_POSITION, TO_TURN), { tolerance: 10, views: SIDE_VIEW }),
+      requireAtMost(22, createMetric('change', FOOT_POSITION, TO_TURN), {
+        tolerance: 10,
+        views: SIDE_OR_OBLIQUE_VIEW,
+      }),
     ],
     missed: {
       title: 'Land where you started',
       finding: 'jumped forward by {measured} of your torso’s length',
       cue: 'Stay over your whole foot and jump straight up.',
     },
+    met: { finding: 'landed without jumping forward' },
   },
   createBarDriftFault(45, WAY_OUT, 'Sweep the bar in and keep it close as you pull under.'),
 ];

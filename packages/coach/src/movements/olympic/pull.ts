@@ -17,7 +17,7 @@ import {
   requireAtLeast,
 } from '../../checks';
 import { SHOULDER_OVER_KNEE, WRIST_OVER_HIP, WRIST_OVER_KNEE, WRIST_OVER_SHOULDER } from '../../measures';
-import { defineMovement, type PhaseRule, type Standard } from '../../movement';
+import { defineMovement, type Standard, type PhaseRule } from '../../movement';
 import { DEADLIFT } from '../hinge/deadlift';
 import { EARLY_ARM_BEND, HIPS_RISE_IN_FIRST_PULL } from './lift-parts';
 
@@ -91,11 +91,12 @@ const HEIGHT: Standard = {
     finding: 'stopped about {margin} of an arm’s length too low',
     cue: 'Finish with your hips, then send your elbows high and outside.',
   },
-  met: { title: 'Full height', finding: 'pulled the weight up to the chest', cue: 'Keep that fast finish.' },
+  met: { title: 'Full height', finding: 'pulled the weight up to your chest', cue: 'Keep that fast finish.' },
 };
 
 export const HIGH_PULL = defineMovement({
   ...OLYMPIC_PULL,
+  isStationary: true,
   bestView: 'oblique',
   signal: [
     { measure: WRIST_OVER_KNEE, start: -35, target: 145 },

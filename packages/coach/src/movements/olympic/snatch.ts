@@ -4,6 +4,7 @@ import {
   createLoadForwardFault,
   createMetric,
   createOverheadLockoutStandard,
+  createStandUpStandard,
   requireAtLeast,
 } from '../../checks';
 import { ELBOW_ANGLE, UPPER_ARM_ELEVATION, WRIST_OVER_SHOULDER } from '../../measures';
@@ -23,7 +24,6 @@ import {
   createCatchPositions,
   omitCatchPhases,
 } from './lift-parts';
-import { createStandUpStandard } from '../press/push-press';
 
 const LOCKOUT = createOverheadLockoutStandard(AROUND_TURN, 'Punch up into the weight as your feet land.');
 const FINISH = createStandUpStandard(['turn', 'inbound']);
@@ -42,7 +42,7 @@ const RECEIVING_FAULTS: Check[] = [
     ],
     missed: {
       title: 'Catch on locked arms',
-      finding: 'received the weight with the elbows at about {measured}',
+      finding: 'received the weight with your elbows at about {measured}',
       cue: 'Turn over faster and punch up before the weight lands on you.',
     },
     met: {

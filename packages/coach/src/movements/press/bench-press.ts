@@ -84,12 +84,12 @@ export const BENCH_PRESS = defineMovement({
       ],
       missed: {
         title: 'Stack your wrists over your elbows',
-        finding: 'had the forearms tilted about {margin} too far at the bottom',
+        finding: 'had your forearms tilted about {margin} too far at the bottom',
         cue: 'Keep your elbows directly under the weight.',
       },
       met: {
         title: 'Vertical forearms',
-        finding: 'kept the wrists over the elbows at the bottom',
+        finding: 'kept your wrists over your elbows at the bottom',
         cue: 'Keep your elbows under the weight.',
       },
     },
@@ -105,6 +105,7 @@ export const BENCH_PRESS = defineMovement({
         finding: 'let the weight sink by {measured} of an arm’s length on the way up',
         cue: 'Drive your feet into the floor and keep pushing through the sticking point.',
       },
+      met: { finding: 'pressed up in one motion' },
     },
   ],
 });

@@ -49,6 +49,7 @@ const LOCKOUT: Standard = {
 /** A horizontal press with an upright trunk: machine, cable or band. */
 export const CHEST_PRESS = defineMovement({
   pattern: 'press',
+  isStationary: true,
   canBeUnilateral: true,
   signal: [
     ELBOWS_CLOSING,
@@ -70,7 +71,7 @@ export const CHEST_PRESS = defineMovement({
         tolerance: 8,
         views: SIDE_VIEW,
       }),
-      'started with the elbows {measured} of your torso’s length ahead of the shoulders',
+      'started with your elbows {measured} of your torso’s length ahead of your shoulders',
       'Let your hands come back to your chest before each press.',
     ),
     createTrunkSwingFault(14, 'Keep your shoulders back instead of lunging into the press.'),

@@ -4,7 +4,7 @@ import {
   ELBOWS_BEND,
   FROM_TURN,
   HANDS_BELOW_SHOULDERS,
-  SIDE_VIEW,
+  SIDE_OR_OBLIQUE_VIEW,
   TO_TURN,
   createArmLockoutStandard,
   createChestDropFault,
@@ -34,18 +34,19 @@ const DEPTH: Standard = {
   criteria: [requireAtLeast(80, createMetric('max', UPPER_ARM_ELEVATION, AROUND_TURN), { tolerance: 10 })],
   missed: {
     title: 'Reach full depth',
-    finding: 'stopped with the upper arms about {margin} too high',
+    finding: 'stopped with your upper arms about {margin} too high',
     cue: 'Lower until your shoulders are level with your elbows.',
   },
   met: {
     title: 'Full depth',
-    finding: 'brought the shoulders down level with the elbows',
+    finding: 'brought your shoulders down level with your elbows',
     cue: 'Keep lowering to that same depth.',
   },
 };
 
 export const DIP = defineMovement({
   pattern: 'press',
+  isStationary: true,
   testedOnRealFootage: true,
   sampleRateHz: 7.5,
   signal: [
@@ -65,11 +66,14 @@ export const DIP = defineMovement({
       category: 'control',
       severity: 2,
       criteria: [
-        requireAtMost(45, createMetric('spread', HIP_ANGLE, FROM_TURN), { tolerance: 10, views: SIDE_VIEW }),
+        requireAtMost(45, createMetric('spread', HIP_ANGLE, FROM_TURN), {
+          tolerance: 10,
+          views: SIDE_OR_OBLIQUE_VIEW,
+        }),
       ],
       missed: {
         title: 'Keep your legs quiet',
-        finding: 'kicked through about {measured} at the hips',
+        finding: 'kicked through about {measured} at your hips',
         cue: 'Squeeze your legs together and press with your arms alone.',
       },
       met: { title: 'Strict reps', finding: 'went up without a kick', cue: 'Keep your legs still.' },

@@ -32,7 +32,7 @@ const DEPTH: Standard = {
   },
   met: {
     title: 'Full depth',
-    finding: 'brought the head down near the hands',
+    finding: 'brought your head down near your hands',
     cue: 'Keep lowering to that same depth.',
   },
 };
@@ -66,9 +66,10 @@ export const HANDSTAND_PUSH_UP = defineMovement({
       ],
       missed: {
         title: 'Press without kicking',
-        finding: 'kicked through about {measured} at the knees',
+        finding: 'kicked through about {measured} at your knees',
         cue: 'Keep your legs long and still.',
       },
+      met: { finding: 'pressed up without a kip' },
     },
   ],
   faults: [
@@ -82,9 +83,10 @@ export const HANDSTAND_PUSH_UP = defineMovement({
       ],
       missed: {
         title: 'Stay hollow',
-        finding: 'arched about {margin} too far at the hips',
+        finding: 'arched about {margin} too far at your hips',
         cue: 'Pull your ribs in and squeeze your glutes.',
       },
+      met: { finding: 'kept your body from arching' },
     },
     createElbowFlareFault('Keep your elbows pointing forward, over your wrists.'),
     createFastLoweringFault(TO_TURN, 'Lower slowly and touch your head down softly.'),

@@ -17,13 +17,21 @@ import {
   createUnevenArmsFault,
   requireAtMost,
 } from '../../checks';
-import { KNEE_ANGLE, KNEE_BEND, UPPER_ARM_ELEVATION, WRIST_OVER_SHOULDER } from '../../measures';
-import { defineMovement } from '../../movement';
+import {
+  KNEE_ANGLE,
+  KNEE_BEND,
+  THIGH_ELEVATION,
+  UPPER_ARM_ELEVATION,
+  WRIST_OVER_SHOULDER,
+} from '../../measures';
+import { defineMovement, type MetricRule } from '../../movement';
 
 const LOCKOUT = createOverheadLockoutStandard(
   AT_TURN,
   'Press until your elbows lock and your arms are by your ears.',
 );
+
+const STANDING: MetricRule = { metric: createMetric('median', THIGH_ELEVATION, AT_TURN), max: 50 };
 
 export const OVERHEAD_PRESS = defineMovement({
   pattern: 'press',
@@ -47,6 +55,7 @@ export const OVERHEAD_PRESS = defineMovement({
       requirement: 'No knee dip to start the press',
       category: 'control',
       severity: 4,
+      precondition: STANDING,
       criteria: [
         requireAtMost(20, createMetric('rise', KNEE_ANGLE, ['dip', 'arrival']), {
           tolerance: 8,
@@ -55,12 +64,12 @@ export const OVERHEAD_PRESS = defineMovement({
       ],
       missed: {
         title: 'Keep your legs out of it',
-        finding: 'drove with the legs, about {margin} past the limit',
+        finding: 'drove with your legs, about {margin} past the limit',
         cue: 'Lock your knees and squeeze your glutes before you press.',
       },
       met: {
-        title: 'Strict press',
-        finding: 'went up with no help from the legs',
+        title: 'No leg drive',
+        finding: 'went up with no help from your legs',
         cue: 'Keep your knees locked.',
       },
     },
@@ -85,9 +94,10 @@ export const OVERHEAD_PRESS = defineMovement({
       criteria: [requireAtMost(100, createMetric('min', UPPER_ARM_ELEVATION, BEFORE_REP), { tolerance: 8 })],
       missed: {
         title: 'Lower further',
-        finding: 'started with the elbows about {margin} too high',
+        finding: 'started with your elbows about {margin} too high',
         cue: 'Bring the weight down to your shoulders before each press.',
       },
+      met: { finding: 'started with your elbows down by your shoulders' },
     },
     createFastLoweringFault(FROM_TURN, 'Bring the weight back to your shoulders under control.'),
     createBarDriftFault(35, WAY_OUT, 'Move your head back and press the bar in a straight line.'),

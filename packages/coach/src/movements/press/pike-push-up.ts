@@ -35,10 +35,10 @@ export const PIKE_PUSH_UP = defineMovement({
       ],
       missed: {
         title: 'Keep your hips high',
-        finding: 'let the trunk flatten about {margin} too far',
+        finding: 'let your trunk flatten about {margin} too far',
         cue: 'Walk your feet in and keep your hips above your shoulders.',
       },
-      met: { title: 'High hips', finding: 'kept the hips high', cue: 'Keep pressing up and back.' },
+      met: { title: 'High hips', finding: 'kept your hips high', cue: 'Keep pressing up and back.' },
     },
     ...HANDSTAND_PUSH_UP.faults.filter(({ id }) => id !== 'bodyArches'),
   ],

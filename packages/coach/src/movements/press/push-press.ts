@@ -9,12 +9,12 @@ import {
   createLoadForwardFault,
   createMetric,
   createOverheadLockoutStandard,
-  createStandTallStandard,
+  createStandUpStandard,
   createUnevenArmsFault,
   requireAtMost,
 } from '../../checks';
 import { DEEPER_THIGH_DEPTH, KNEE_BEND, THIGH_ELEVATION } from '../../measures';
-import { defineMovement, type Check, type Standard, type Window, type PositionRule } from '../../movement';
+import { defineMovement, type Check, type PositionRule } from '../../movement';
 import { OVERHEAD_PRESS } from './overhead-press';
 
 const DIP_POSITIONS: PositionRule[] = [
@@ -22,19 +22,15 @@ const DIP_POSITIONS: PositionRule[] = [
   { position: 'start', metric: createMetric('min', KNEE_BEND, ['restStart', 'dip']), pick: 'last', match: 8 },
 ];
 
-export function createStandUpStandard(window: Window): Standard {
-  return {
-    ...createStandTallStandard(window),
-    id: 'standUpRequired',
-    label: 'Finish',
-    requirement: 'Standing tall with the weight before it comes down',
-  };
-}
-
 const DIP_FAULTS: Check[] = [
   {
     ...createChestDropFault(18, ['start', 'dip'], 'Dip straight down, as if your back were against a wall.'),
     label: 'Vertical dip',
+    met: {
+      title: 'Vertical dip',
+      finding: 'dipped straight down with your chest tall',
+      cue: 'Keep dipping straight down.',
+    },
   },
   {
     id: 'deepDip',
@@ -44,9 +40,10 @@ const DIP_FAULTS: Check[] = [
     criteria: [requireAtMost(55, createMetric('max', THIGH_ELEVATION, ['start', 'dip']), { tolerance: 8 })],
     missed: {
       title: 'Shorten your dip',
-      finding: 'dipped until the thighs were {measured} from vertical',
+      finding: 'dipped until your thighs were {measured} from vertical',
       cue: 'Dip short and turn around fast.',
     },
+    met: { finding: 'kept your dip short' },
   },
   createLoadForwardFault(AT_TURN),
   createUnevenArmsFault(AT_TURN, 'Punch both hands up together.'),

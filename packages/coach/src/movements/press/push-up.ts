@@ -6,7 +6,6 @@ import {
   HEAD_DROP,
   HORIZONTAL,
   SIDE_VIEW,
-  WAY_BACK,
   createArmLockoutStandard,
   createEccentricFirstPhases,
   createElbowFlareFault,
@@ -16,7 +15,7 @@ import {
   createRangeToStandard,
   requireAtLeast,
 } from '../../checks';
-import { STRAIGHTER_KNEE_ANGLE, UPPER_ARM_ELEVATION, WRIST_OVER_SHOULDER } from '../../measures';
+import { PLANK_KNEE_HEIGHT, UPPER_ARM_ELEVATION, WRIST_OVER_SHOULDER } from '../../measures';
 import { defineMovement, type Standard } from '../../movement';
 
 const DEPTH: Standard = {
@@ -28,12 +27,12 @@ const DEPTH: Standard = {
   criteria: [requireAtLeast(85, createMetric('max', UPPER_ARM_ELEVATION, AROUND_TURN), { tolerance: 8 })],
   missed: {
     title: 'Reach full depth',
-    finding: 'stopped with the upper arms about {margin} short of level',
+    finding: 'stopped with your upper arms about {margin} short of level',
     cue: 'Lower until your chest is down between your hands.',
   },
   met: {
     title: 'Full depth',
-    finding: 'brought the shoulders down to the elbows or lower',
+    finding: 'brought your shoulders down to your elbows or lower',
     cue: 'Keep taking your chest all the way down.',
   },
 };
@@ -61,20 +60,21 @@ export const PUSH_UP = defineMovement({
     HEAD_DROP,
     {
       id: 'kneesDown',
-      label: 'Straight legs',
+      label: 'Knees up',
       category: 'posture',
       severity: 3,
       criteria: [
-        requireAtLeast(152, createMetric('median', STRAIGHTER_KNEE_ANGLE, WAY_BACK), {
-          tolerance: 6,
+        requireAtLeast(9, createMetric('median', PLANK_KNEE_HEIGHT, ['inbound', 'end']), {
+          tolerance: 4,
           views: SIDE_VIEW,
         }),
       ],
       missed: {
-        title: 'Keep your legs straight',
-        finding: 'pressed up with the knees bent to about {measured}',
+        title: 'Keep your knees up',
+        finding: 'pressed up with your knees on or near the floor',
         cue: 'Push your heels back and keep your knees off the floor.',
       },
+      met: { finding: 'kept your knees up as you pressed' },
     },
     createElbowFlareFault('Point your elbows back at about 45°.'),
   ],

@@ -37,6 +37,7 @@ const DEPTH: Standard = {
 
 export const WALL_PUSH_UP = defineMovement({
   pattern: 'press',
+  isStationary: true,
   signal: [
     { measure: ARM_REACH, start: 97, target: 60 },
     { measure: UPPER_ARM_ELEVATION, start: 80, target: 40 },

@@ -2,6 +2,7 @@ import {
   AROUND_TURN,
   BEFORE_REP,
   FROM_TURN,
+  SIDE_OR_OBLIQUE_VIEW,
   SIDE_VIEW,
   TO_TURN,
   WHOLE_REP,
@@ -26,12 +27,12 @@ const HEIGHT: Standard = {
   criteria: [requireAtLeast(62, createMetric('max', UPPER_ARM_ELEVATION, AROUND_TURN), { tolerance: 10 })],
   missed: {
     title: 'Pull all the way in',
-    finding: 'stopped with the elbows about {margin} short',
+    finding: 'stopped with your elbows about {margin} short',
     cue: 'Drive your elbows back until the weight reaches your ribs.',
   },
   met: {
     title: 'Full pull',
-    finding: 'brought the elbows up to the trunk',
+    finding: 'brought your elbows up to your trunk',
     cue: 'Keep pulling to your ribs.',
   },
 };
@@ -60,12 +61,12 @@ export const BENT_OVER_ROW = defineMovement({
       ],
       missed: {
         title: 'Hinge further over',
-        finding: 'had the trunk only {measured} from upright',
+        finding: 'had your trunk only {measured} from upright',
         cue: 'Push your hips back until your chest faces the floor.',
       },
       met: {
         title: 'Good back angle',
-        finding: 'held the trunk about {measured} from upright',
+        finding: 'held your trunk about {measured} from upright',
         cue: 'Keep your chest facing the floor.',
       },
     },
@@ -75,13 +76,17 @@ export const BENT_OVER_ROW = defineMovement({
       category: 'control',
       severity: 2,
       criteria: [
-        requireAtMost(25, createMetric('spread', KNEE_ANGLE, TO_TURN), { tolerance: 8, views: SIDE_VIEW }),
+        requireAtMost(25, createMetric('spread', KNEE_ANGLE, TO_TURN), {
+          tolerance: 8,
+          views: SIDE_OR_OBLIQUE_VIEW,
+        }),
       ],
       missed: {
         title: 'Keep your legs still',
-        finding: 'bounced through about {measured} at the knees',
+        finding: 'bounced through about {measured} at your knees',
         cue: 'Set your knees and leave them there.',
       },
+      met: { finding: 'kept your knees still' },
     },
     createFastLoweringFault(FROM_TURN, 'Lower the weight slowly until your arms are long.'),
   ],

@@ -29,7 +29,7 @@ const HEIGHT: Standard = {
   },
   met: {
     title: 'Full pull',
-    finding: 'brought the chest up to the hands',
+    finding: 'brought your chest up to your hands',
     cue: 'Keep leading with your chest.',
   },
 };

@@ -96,7 +96,7 @@ export const MUSCLE_UP = defineMovement({
       },
       met: {
         title: 'Fast turnover',
-        finding: 'got over the hands in about {measured}',
+        finding: 'got over your hands in about {measured}',
         cue: 'Keep sitting up fast.',
       },
     },
@@ -113,9 +113,10 @@ export const MUSCLE_UP = defineMovement({
       ],
       missed: {
         title: 'Get your hips higher',
-        finding: 'pulled with the trunk about {margin} too upright',
+        finding: 'pulled with your trunk about {margin} too upright',
         cue: 'Lean back and drive your hips up to your hands before you pull.',
       },
+      met: { finding: 'leaned back and brought your hips up' },
     },
   ],
 });

@@ -4,7 +4,6 @@ import {
   ELBOWS_BEND,
   FROM_TURN,
   SIDE_OR_OBLIQUE_VIEW,
-  SIDE_VIEW,
   TO_TURN,
   WHOLE_REP,
   createConcentricFirstPhases,
@@ -16,7 +15,9 @@ import {
   requireAtMost,
 } from '../../checks';
 import {
+  ELAPSED_TIME,
   HIP_ANGLE,
+  NOSE_OVER_EAR,
   SHOULDER_LEVEL,
   THIGH_ELEVATION,
   UPPER_ARM_ELEVATION,
@@ -24,7 +25,7 @@ import {
   WRIST_OVER_ELBOW,
   WRIST_OVER_SHOULDER,
 } from '../../measures';
-import { defineMovement, type Standard } from '../../movement';
+import { defineMovement, type Standard, type MetricRule } from '../../movement';
 
 const HEIGHT: Standard = {
   id: 'chinOverBarRequired',
@@ -40,7 +41,7 @@ const HEIGHT: Standard = {
   },
   met: {
     title: 'Full height',
-    finding: 'pulled the shoulders up to the hands',
+    finding: 'pulled your shoulders up level with your hands',
     cue: 'Keep pulling to that same height.',
   },
 };
@@ -59,10 +60,13 @@ const CHEST_TO_BAR: Standard = {
   },
   met: {
     title: 'Chest to bar',
-    finding: 'pulled the shoulders above the hands',
+    finding: 'pulled your shoulders above your hands',
     cue: 'Keep pulling your elbows behind you.',
   },
 };
+
+/** A kip needs a fast way down. */
+const NOT_KIPPING: MetricRule = { metric: createMetric('spread', HIP_ANGLE, WHOLE_REP), max: 50 };
 
 export const PULL_UP = defineMovement({
   pattern: 'pull',
@@ -101,7 +105,7 @@ export const PULL_UP = defineMovement({
       ],
       missed: {
         title: 'Pull without kipping',
-        finding: 'swung through about {measured} at the hips',
+        finding: 'swung through about {measured} at your hips',
         cue: 'Squeeze your legs together and keep them still.',
       },
       met: { title: 'Strict reps', finding: 'went up without a kip', cue: 'Keep your body tight and quiet.' },
@@ -113,23 +117,26 @@ export const PULL_UP = defineMovement({
       label: 'Swing',
       category: 'control',
       severity: 2,
+      isOptional: true,
       criteria: [
         requireAtMost(55, createMetric('spread', WRIST_AHEAD_OF_HIP, WHOLE_REP), {
           tolerance: 10,
-          views: SIDE_VIEW,
+          views: SIDE_OR_OBLIQUE_VIEW,
         }),
       ],
       missed: {
         title: 'Stop the swing',
-        finding: 'swung the hips through {measured} of your torso’s length',
+        finding: 'swung your hips through {measured} of your torso’s length',
         cue: 'Brace your abs and hold your feet slightly in front.',
       },
+      met: { finding: 'hung still under the bar' },
     },
     {
       id: 'kneesKick',
       label: 'Quiet legs',
       category: 'posture',
       severity: 2,
+      isOptional: true,
       criteria: [
         requireAtMost(50, createMetric('rise', THIGH_ELEVATION, TO_TURN), {
           tolerance: 10,
@@ -138,11 +145,52 @@ export const PULL_UP = defineMovement({
       ],
       missed: {
         title: 'Keep your legs quiet',
-        finding: 'kicked the knees up by about {measured}',
+        finding: 'kicked your knees up by about {measured}',
         cue: 'Keep your legs long and let your back do the work.',
       },
+      met: { finding: 'kept your legs quiet' },
     },
     createUnevenArmsFault(AROUND_TURN, 'Pull both elbows down together.'),
-    createFastLoweringFault(FROM_TURN, 'Lower yourself under control instead of dropping.'),
+    {
+      id: 'neckCranes',
+      label: 'Head position',
+      category: 'posture',
+      severity: 2,
+      criteria: [
+        requireAtMost(10, createMetric('change', NOSE_OVER_EAR, TO_TURN), {
+          tolerance: 3,
+          views: SIDE_OR_OBLIQUE_VIEW,
+        }),
+      ],
+      missed: {
+        title: 'Don’t reach with your chin',
+        finding: 'tipped your head back to reach the bar',
+        cue: 'Look straight ahead and bring your chest up to the bar.',
+      },
+      met: { finding: 'reached the top without craning your neck' },
+    },
+    {
+      id: 'pullStalls',
+      label: 'One smooth pull',
+      category: 'tempo',
+      severity: 1,
+      criteria: [
+        requireAtMost(1.5, createMetric('change', ELAPSED_TIME, ['outbound', 'arrival']), { tolerance: 0.3 }),
+      ],
+      missed: {
+        title: 'Pull through the middle',
+        finding: 'needed about {measured} for the top half of the pull',
+        cue: 'Start fast, and keep driving your elbows down past halfway.',
+      },
+      met: {
+        title: 'One smooth pull',
+        finding: 'went through the top half of the pull in about {measured}',
+        cue: 'Keep driving through the middle.',
+      },
+    },
+    {
+      ...createFastLoweringFault(FROM_TURN, 'Lower yourself under control instead of dropping.'),
+      precondition: NOT_KIPPING,
+    },
   ],
 });

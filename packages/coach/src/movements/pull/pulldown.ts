@@ -34,7 +34,7 @@ const DEPTH: Standard = {
   },
   met: {
     title: 'Full pull',
-    finding: 'brought the hands down to the shoulders',
+    finding: 'brought your hands down to your shoulders',
     cue: 'Keep driving your elbows down.',
   },
 };
@@ -68,12 +68,12 @@ const HANDS_TO_THIGHS: Standard = {
   criteria: [requireAtMost(35, createMetric('min', ARM_ELEVATION, AROUND_TURN), { tolerance: 12 })],
   missed: {
     ...DEPTH.missed,
-    finding: 'stopped with the arms about {margin} too high',
+    finding: 'stopped with your arms about {margin} too high',
     cue: 'Sweep your hands all the way to your thighs.',
   },
   met: {
     title: 'Full pull',
-    finding: 'swept the hands down to the thighs',
+    finding: 'swept your hands down to your thighs',
     cue: 'Keep squeezing your lats at the bottom.',
   },
 };

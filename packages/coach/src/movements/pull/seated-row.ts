@@ -34,6 +34,7 @@ const FORWARD_REACH: Standard = {
 /** Any row with an upright trunk and a horizontal pull. */
 export const SEATED_ROW = defineMovement({
   pattern: 'pull',
+  isStationary: true,
   canBeUnilateral: true,
   signal: [
     blendTermsByView({

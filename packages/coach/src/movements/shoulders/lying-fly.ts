@@ -27,12 +27,12 @@ const STRETCH: Standard = {
   criteria: [requireAtMost(116, createMetric('min', UPPER_ARM_ELEVATION, AROUND_TURN), { tolerance: 10 })],
   missed: {
     title: 'Lower further',
-    finding: 'stopped with the arms about {margin} too high',
+    finding: 'stopped with your arms about {margin} too high',
     cue: 'Open your arms until your elbows are level with your chest.',
   },
   met: {
     title: 'Full stretch',
-    finding: 'lowered the arms into a full stretch',
+    finding: 'lowered your arms into a full stretch',
     cue: 'Keep using that whole range.',
   },
 };
@@ -49,6 +49,7 @@ const RETURN: Standard = {
     finding: 'finished about {margin} of an arm’s length too low',
     cue: 'Finish each rep with the weight over your chest.',
   },
+  met: { finding: 'brought the weights back over your chest' },
 };
 
 export const LYING_FLY = defineMovement({
@@ -80,10 +81,10 @@ export const LYING_FLY = defineMovement({
       ],
       missed: {
         title: 'Fly, don’t press',
-        finding: 'folded the forearms about {margin} too far in',
+        finding: 'folded your forearms about {margin} too far in',
         cue: 'Keep a slight, fixed bend, as if hugging a barrel.',
       },
-      met: { title: 'Wide arc', finding: 'kept the arms long at the bottom', cue: 'Keep that wide arc.' },
+      met: { title: 'Wide arc', finding: 'kept your arms long at the bottom', cue: 'Keep that wide arc.' },
     },
     createUnevenWideArmsFault('Lower both arms to the same depth.'),
     createFastLoweringFault(TO_TURN, 'Take two seconds to open your arms.'),

@@ -36,12 +36,12 @@ function createArmHeightStandard(limitDeg: number, cue: string): Standard {
     ],
     missed: {
       title: 'Raise to shoulder height',
-      finding: 'stopped with the arms about {margin} too low',
+      finding: 'stopped with your arms about {margin} too low',
       cue,
     },
     met: {
       title: 'Full height',
-      finding: 'raised the arms to about {measured}',
+      finding: 'raised your arms about {measured} from hanging',
       cue: 'Keep lifting to that same height.',
     },
   };
@@ -63,6 +63,7 @@ const UNEVEN_ARMS = createUnevenWideArmsFault('Raise both arms to the same heigh
 
 export const LATERAL_RAISE = defineMovement({
   pattern: 'other',
+  isStationary: true,
   bestView: 'front',
   canBeUnilateral: true,
   signal: [
@@ -95,9 +96,10 @@ export const LATERAL_RAISE = defineMovement({
       ],
       missed: {
         title: 'Stop at shoulder height',
-        finding: 'swung the arms up to about {measured}',
+        finding: 'swung your arms up about {measured} from hanging',
         cue: 'Stop when your arms are level, and hold for a beat.',
       },
+      met: { finding: 'stopped near shoulder height' },
     },
     UNEVEN_ARMS,
     FAST_LOWERING,

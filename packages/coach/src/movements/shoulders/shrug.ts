@@ -28,6 +28,7 @@ const RISE = { start: 0, target: 13, baselineRadiusMs: 2500 };
 
 export const SHRUG = defineMovement({
   pattern: 'pull',
+  isStationary: true,
   bestView: 'oblique',
   sampleRateHz: 7.5,
   // The motion is only a few times the model's noise, so three joints are averaged.

@@ -51,15 +51,20 @@ const HANDS_TOGETHER: Standard = {
   ],
   missed: {
     title: 'Bring your hands together',
-    finding: 'stopped with the hands {measured} of your torso’s length apart',
+    finding: 'stopped with your hands {measured} of your torso’s length apart',
     cue: 'Squeeze until your hands almost touch.',
   },
-  met: { title: 'Full squeeze', finding: 'brought the hands together', cue: 'Keep squeezing at the finish.' },
+  met: {
+    title: 'Full squeeze',
+    finding: 'brought your hands together',
+    cue: 'Keep squeezing at the finish.',
+  },
 };
 
 /** Cable, band and machine flies. */
 export const UPRIGHT_FLY = defineMovement({
   pattern: 'press',
+  isStationary: true,
   bestView: 'front',
   signal: [HANDS_CLOSING, ELBOWS_CLOSING],
   posture: [{ measure: TRUNK_TILT, max: 75 }],
@@ -74,7 +79,7 @@ export const UPRIGHT_FLY = defineMovement({
         tolerance: 12,
         views: FRONT_VIEW,
       }),
-      'started with the elbows only {measured} of your torso’s length apart',
+      'started with your elbows only {measured} of your torso’s length apart',
       'Let your arms open until you feel your chest stretch.',
     ),
     createTrunkSwingFault(15, 'Hold your trunk still instead of throwing it forward.'),
@@ -100,17 +105,17 @@ export const ELBOWS_BACK: Standard = {
   ],
   missed: {
     title: 'Pull all the way back',
-    finding: 'stopped with the elbows short by {margin} of your torso’s length',
+    finding: 'stopped with your elbows short by {margin} of your torso’s length',
     cue: 'Pull until your elbows are in line with your shoulders.',
   },
   met: {
     title: 'Full pull',
-    finding: 'brought the elbows all the way back',
+    finding: 'brought your elbows all the way back',
     cue: 'Keep squeezing your shoulder blades.',
   },
 };
 
-export const ELBOWS_SINK: Check = {
+const ELBOWS_SINK: Check = {
   id: 'elbowsSink',
   label: 'Elbow height',
   category: 'posture',
@@ -118,10 +123,10 @@ export const ELBOWS_SINK: Check = {
   criteria: [requireAtLeast(-30, createMetric('median', ELBOW_OVER_SHOULDER, AT_TURN), { tolerance: 8 })],
   missed: {
     title: 'Keep your elbows high',
-    finding: 'finished with the elbows {measured} of your torso’s length below the shoulders',
+    finding: 'finished with your elbows {measured} of your torso’s length below your shoulders',
     cue: 'Pull with your elbows wide, at shoulder height.',
   },
-  met: { title: 'High elbows', finding: 'kept the elbows near shoulder height', cue: 'Keep pulling wide.' },
+  met: { title: 'High elbows', finding: 'kept your elbows near shoulder height', cue: 'Keep pulling wide.' },
 };
 
 /** Reverse pec deck, cable reverse fly and band pull-apart. */

@@ -22,7 +22,7 @@ import {
 import { defineMovement, type Standard } from '../../movement';
 import { ONE_LEG_LOCKOUT } from './single-leg-squat';
 
-export const LUNGE_DEPTH: Standard = {
+const LUNGE_DEPTH: Standard = {
   id: 'rearKneeDownRequired',
   label: 'Depth',
   requirement: 'Back knee down to the floor',
@@ -36,12 +36,12 @@ export const LUNGE_DEPTH: Standard = {
   ],
   missed: {
     title: 'Reach full depth',
-    finding: 'stopped with the back knee high by about {margin} of your torso’s length',
+    finding: 'stopped with your back knee too high, by about {margin} of your torso’s length',
     cue: 'Drop straight down until your back knee brushes the floor.',
   },
   met: {
     title: 'Full depth',
-    finding: 'took the back knee down to the floor',
+    finding: 'took your back knee down to the floor',
     cue: 'Keep lowering to that same depth.',
   },
 };
@@ -78,7 +78,7 @@ export const LUNGE = defineMovement({
       ],
       missed: {
         title: 'Take a longer step',
-        finding: 'had the feet only {measured} of your torso’s length apart',
+        finding: 'had your feet only {measured} of your torso’s length apart',
         cue: 'Step far enough that your front heel stays down.',
       },
       met: {

@@ -14,6 +14,7 @@ import { defineMovement } from '../../movement';
 
 export const SIT_TO_STAND = defineMovement({
   pattern: 'squat',
+  isStationary: true,
   testedOnRealFootage: true,
   signal: [{ measure: THIGH_ELEVATION, start: 75, target: 10 }],
   unreturnedCycle: 'rep',

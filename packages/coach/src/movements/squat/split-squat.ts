@@ -25,12 +25,12 @@ const DEPTH: Standard = {
   criteria: [requireAtLeast(76, createMetric('max', DEEPER_THIGH_DEPTH, AROUND_TURN), { tolerance: 8 })],
   missed: {
     title: 'Reach full depth',
-    finding: 'stopped with the working thigh about {margin} too high',
+    finding: 'stopped with your working thigh about {margin} too high',
     cue: 'Sink until your working thigh is level with the floor.',
   },
   met: {
     title: 'Full depth',
-    finding: 'lowered the working thigh to about {measured} from vertical',
+    finding: 'lowered your working thigh to about {measured} from vertical',
     cue: 'Keep sinking to that same depth.',
   },
 };
@@ -82,9 +82,10 @@ export const LATERAL_LUNGE = defineMovement({
       ],
       missed: {
         title: 'Keep the other leg long',
-        finding: 'bent the trailing knee to about {measured}',
+        finding: 'bent your trailing knee to about {measured}',
         cue: 'Step wider and keep the trailing leg straight.',
       },
+      met: { finding: 'kept your trailing leg straight' },
     },
     createFastLoweringFault(TO_TURN, 'Ease into the bottom instead of dropping sideways.'),
   ],

@@ -74,9 +74,10 @@ export const SQUAT = defineMovement({
       criteria: [requireAtLeast(150, createMetric('median', ELBOW_ANGLE, AROUND_TURN), { tolerance: 10 })],
       missed: {
         title: 'Keep your arms locked',
-        finding: 'let the elbows bend to about {measured}',
+        finding: 'let your elbows bend to about {measured}',
         cue: 'Push up into the weight the whole way.',
       },
+      met: { finding: 'kept your elbows locked' },
     },
   ],
 });

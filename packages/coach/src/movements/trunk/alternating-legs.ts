@@ -21,7 +21,7 @@ import {
   THIGH_ELEVATION,
   THIGH_SPLIT,
 } from '../../measures';
-import { defineMovement, type PostureRule, type Standard } from '../../movement';
+import { defineMovement, type Standard, type PostureRule } from '../../movement';
 import { createChestLiftStandard } from './superman';
 
 // Each side counts as one rep. The signals compare the legs, so they are unaffected by left-right swaps.
@@ -37,10 +37,10 @@ const LEG_REACH_STANDARD: Standard = {
   criteria: [requireAtMost(132, createMetric('min', LOWER_THIGH_ELEVATION, AROUND_TURN), { tolerance: 8 })],
   missed: {
     title: 'Reach your leg further',
-    finding: 'stopped with the leg about {margin} too high',
+    finding: 'stopped with your leg about {margin} too high',
     cue: 'Reach your heel away until it hovers above the floor.',
   },
-  met: { title: 'Long reach', finding: 'reached the leg out low', cue: 'Keep your abs tight as you reach.' },
+  met: { title: 'Long reach', finding: 'reached your leg out low', cue: 'Keep your abs tight as you reach.' },
 };
 
 export const DEAD_BUG = defineMovement({
@@ -97,12 +97,12 @@ export const FLUTTER_KICK = defineMovement({
       ],
       missed: {
         title: 'Lower your legs',
-        finding: 'held the legs about {margin} too high',
+        finding: 'held your legs about {margin} too high',
         cue: 'Take your legs as low as you can while your lower back stays down.',
       },
       met: {
         title: 'Low legs',
-        finding: 'kept the legs close to the floor',
+        finding: 'kept your legs close to the floor',
         cue: 'Keep your ribs pulled down.',
       },
     },

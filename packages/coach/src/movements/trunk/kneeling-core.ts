@@ -73,7 +73,7 @@ const REACH: Standard = {
   criteria: [requireAtLeast(48, createMetric('max', THIGH_ELEVATION, AT_TURN), { tolerance: 8 })],
   missed: {
     title: 'Roll out further',
-    finding: 'stopped with the thighs about {margin} too upright',
+    finding: 'stopped with your thighs about {margin} too upright',
     cue: 'Let your hips travel forward with your hands.',
   },
   met: {

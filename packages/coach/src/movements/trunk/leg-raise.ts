@@ -47,7 +47,7 @@ const LYING_HEIGHT: Standard = {
   },
   met: {
     title: 'Full height',
-    finding: 'brought the legs all the way up',
+    finding: 'brought your legs all the way up',
     cue: 'Keep lifting to that same height.',
   },
 };
@@ -110,7 +110,11 @@ const KNEES_IN: Standard = {
     finding: 'stopped about {margin} short of a full tuck',
     cue: 'Breathe out and curl your knees all the way to your chest.',
   },
-  met: { title: 'Full tuck', finding: 'drew the knees in to the chest', cue: 'Keep curling all the way in.' },
+  met: {
+    title: 'Full tuck',
+    finding: 'drew your knees in to your chest',
+    cue: 'Keep curling all the way in.',
+  },
 };
 
 /** Reverse crunches and seated knee tucks. */

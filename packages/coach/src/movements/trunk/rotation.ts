@@ -78,12 +78,12 @@ export const RUSSIAN_TWIST = defineMovement({
       criteria: [requireAtMost(30, createMetric('spread', ANKLE_OVER_HIP, WHOLE_REP), { tolerance: 10 })],
       missed: {
         title: 'Keep your legs quiet',
-        finding: 'moved the feet up and down by {measured} of your torso’s length',
+        finding: 'moved your feet up and down by {measured} of your torso’s length',
         cue: 'Hold your legs still and turn from your ribs.',
       },
       met: {
         title: 'Quiet legs',
-        finding: 'kept the feet at one height',
+        finding: 'kept your feet at one height',
         cue: 'Keep turning from your ribs.',
       },
     },
@@ -99,7 +99,7 @@ const HAND_TRAVEL: Standard = {
   criteria: [requireAtLeast(70, createMetric('spread', WRIST_OVER_HIP, WHOLE_REP), { tolerance: 12 })],
   missed: {
     title: 'Use the whole arc',
-    finding: 'moved the hands up and down by only {measured} of your torso’s length',
+    finding: 'moved your hands up and down by only {measured} of your torso’s length',
     cue: 'Sweep all the way between one shoulder and the opposite hip.',
   },
   met: { title: 'Full arc', finding: 'swept through the whole arc', cue: 'Keep turning with your hands.' },
@@ -108,6 +108,7 @@ const HAND_TRAVEL: Standard = {
 /** Diagonal chops and lifts. The rotation is not measured. */
 export const WOODCHOP = defineMovement({
   pattern: 'other',
+  isStationary: true,
   bestView: 'front',
   sampleRateHz: 7.5,
   signal: [{ measure: WRIST_OVER_HIP, start: 130, target: 15 }],
@@ -149,6 +150,7 @@ const BEND: Standard = {
 
 export const SIDE_BEND = defineMovement({
   pattern: 'other',
+  isStationary: true,
   bestView: 'front',
   signal: [{ measure: APPARENT_TRUNK_TILT, start: 1, target: 20 }],
   posture: [UPRIGHT],

@@ -50,12 +50,12 @@ export const SIT_UP = defineMovement({
       criteria: [requireAtLeast(72, createMetric('max', TRUNK_TILT, BEFORE_REP), { tolerance: 8 })],
       missed: {
         title: 'Go all the way down',
-        finding: 'started with the trunk about {margin} too high',
+        finding: 'started with your trunk about {margin} too high',
         cue: 'Lie back until your shoulder blades touch.',
       },
       met: {
         title: 'Full range',
-        finding: 'started with the shoulders down',
+        finding: 'started with your shoulders down',
         cue: 'Keep lying all the way back.',
       },
     },
@@ -74,10 +74,10 @@ export const SIT_UP = defineMovement({
       ],
       missed: {
         title: 'Keep your feet down',
-        finding: 'moved the feet by {measured} of your torso’s length',
+        finding: 'moved your feet by {measured} of your torso’s length',
         cue: 'Press your feet down and curl up with your abs.',
       },
-      met: { title: 'Quiet legs', finding: 'kept the feet still', cue: 'Keep your legs out of it.' },
+      met: { title: 'Quiet legs', finding: 'kept your feet still', cue: 'Keep your legs out of it.' },
     },
     createFastLoweringFault(FROM_TURN, 'Roll down instead of dropping back.'),
   ],

@@ -29,12 +29,12 @@ export function createChestLiftStandard(statistic: Statistic, cue: string): Stan
     ],
     missed: {
       title: 'Lift your shoulders',
-      finding: 'kept the head low by about {margin} of your torso’s length',
+      finding: 'kept your head low by about {margin} of your torso’s length',
       cue,
     },
     met: {
       title: 'Shoulders up',
-      finding: 'had the shoulders clear of the floor',
+      finding: 'had your shoulders clear of the floor',
       cue: 'Keep reaching long.',
     },
   };

@@ -29,12 +29,12 @@ const HEIGHT: Standard = {
   criteria: [requireAtMost(35, createMetric('min', HANDS_OVER_HIGHER_FOOT, AROUND_TURN), { tolerance: 20 })],
   missed: {
     title: 'Get your toes to your hands',
-    finding: 'stopped with the feet low by about {margin} of your torso’s length',
+    finding: 'stopped with your feet low by about {margin} of your torso’s length',
     cue: 'Press down with straight arms, lift your hips and flick your feet up.',
   },
   met: {
     title: 'Full height',
-    finding: 'brought the feet up to the hands',
+    finding: 'brought your feet up to your hands',
     cue: 'Keep finishing with that flick.',
   },
 };
@@ -67,12 +67,12 @@ export const TOES_TO_BAR = defineMovement({
       ],
       missed: {
         title: 'Send your feet back',
-        finding: 'started with the feet {measured} of your torso’s length in front of the hands',
+        finding: 'started with your feet {measured} of your torso’s length in front of your hands',
         cue: 'Pull your heels down and behind you between reps.',
       },
       met: {
         title: 'Full swing',
-        finding: 'started with the feet back',
+        finding: 'started with your feet back',
         cue: 'Keep opening up at the bottom.',
       },
     },
@@ -89,12 +89,12 @@ export const TOES_TO_BAR = defineMovement({
       ],
       missed: {
         title: 'Drive from your shoulders',
-        finding: 'tipped the trunk back only {measured}',
+        finding: 'tipped your trunk back only {measured}',
         cue: 'Press down with your lats, so that your hips rise with your feet.',
       },
       met: {
         title: 'Active shoulders',
-        finding: 'lifted the hips with the shoulders',
+        finding: 'lifted your hips with your shoulders',
         cue: 'Keep pressing down.',
       },
     },

@@ -23,10 +23,10 @@ const LEGS_UP: Standard = {
   criteria: [requireAtLeast(128, createMetric('max', HIGHER_THIGH_ELEVATION, AROUND_TURN), { tolerance: 8 })],
   missed: {
     title: 'Lift your legs higher',
-    finding: 'stopped with the legs about {margin} too low',
+    finding: 'stopped with your legs about {margin} too low',
     cue: 'Bring your feet up to meet your hands above your hips.',
   },
-  met: { title: 'Full fold', finding: 'brought the legs well up', cue: 'Keep meeting in the middle.' },
+  met: { title: 'Full fold', finding: 'brought your legs well up', cue: 'Keep meeting in the middle.' },
 };
 
 export const V_UP = defineMovement({
@@ -50,16 +50,17 @@ export const V_UP = defineMovement({
       criteria: [requireAtMost(70, createMetric('min', TRUNK_TILT, AROUND_TURN), { tolerance: 8 })],
       missed: {
         title: 'Lift your chest',
-        finding: 'kept the trunk about {margin} too low',
+        finding: 'kept your trunk about {margin} too low',
         cue: 'Sit up towards your feet as your legs rise.',
       },
+      met: { finding: 'lifted your shoulders well off the floor' },
     },
   ],
   faults: [
     createBentLegsFault(AT_TURN, 'Lock your knees and point your toes.'),
     createShortStretchFault(
       requireAtLeast(148, createMetric('max', HIP_ANGLE, BEFORE_REP), { tolerance: 8, views: SIDE_VIEW }),
-      'started with the hips still folded to about {measured}',
+      'started with your hips still folded to about {measured}',
       'Open out long between reps.',
     ),
   ],

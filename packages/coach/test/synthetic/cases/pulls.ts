@@ -31,13 +31,29 @@ export const PULL_CASES: MovementCases[] = [
       chestToBarRequired: { exercise: 'Chest-to-bar pull-up', turn: { arms: [48, 176, 32, 0] } },
       fullExtensionRequired: { start: { arms: BENT_HANG } },
       noKipRequired: { ...KIP, exercise: 'Strict pull-up' },
-      bodySwings: { ...VIA_INBOUND, inbound: { trunk: 25, legs: [-25, -25], arms: [115, 150, 20, 5] } },
-      kneesKick: { turn: { legs: [88, 0] } },
+      neckCranes: { turn: { neck: -55 } },
+      pullStalls: {
+        outbound: { arms: [80, 180, 35, 0] },
+        steps: [
+          ['outbound', 0.6],
+          ['outbound', 2],
+          ['turn', 0.6],
+          ['start', 0.9],
+        ],
+      },
+      bodySwings: {
+        ...VIA_INBOUND,
+        exercise: 'Strict pull-up',
+        inbound: { trunk: 25, legs: [-25, -25], arms: [115, 150, 20, 5] },
+      },
+      kneesKick: { exercise: 'Strict pull-up', turn: { trunk: -25, legs: [72, 0] } },
       unevenArms: { view: 'front', turn: { arms: [-25, 120, 20, -5], leftArm: [50, 178, 25, -5] } },
       fastLowering: RUSHED,
     },
     attempt: { turn: { trunk: -5, arms: [108, 185, 32, 0] } },
     variants: {
+      'Pull-up': KIP,
+      'Chin-up': KIP,
       'Kipping pull-up': KIP,
       'Chest-to-bar pull-up': { ...KIP, turn: { trunk: -22, arms: [-15, 140, 25, 0] } },
       'Negative pull-up': {

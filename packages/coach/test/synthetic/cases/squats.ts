@@ -32,7 +32,7 @@ const LUNGE_BOTTOM: Pose = { trunk: 6, legs: [-8, -95], leftLeg: [88, -8] };
 const LUNGE_FAULTS: Record<string, RepScript> = {
   chestDrops: { turn: { trunk: 52 } },
   shortStep: { turn: { legs: [35, -95], leftLeg: [80, -52] } },
-  sideLean: { view: 'front', turn: { sideLean: 19 } },
+  sideLean: { view: 'front', turn: { sideLean: 28 } },
   fastLowering: RUSHED,
 };
 const SPLIT_STANCE: Pose = { legs: [-20, -38], leftLeg: [30, 12] };
