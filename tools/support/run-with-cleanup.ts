@@ -1,4 +1,4 @@
-import { SettingsError } from '@formcoach/server';
+import { StartupError } from '@formcoach/server';
 import { createCleanupStack, type CleanupStack } from '../../dev/server/cleanup-stack';
 import { SetupError } from '../../dev/server/setup-error';
 import { waitForStopSignal } from './stop-signal';
@@ -18,7 +18,7 @@ export async function runWithCleanup(
       waitForStopSignal().then(() => interruptExitCode),
     ]);
   } catch (error) {
-    console.error(error instanceof SetupError || error instanceof SettingsError ? error.message : error);
+    console.error(error instanceof SetupError || error instanceof StartupError ? error.message : error);
     process.exitCode = 1;
   }
   await cleanup.dispose();

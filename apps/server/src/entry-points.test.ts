@@ -3,6 +3,7 @@ import { execa } from 'execa';
 import { readFile, rm } from 'node:fs/promises';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { startMailbox } from '../../../dev/server/mailbox';
+import { getLocalDatabaseUrl } from '../test/local-database';
 import { TEST_VIDEO, TestClient } from '../test/test-client';
 import { setUpTestServer } from '../test/test-server';
 import { waitUntil } from '../test/wait-until';
@@ -39,10 +40,22 @@ async function waitForOrigin(subprocess) {
   return waitUntil(() => /listening at (http[^"]+)/.exec(output)?.[1]);
 }
 
-test('invalid settings stop the start with a readable message', async () => {
-  const { exitCode, stderr } = await spawnEntryPoint('api', { SIGNING_SECRET: '' });
+test.concurrent.each([
+  ['api', 'SIGNING_SECRET', '', /^Invalid settings .*\n {2}SIGNING_SECRET: Required$/m],
+  ['api', 'PATH', bundleDirectory, /^FFmpeg was not found/m],
+  [
+    'api',
+    'DATABASE_URL',
+    getLocalDatabaseUrl(`${server.databaseName}_missing`),
+    /_missing.* Check DATABASE_URL\.$/,
+  ],
+  ['api', 'MEDIA_DIRECTORY', `${bundleDirectory}/api.mjs/media`, /ENOTDIR.* Check MEDIA_DIRECTORY\.$/],
+  ['api', 'PORT', new URL(server.origin).port, /EADDRINUSE.* Check HOST and PORT\.$/],
+  ['worker', 'MODEL_DIRECTORY', bundleDirectory, /ENOENT.* Check MODEL_DIRECTORY\.$/],
+])('the %s with an unusable %s exits with the cause', async (entryPoint, name, value, expectedMessage) => {
+  const { exitCode, stderr } = await spawnEntryPoint(entryPoint, { [name]: value });
   expect(exitCode).toBe(1);
-  expect(stderr).toContain('Invalid settings (see .env.example):\n  SIGNING_SECRET: Required');
+  expect(stderr).toMatch(expectedMessage);
 });
 
 describe('the built API and worker', () => {

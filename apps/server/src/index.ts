@@ -9,4 +9,5 @@ export { getOriginalKey, getVideoKey } from './media/media-keys';
 export type { MediaStore } from './media/media-store';
 export { runProcess } from './run-process';
 export { createServices, type Services } from './services';
-export { parseSettings, SettingsError } from './settings';
+export { parseSettings } from './settings';
+export { StartupError } from './startup-error';

@@ -3,7 +3,8 @@ import closeWithGrace from 'close-with-grace';
 import { createLogger } from './logger';
 import type { Stoppable } from './periodic-task';
 import { createServices, type Services } from './services';
-import { parseSettings, SettingsError } from './settings';
+import { parseSettings } from './settings';
+import { StartupError } from './startup-error';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -11,7 +12,9 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 export async function runProcess(start: (services: Services) => Promise<Stoppable>): Promise<void> {
   try {
     const settings = parseSettings(process.env);
-    await assertFfmpegInstalled();
+    await assertFfmpegInstalled().catch(({ message }: Error) => {
+      throw new StartupError(message);
+    });
     const services = await createServices(settings);
     const program = await start(services);
 
@@ -23,7 +26,7 @@ export async function runProcess(start: (services: Services) => Promise<Stoppabl
       await services.close();
     });
   } catch (error) {
-    if (error instanceof SettingsError) console.error(error.message);
+    if (error instanceof StartupError) console.error(error.message);
     else createLogger('error').fatal({ err: error }, 'Start-up failed');
     process.exit(1);
   }

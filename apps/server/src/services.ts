@@ -12,6 +12,7 @@ import { createDiskMediaStore, type MediaStore } from './media/media-store';
 import { createExpoNotifier } from './notifications/expo-notifier';
 import type { Notifier } from './notifications/notifier';
 import type { Settings } from './settings';
+import { rethrowAsStartupError } from './startup-error';
 
 /** Everything outside the process that the API and the worker depend on. */
 export interface Services {
@@ -31,9 +32,13 @@ export interface Services {
 export async function createServices(settings: Settings, clock: Clock = systemClock): Promise<Services> {
   const logger = createLogger(settings.LOG_LEVEL);
   const stores = await createStores(settings);
-  const mediaStore = await createDiskMediaStore(settings.MEDIA_DIRECTORY);
+  const mediaStore = await createDiskMediaStore(settings.MEDIA_DIRECTORY).catch(
+    rethrowAsStartupError('write to the media directory', 'MEDIA_DIRECTORY'),
+  );
   const database = createDatabase(settings, logger);
-  await migrateDatabase(database);
+  await migrateDatabase(database).catch(
+    rethrowAsStartupError('open and migrate the database', 'DATABASE_URL'),
+  );
   const jobQueue = await startJobQueue(database, logger);
 
   return {

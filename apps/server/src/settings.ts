@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { billingEnvShape } from './billing/settings';
 import { resolvePackagePath } from './package-path';
+import { StartupError } from './startup-error';
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const portSchema = z.coerce.number().int().min(0).max(65_535);
@@ -44,10 +45,6 @@ export const SETTING_NAMES = settingsSchema.keyof().options;
 /** Validated environment variables, under their own names. */
 export type Settings = z.infer<typeof settingsSchema>;
 
-export class SettingsError extends Error {
-  override readonly name = 'SettingsError';
-}
-
 /** A blank variable counts as unset. The error names each invalid variable and never its value. */
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
   const variables = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
@@ -57,5 +54,5 @@ export function parseSettings(environment: Record<string, string | undefined>): 
   if (result.success) return result.data;
 
   const lines = result.error.issues.map((issue) => `  ${String(issue.path[0])}: ${issue.message}`);
-  throw new SettingsError(['Invalid settings (see .env.example):', ...lines].join('\n'));
+  throw new StartupError(['Invalid settings (see .env.example):', ...lines].join('\n'));
 }

@@ -11,6 +11,7 @@ import { createAttemptHistogram, createMetricsRegistry } from './monitoring/metr
 import { registerMonitoringRoutes } from './monitoring/routes';
 import { startPeriodicTask, type Stoppable } from './periodic-task';
 import type { Services } from './services';
+import { rethrowAsStartupError } from './startup-error';
 import { finishCompleteUploads } from './uploads/finish-upload';
 import { removeExpiredUploads } from './uploads/upload-expiry';
 
@@ -38,7 +39,9 @@ async function startMonitoringServer(
 ): Promise<Stoppable> {
   const server = createHttpServer(services);
   registerMonitoringRoutes(server, services, registry);
-  await server.listen({ host: services.settings.HOST, port });
+  await server
+    .listen({ host: services.settings.HOST, port })
+    .catch(rethrowAsStartupError('listen', 'HOST and WORKER_PORT'));
   return { stop: () => server.close() };
 }
 

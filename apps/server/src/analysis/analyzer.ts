@@ -1,6 +1,7 @@
 import { analyzeVideo, type AnalysisRequest, type AnalysisResult } from '@formcoach/analysis';
 import { createPoseEstimator } from '@formcoach/vision';
 import type { Settings } from '../settings';
+import { rethrowAsStartupError } from '../startup-error';
 
 export interface Analyzer {
   analyzeVideo(request: AnalysisRequest): Promise<AnalysisResult>;
@@ -12,6 +13,6 @@ export async function createAnalyzer(settings: Settings): Promise<Analyzer> {
   const estimator = await createPoseEstimator({
     threadCount: settings.ANALYSIS_THREAD_COUNT,
     modelDirectory: settings.MODEL_DIRECTORY,
-  });
+  }).catch(rethrowAsStartupError('load the pose model', 'MODEL_DIRECTORY'));
   return { analyzeVideo: (request) => analyzeVideo(request, estimator), close: () => estimator.close() };
 }

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
-import { SettingsError, type Settings } from '../settings';
+import type { Settings } from '../settings';
+import { StartupError } from '../startup-error';
 import { appStoreEnvSchema, playStoreEnvSchema } from './settings';
 import { STORE_REQUEST_TIMEOUT_MS, type StoreGateway, type Stores } from './store-gateway';
 
@@ -13,7 +14,7 @@ function isStoreConfigured<Schema extends z.ZodObject>(
   const names = Object.keys(schema.shape) as (keyof Settings)[];
   const missingNames = names.filter((name) => settings[name] === undefined);
   if (missingNames.length > 0 && missingNames.length < names.length) {
-    throw new SettingsError(`A store is partly configured. Also set ${missingNames.join(', ')}.`);
+    throw new StartupError(`A store is partly configured. Also set ${missingNames.join(', ')}.`);
   }
   return missingNames.length === 0;
 }

@@ -26,6 +26,11 @@ export interface MediaStore {
 export async function createDiskMediaStore(directory: string): Promise<MediaStore> {
   const rootPath = path.resolve(directory);
   await mkdir(rootPath, { recursive: true, mode: 0o750 });
+  await assertWritable();
+
+  function assertWritable(): Promise<void> {
+    return access(rootPath, constants.W_OK);
+  }
 
   function getPath(key: string): string {
     return path.join(rootPath, key);
@@ -42,6 +47,7 @@ export async function createDiskMediaStore(directory: string): Promise<MediaStor
   }
 
   return {
+    assertWritable,
     getPath,
     flush,
     remove,
@@ -68,6 +74,5 @@ export async function createDiskMediaStore(directory: string): Promise<MediaStor
       await rename(getPath(sourceKey), getPath(targetKey));
       await flush(path.dirname(targetKey));
     },
-    assertWritable: () => access(rootPath, constants.W_OK),
   };
 }
