@@ -9,6 +9,7 @@ import type { Api } from './http/api-type';
 import { registerAuthentication } from './http/authentication';
 import { registerBrowserPolicies } from './http/browser-policies';
 import { createHttpServer } from './http/create-http-server';
+import { registerEmptyBodyDefault } from './http/empty-body';
 import { registerOpenApi } from './http/openapi';
 import { registerWebApp } from './http/web-app';
 import { registerMediaRoutes } from './media/routes';
@@ -41,6 +42,7 @@ export async function buildApi(services: Services): Promise<Api> {
   registerRequestMetrics(api, metricsRegistry);
   registerAuthentication(api, services);
   registerRequestLimits(api, services);
+  registerEmptyBodyDefault(api);
 
   registerAuthRoutes(api, services);
   registerAccountRoutes(api, services);

@@ -1,5 +1,5 @@
 import { EXERCISES } from '@formcoach/catalog';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { expectError } from '../../test/expect-error';
 import { TUS_HEADERS } from '../../test/test-client';
 import { setUpTestServer } from '../../test/test-server';
@@ -74,6 +74,22 @@ test.each([
   });
   expectError(response, expectedStatus, 'invalid_request');
 });
+
+describe.each([undefined, 'application/json', 'application/x-www-form-urlencoded'])(
+  'without a body and with the Content-Type %s',
+  (contentType) => {
+    test.each([
+      ['POST', '/submit', 200],
+      ['POST', '/reanalyses', 200],
+      ['DELETE', '', 204],
+    ])('%s /api/sessions/:id%s answers %i', async (method, pathSuffix, expectedStatus) => {
+      const user = await server.createUser();
+      const url = `/api/sessions/${await user.uploadSet()}${pathSuffix}`;
+      const headers = contentType ? { 'content-type': contentType } : {};
+      expect((await user.request(method, url, undefined, headers)).status).toBe(expectedStatus);
+    });
+  },
+);
 
 test('a malformed URL gets a JSON error', async () => {
   expectError(await anonymous.get('/api/sessions/%zz'), 400, 'invalid_request');
