@@ -49,7 +49,9 @@ export async function sendSignInCode(services: Services, email: string): Promise
 
   try {
     await mailer.sendMail(composeCodeMail(email, code));
-  } catch (cause) {
+  } catch (error) {
+    // The cause is logged, and an SMTP server quotes the address that it rejects.
+    const cause = String(error).replaceAll(email, '[recipient]');
     const message = 'We could not send the e-mail. Check the address and try again.';
     throw new ApiError(503, 'mail_failed', message, { cause });
   }

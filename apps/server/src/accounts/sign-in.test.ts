@@ -132,6 +132,12 @@ test('a mail failure is reported to the user', async () => {
   expectError(await postCodeRequest(), 503, 'mail_failed');
 });
 
+test('a rejected recipient is logged without its address', async () => {
+  server.mailer.sendMail.mockImplementationOnce(({ to }) => Promise.reject(new Error(`550 <${to}> unknown`)));
+  await postCodeRequest();
+  expect(server.logLines.join()).toContain('550 <[recipient]> unknown');
+});
+
 test('codes and tokens are stored only as hashes', async () => {
   const { token } = await signInByCode();
   const code = await requestCode();
