@@ -1,7 +1,9 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { expectError } from '../../test/expect-error';
 import { TestClient } from '../../test/test-client';
 import { setUpTestServer } from '../../test/test-server';
 import { deleteExpiredRows } from '../database/expired-rows';
+import { createBatchedLimiter } from './batched-limit';
 
 const server = await setUpTestServer({
   RATE_LIMIT_WRITES_PER_MINUTE: '2',
@@ -36,14 +38,44 @@ test('the write limit resets after a minute', async () => {
   expect(await sendWrites([user, user, user])).toEqual([200, 200, 429]);
 });
 
-test('reads are limited without a database write', async () => {
-  const origin = await startApiWithSettings({ RATE_LIMIT_READS_PER_MINUTE: 1 });
-  const user = (await server.createUser()).connectTo(origin);
+test('the read limit holds across processes', async () => {
+  const user = await server.createUser();
+  const settings = { RATE_LIMIT_READS_PER_MINUTE: 1 };
+  await user.connectTo(await startApiWithSettings(settings)).requestBody('GET', '/api/sessions');
 
-  const responses = [await user.get('/api/sessions'), await user.get('/api/sessions')];
+  const response = await user.connectTo(await startApiWithSettings(settings)).get('/api/sessions');
 
-  expect(responses.map(({ status }) => status)).toEqual([200, 429]);
-  expect(await server.queryRows('select key from rate_limit_windows')).toEqual([]);
+  expectError(response, 429, 'rate_limited');
+});
+
+test('liveness checks are not limited', async () => {
+  const client = new TestClient(await startApiWithSettings({ RATE_LIMIT_READS_PER_MINUTE: 1 }));
+  await client.get('/healthz');
+  expect((await client.get('/healthz')).status).toBe(200);
+});
+
+describe('a batched limit of 1000 events', () => {
+  const limit = { name: 'events', maxCount: 1000, windowSec: 3600 };
+
+  /** Sends `eventCount` events through a new limiter, as another process would. */
+  async function countAcceptedEvents(eventCount) {
+    const enforceLimit = createBatchedLimiter(server.services, limit);
+    let acceptedCount = eventCount;
+    for (let index = 0; index < eventCount; index++)
+      await enforceLimit('subject').catch(() => acceptedCount--);
+    return acceptedCount;
+  }
+
+  test('writes to the database once per 10 events', async () => {
+    await countAcceptedEvents(29);
+    expect(await server.queryRows('select event_count from rate_limit_windows')).toEqual([
+      { event_count: 2 },
+    ]);
+  });
+
+  test('that one process has reached admits less than one batch in another', async () => {
+    expect([await countAcceptedEvents(1001), await countAcceptedEvents(100)]).toEqual([1000, 9]);
+  });
 });
 
 test.each([
