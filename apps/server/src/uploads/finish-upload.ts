@@ -37,5 +37,9 @@ export async function finishCompleteUploads(services: Services): Promise<void> {
     .select()
     .from(sessions)
     .where(and(isNotNull(sessions.uploadExpiresAt), eq(sessions.status, 'uploading')));
-  for (const session of uploadingSessions) await finishUploadIfComplete(services, session);
+  for (const session of uploadingSessions) {
+    await finishUploadIfComplete(services, session).catch((error) =>
+      services.logger.error({ err: error, sessionId: session.id }, 'Upload recovery failed'),
+    );
+  }
 }

@@ -23,13 +23,16 @@ export async function removeOriginal(locked: LockedSession): Promise<void> {
 
 export async function removeExpiredUploads(services: Services): Promise<void> {
   const now = services.clock.getCurrentTime();
-  for (const session of await services.database
+  const expiredSessions = await services.database
     .select()
     .from(sessions)
-    .where(lte(sessions.uploadExpiresAt, now))) {
+    .where(lte(sessions.uploadExpiresAt, now));
+  for (const session of expiredSessions) {
     await runWithSessionLock(services, session, async (locked) => {
       const { uploadExpiresAt } = locked.session;
       if (uploadExpiresAt && uploadExpiresAt <= now) await removeOriginal(locked);
-    });
+    }).catch((error) =>
+      services.logger.error({ err: error, sessionId: session.id }, 'Upload removal failed'),
+    );
   }
 }

@@ -6,6 +6,7 @@ import { SENT_BYTE_COUNT, startStalledUpload } from '../../test/stalled-upload';
 import { TEST_VIDEO } from '../../test/test-client';
 import { setUpTestServer } from '../../test/test-server';
 import { getOriginalKey } from '../media/media-keys';
+import { finishCompleteUploads } from './finish-upload';
 import { removeExpiredUploads } from './upload-expiry';
 
 const server = await setUpTestServer();
@@ -159,6 +160,16 @@ describe('after an API dies between the last byte and the queuing', () => {
     await server.startWorker();
     expect((await user.waitForAnalysis(id)).status).toBe('done');
   });
+
+  test('an unreadable upload does not block the recovery of others', async () => {
+    await storeWithoutQueuing();
+    await storeWithoutQueuing();
+    vi.spyOn(server.services.mediaStore, 'getSizeBytes').mockRejectedValueOnce(new Error('EIO'));
+
+    await finishCompleteUploads(server.services);
+
+    expect(await server.queryRows(`select id from sessions where status = 'queued'`)).toHaveLength(1);
+  });
 });
 
 test.each(['submit', 'reanalyses'])('%s is refused for an incomplete upload', async (action) => {
@@ -177,6 +188,17 @@ test.each([
 
   expect((await user.getSession(id)).status).toBe(expectedStatus);
   expect(await server.listMediaKeys()).toHaveLength(expectedFileCount);
+});
+
+test('an upload that cannot be removed does not block the expiry of others', async () => {
+  await uploadFirstChunk();
+  await uploadFirstChunk();
+  vi.spyOn(server.services.mediaStore, 'remove').mockRejectedValueOnce(new Error('EIO'));
+
+  server.clock.advanceTime({ days: 4 });
+  await removeExpiredUploads(server.services);
+
+  expect(await server.listMediaKeys()).toHaveLength(1);
 });
 
 test('the total size of a user’s open uploads is bounded', async () => {
