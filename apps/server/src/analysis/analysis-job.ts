@@ -3,10 +3,11 @@ import { AnalysisError } from '@formcoach/contract';
 import { and, eq, exists } from 'drizzle-orm';
 import assert from 'node:assert';
 import { getExercise } from '../catalog/get-exercise';
+import { enqueueJob } from '../jobs/enqueue-job';
 import type { Attempt, JobHandler } from '../jobs/job-handler';
 import { finishAttempt } from '../jobs/lease';
 import { jobs, type JobRow } from '../jobs/schema';
-import { getSourceVideoKey } from '../media/media-keys';
+import { getAnalysisVideoPath } from '../media/stored-video';
 import { startPeriodicTask, type Stoppable } from '../periodic-task';
 import { getStoredTracks } from '../reports/read-report';
 import type { Services } from '../services';
@@ -19,7 +20,7 @@ const PROGRESS_INTERVAL_MS = 300;
 const RETRIES_EXHAUSTED_FAILURE = {
   code: 'analysis_failed',
   message: 'Something went wrong while analyzing this video. Try again, or record the set again.',
-};
+} as const;
 
 function startProgressWriter(
   { database, logger }: Services,
@@ -54,7 +55,7 @@ async function analyzeSession(
   const progressWriter = startProgressWriter(services, job, () => progress);
   try {
     return await analyzer.analyzeVideo({
-      videoPath: services.mediaStore.getPath(getSourceVideoKey(session)),
+      videoPath: await getAnalysisVideoPath(services.mediaStore, session),
       exercise: getExercise(exerciseId),
       athletePoint: athletePoint ?? undefined,
       storedTracks,
@@ -80,7 +81,11 @@ export function createAnalysisHandler(services: Services, analyzer: Analyzer): J
         await finishAttempt(services, attempt.job, (locked) => saveAnalysisFailure(locked, error));
       }
     },
-    onClaim: (locked) => updateSession(locked, { status: 'analyzing' }),
+    async onClaim(locked) {
+      await updateSession(locked, { status: 'analyzing' });
+      // A transcode has low priority, so it runs mostly on the CPU time that the analysis leaves idle.
+      if (!locked.session.hasPlaybackCopy) await enqueueJob(locked, 'playback');
+    },
     onRequeue: (locked) => updateSession(locked, { status: 'queued', progress: 0 }),
     onRetriesExhausted: (locked) => saveAnalysisFailure(locked, RETRIES_EXHAUSTED_FAILURE),
   };

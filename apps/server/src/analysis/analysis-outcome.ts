@@ -1,4 +1,5 @@
 import type { AnalysisResult } from '@formcoach/analysis';
+import type { AnalysisErrorCode } from '@formcoach/contract';
 import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import { enqueueJob } from '../jobs/enqueue-job';
@@ -12,6 +13,7 @@ import { updateSession, type LockedSession } from '../sessions/session-lock';
 async function endAnalysis(locked: LockedSession, changes: Partial<SessionRow>): Promise<void> {
   const { notifier, logger } = locked.services;
   const session = await updateSession(locked, { ...changes, pendingAnalysis: null });
+  // The playback job removes the original, which this analysis no longer reads.
   if (session.uploadSizeBytes !== null) await enqueueJob(locked, 'playback');
 
   locked.runAfterCommit(() => {
@@ -50,12 +52,19 @@ export async function saveAnalysisResult(
 /** Refunds the quota. A session that has an earlier report returns to `done` and keeps it. */
 export async function saveAnalysisFailure(
   locked: LockedSession,
-  { code, message }: { code: string; message: string },
+  { code, message }: { code: AnalysisErrorCode | 'analysis_failed'; message: string },
 ): Promise<void> {
   const { pendingAnalysis, analysisVersion } = locked.session;
   if (pendingAnalysis?.chargedMonth) await refundQuota(locked, pendingAnalysis.chargedMonth);
   await recordFailedAnalysis(locked);
 
-  const status = analysisVersion > 0 ? 'done' : 'failed';
-  await endAnalysis(locked, { status, progress: 0, errorCode: code, errorMessage: message });
+  const hasReport = analysisVersion > 0;
+  await endAnalysis(locked, {
+    // Later analyses inherit `athletePoint`, so a point on nobody would fail them all.
+    ...(!hasReport && code === 'no_person_at_point' && { athletePoint: null }),
+    status: hasReport ? 'done' : 'failed',
+    progress: 0,
+    errorCode: code,
+    errorMessage: message,
+  });
 }

@@ -116,6 +116,17 @@ test('a failed set can be analyzed as another exercise', async () => {
   expect(session).toMatchObject({ status: 'done', exerciseId: 'air-squat', analysisVersion: 1 });
 });
 
+test('a failed set does not keep a point at which nobody was found', async () => {
+  analyzeVideo.mockRejectedValueOnce(new AnalysisError('no_reps'));
+  const { id } = await user.analyzeSet({ exerciseId: 'pull-up' });
+  analyzeVideo.mockRejectedValueOnce(new AnalysisError('no_person_at_point'));
+  await user.reanalyzeSet(id, { athletePoint: ATHLETE_POINT });
+
+  await user.reanalyzeSet(id, { exerciseId: 'air-squat' });
+
+  expect(analyzeVideo.mock.lastCall[0].athletePoint).toBeUndefined();
+});
+
 test('a repeated re-analysis request queues one analysis', async () => {
   const { id } = await user.analyzeSet();
   const analysis = blockNextAnalysis();

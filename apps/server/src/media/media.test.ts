@@ -1,12 +1,10 @@
 import { AnalysisError } from '@formcoach/contract';
 import { execa } from 'execa';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { expectError } from '../../test/expect-error';
 import { TEST_VIDEO } from '../../test/test-client';
 import { setUpTestServer } from '../../test/test-server';
 import { waitUntil } from '../../test/wait-until';
-import { enqueueJob } from '../jobs/enqueue-job';
-import { runWithSessionLock } from '../sessions/session-lock';
 import { removeExpiredUploads } from '../uploads/upload-expiry';
 
 const server = await setUpTestServer();
@@ -103,24 +101,42 @@ test('a failed write of the playback copy is retried and does not affect the rep
   expect(await server.listMediaKeys()).toEqual([videoKey]);
 });
 
-test('the original stays until the analysis that reads it has ended', async () => {
-  const user = await server.createUser();
-  const analysis = server.analyzer.blockNextAnalysis();
-  await server.startWorker();
-  const id = await user.uploadSet();
-  await analysis.waitForRequest();
+describe('the playback copy is written during the first analysis', () => {
+  async function blockAnalysisUntilCopyExists() {
+    const user = await server.createUser();
+    const analysis = server.analyzer.blockNextAnalysis();
+    const worker = await server.startWorker();
+    const id = await user.uploadSet();
+    await analysis.waitForRequest();
+    await waitUntil(
+      async () => (await server.queryRows(`select id from jobs where kind = 'playback'`)).length === 0,
+    );
+    return { user, id, analysis, worker };
+  }
 
-  await runWithSessionLock(server.services, { id, userId: user.userId }, (locked) =>
-    enqueueJob(locked, 'playback'),
-  );
-  await waitUntil(
-    async () => (await server.queryRows(`select id from jobs where kind = 'playback'`)).length === 0,
-  );
-  expect(await server.listMediaKeys()).toHaveLength(2);
+  test('and is served before the report exists', async () => {
+    const { user, id } = await blockAnalysisUntilCopyExists();
+    expect((await user.get(await user.createMediaUrl(id, 'playback'))).status).toBe(200);
+  });
 
-  analysis.release();
-  await server.waitForEmptyQueue();
-  expect(await server.listMediaKeys()).toHaveLength(1);
+  test('and the original stays until that analysis has ended', async () => {
+    const { analysis } = await blockAnalysisUntilCopyExists();
+    expect(await server.listMediaKeys()).toHaveLength(2);
+
+    analysis.release();
+    await server.waitForEmptyQueue();
+    expect(await server.listMediaKeys()).toHaveLength(1);
+  });
+
+  test('and a second attempt still reads the original', async () => {
+    const { user, id, worker } = await blockAnalysisUntilCopyExists();
+
+    await worker.stop();
+    await server.startWorker();
+    await user.waitForAnalysis(id);
+
+    expect(server.analyzer.analyzeVideo.mock.calls[1][0].videoPath).toMatch(/original$/);
+  });
 });
 
 test('a set without reps gets a playback copy too', async () => {

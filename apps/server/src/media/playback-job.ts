@@ -27,9 +27,9 @@ async function createPlaybackCopy(
   }
 }
 
-/** A running analysis may be reading the original. It queues another playback job when it ends. */
+/** A pending analysis reads the original. It queues another playback job when it ends. */
 async function removeOriginalIfUnused(locked: LockedSession): Promise<void> {
-  if (locked.session.status !== 'analyzing') await removeOriginal(locked);
+  if (!locked.session.pendingAnalysis) await removeOriginal(locked);
 }
 
 /** The analysis has reported the cause. The file stays for a while, so that Retry gives the same answer. */

@@ -21,7 +21,7 @@ async function hasPlaybackCopy({ database }: Services, key: SessionKey): Promise
 
 async function waitForPlaybackCopy(services: Services, key: SessionKey): Promise<void> {
   await runWithSessionLock(services, key, async (locked) => {
-    // The end of an analysis queues the job. This replaces one whose retries were exhausted.
+    // An analysis queues the job. This replaces one whose retries were exhausted.
     if (!locked.session.pendingAnalysis) await enqueueJob(locked, 'playback');
   });
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {

@@ -1,6 +1,6 @@
 import { ApiError, NotFoundError } from '../http/api-error';
 import type { SessionRow } from '../sessions/schema';
-import { getOriginalKey } from './media-keys';
+import { getOriginalKey, getVideoKey } from './media-keys';
 import type { MediaStore } from './media-store';
 
 /** Whether the whole video is stored, as the playback copy or as the original. */
@@ -14,6 +14,12 @@ export async function assertVideoStored(mediaStore: MediaStore, session: Session
   if (!(await isVideoStored(mediaStore, session))) {
     throw new ApiError(409, 'upload_incomplete', 'We do not have this set’s whole video. Send it again.');
   }
+}
+
+/** Prefers the original, so that a first report does not depend on whether a transcode has finished. */
+export async function getAnalysisVideoPath(mediaStore: MediaStore, session: SessionRow): Promise<string> {
+  const hasOriginal = (await mediaStore.getSizeBytes(getOriginalKey(session))) !== null;
+  return mediaStore.getPath(hasOriginal ? getOriginalKey(session) : getVideoKey(session));
 }
 
 /** Throws unless the session has a playback copy, or an accepted original that will become one. */
