@@ -7,7 +7,7 @@ import {
   type PoseTrack,
   type TimedPoint,
 } from '@formcoach/contract';
-import type { VideoInfo } from '@formcoach/vision';
+import { runWithVideoProxy, type VideoInfo } from '@formcoach/vision';
 import type { ClipAnalysis } from './evaluate-clips';
 import { openVisionCache, type VisionCacheOptions } from './vision-cache';
 
@@ -27,7 +27,9 @@ export async function analyzeClip(
   let track: PoseTrack | null = null;
   try {
     video = await cache.probeVideo();
-    const tracks = await extractTracks({ video, exercise }, cache.estimator, skipPlateTracking);
+    const tracks = await runWithVideoProxy(video, (proxiedVideo) =>
+      extractTracks({ video: proxiedVideo, exercise }, cache.estimator, skipPlateTracking),
+    );
     track = decodePoseTrack(tracks.poseTrack);
     return { video, track, outcome: { analysis: analyzeTrack(track, exercise) } };
   } catch (error) {

@@ -1,18 +1,20 @@
 import { analyzeTrack } from '@formcoach/coach';
 import { type Analysis, decodePoseTrack } from '@formcoach/contract';
 import {
-  getStepOptions,
   type PoseEstimator,
   probeVideo,
   runWithVideoProxy,
   TRACKER_VERSION,
+  trackPlate,
   type VideoInfo,
 } from '@formcoach/vision';
 import { extractTracks, type TrackRequest } from './extract-tracks';
-import { areTracksCurrent, reuseStoredPoses, type StoredTracks } from './stored-tracks';
-
-/** Overall progress once the video is decoded. */
-const PROXY_PROGRESS = 0.25;
+import {
+  areTracksCurrent,
+  reuseStoredPlateTrack,
+  reuseStoredPoses,
+  type StoredTracks,
+} from './stored-tracks';
 
 export interface AnalysisRequest extends Omit<TrackRequest, 'video'> {
   videoPath: string;
@@ -46,15 +48,12 @@ async function getTracks(
   estimator: PoseEstimator,
 ): Promise<StoredTracks> {
   const { exercise, athletePoint, storedTracks } = request;
-  if (storedTracks?.trackerVersion === TRACKER_VERSION) {
-    return areTracksCurrent(storedTracks, exercise, athletePoint)
-      ? storedTracks
-      : extractTracks({ ...request, video }, reuseStoredPoses(estimator, storedTracks));
-  }
-  return runWithVideoProxy(video, getStepOptions(request, 0, PROXY_PROGRESS), (proxiedVideo) =>
-    extractTracks(
-      { ...request, ...getStepOptions(request, PROXY_PROGRESS, 1), video: proxiedVideo },
-      estimator,
-    ),
+  const isReusable = storedTracks?.trackerVersion === TRACKER_VERSION;
+  if (isReusable && areTracksCurrent(storedTracks, exercise, athletePoint)) return storedTracks;
+
+  const poseEstimator = isReusable ? reuseStoredPoses(estimator, storedTracks) : estimator;
+  const plateTracker = isReusable ? reuseStoredPlateTrack(storedTracks) : trackPlate;
+  return runWithVideoProxy(video, (proxiedVideo) =>
+    extractTracks({ ...request, video: proxiedVideo }, poseEstimator, plateTracker),
   );
 }

@@ -20,8 +20,8 @@ import {
 import { STORED_TRACKS_FORMAT_VERSION, type StoredTracks } from './stored-tracks';
 
 /** Overall progress at the end of each pass, from its typical share of the time. */
-const PEOPLE_PROGRESS = 0.15;
-const BASE_POSES_PROGRESS = 0.8;
+const PEOPLE_PROGRESS = 0.4;
+const BASE_POSES_PROGRESS = 0.85;
 const REFINED_POSES_PROGRESS = 0.95;
 
 export interface TrackRequest extends PassOptions {
@@ -59,9 +59,8 @@ export async function extractTracks(
     planRefinementTimes(baseTrack, exercise),
     getStepOptions(request, BASE_POSES_PROGRESS, REFINED_POSES_PROGRESS),
   );
-  const plateTrack = await plateTracker(video, poseTrack, planPlateIntervals(poseTrack, exercise), {
-    signal,
-  });
+  const plateIntervals = planPlateIntervals(poseTrack, exercise);
+  const plateTrack = await plateTracker(video, poseTrack, plateIntervals, { signal });
   onProgress?.(1);
 
   return {
@@ -73,6 +72,7 @@ export async function extractTracks(
     people: people.map(encodePoseTrack),
     athleteIndex: people.indexOf(athlete),
     poseTrack: encodePoseTrack(poseTrack),
+    plateIntervals,
     plateTrack,
   };
 }

@@ -1,7 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ANALYZER_VERSION } from '@formcoach/coach';
-import { decodePoseTrack, type EncodedPoseTrack, type Exercise, type TimedPoint } from '@formcoach/contract';
-import type { PoseEstimator } from '@formcoach/vision';
+import {
+  decodePoseTrack,
+  type EncodedPoseTrack,
+  encodePoseTrack,
+  type Exercise,
+  type TimedPoint,
+} from '@formcoach/contract';
+import { type PoseEstimator, type TimeInterval, trackPlate } from '@formcoach/vision';
 
 export const STORED_TRACKS_FORMAT_VERSION = 1;
 
@@ -17,6 +23,8 @@ export interface StoredTracks {
   /** Index in `people` of the person whom `poseTrack` follows. */
   athleteIndex: number;
   poseTrack: EncodedPoseTrack;
+  /** The intervals in which the plate was searched for. */
+  plateIntervals: TimeInterval[];
   plateTrack: TimedPoint[];
 }
 
@@ -50,5 +58,15 @@ export function reuseStoredPoses(estimator: PoseEstimator, tracks: StoredTracks)
       const reusedFrames = timesMs.flatMap((timeMs) => storedFrames.get(timeMs) ?? []);
       return [...reusedFrames, ...newFrames].sort((a, b) => a.timeMs - b.timeMs);
     },
+  };
+}
+
+/** Returns a plate tracker that answers from `tracks` if the poses and intervals are the stored ones. */
+export function reuseStoredPlateTrack(tracks: StoredTracks): typeof trackPlate {
+  return async (video, poseTrack, intervals, options) => {
+    const hasSameInputs =
+      isDeepStrictEqual(intervals, tracks.plateIntervals) &&
+      isDeepStrictEqual(encodePoseTrack(poseTrack), tracks.poseTrack);
+    return hasSameInputs ? tracks.plateTrack : trackPlate(video, poseTrack, intervals, options);
   };
 }

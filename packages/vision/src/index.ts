@@ -3,7 +3,7 @@ export { findFrameIndexes, getSampleTimes, snapToFrameTimes } from './frames/fra
 export { getStepOptions, type PassOptions } from './frames/pass-options';
 export { runWithVideoProxy } from './frames/video-proxy';
 export * from './media';
-export { trackPlate } from './plate';
+export { type TimeInterval, trackPlate } from './plate';
 export {
   createPoseEstimator,
   type PoseEstimator,

@@ -8,7 +8,7 @@ import { findPeople } from './people/find-people';
 import { estimatePoses } from './poses/estimate-poses';
 
 /** Increment with any change that alters poses: it invalidates stored and cached tracks. */
-export const TRACKER_VERSION = 4;
+export const TRACKER_VERSION = 5;
 
 /** Each thread takes about 150 MB. Further cores are used by FFmpeg and the main thread. */
 const MAX_DEFAULT_THREAD_COUNT = 2;

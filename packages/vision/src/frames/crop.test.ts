@@ -8,7 +8,7 @@ const CROP = { center: { x: 3, y: 1 }, scale: 1, axisSigns: { x: 1, y: 1 }, inpu
 
 function extractRedValues(overrides) {
   const { data } = extractCrop(FRAME, { ...CROP, ...overrides });
-  return [...data.subarray(0, 2)].map((value) => Math.round((value + 1) * 127.5));
+  return [data[0], data[3]];
 }
 
 describe('extractCrop', () => {

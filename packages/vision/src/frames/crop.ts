@@ -1,10 +1,11 @@
 import type { Point } from '@formcoach/contract';
-import { interpolate } from '../math';
 import type { InputImage } from '../model/inference-pool';
 import type { VideoFrame } from './decode-frames';
 
 const CHANNEL_COUNT = 3;
-const BLACK = -1;
+/** Interpolation weights are integers in [0, WEIGHT_SCALE], which is twice as fast as floating point. */
+const WEIGHT_BITS = 8;
+const WEIGHT_SCALE = 1 << WEIGHT_BITS;
 
 /** The region of a frame that becomes a model's input image. */
 export interface Crop {
@@ -35,32 +36,57 @@ export function mapFrameToInput(crop: Crop, point: Point): Point {
 
 /** Resamples the crop bilinearly. Whatever lies outside the frame is black. */
 export function extractCrop({ widthPx, heightPx, pixels }: VideoFrame, crop: Crop): InputImage {
-  const { inputWidth: width, inputHeight: height } = crop;
-  const planeLength = width * height;
+  const { inputWidth: width, inputHeight: height, scale, axisSigns } = crop;
   const rowLength = widthPx * CHANNEL_COUNT;
-  const data = new Float32Array(planeLength * CHANNEL_COUNT).fill(BLACK);
-  // Pixel centers lie at half-integer coordinates.
-  const origin = mapInputToFrame(crop, { x: 0.5, y: 0.5 });
-  const [startX, stepX] = [origin.x - 0.5, crop.scale * crop.axisSigns.x];
-  const [startY, stepY] = [origin.y - 0.5, crop.scale * crop.axisSigns.y];
+  const data = new Uint8Array(width * height * CHANNEL_COUNT);
+  const origin = mapInputToFrame(crop, { x: 0, y: 0 });
+  const columns = listAxisSamples(origin.x, scale * axisSigns.x, width, widthPx);
+  const rows = listAxisSamples(origin.y, scale * axisSigns.y, height, heightPx);
 
-  for (let row = 0; row < height; row++) {
-    const y = startY + row * stepY;
-    if (y < 0 || y >= heightPx - 1) continue;
-    const top = Math.trunc(y);
-    for (let column = 0; column < width; column++) {
-      const x = startX + column * stepX;
-      if (x < 0 || x >= widthPx - 1) continue;
-      const left = Math.trunc(x);
+  for (const row of rows) {
+    for (const column of columns) {
+      const inputOffset = (row.inputIndex * width + column.inputIndex) * CHANNEL_COUNT;
+      const frameOffset = row.frameIndex * rowLength + column.frameIndex * CHANNEL_COUNT;
       for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-        const topIndex = top * rowLength + left * CHANNEL_COUNT + channel;
-        const bottomIndex = topIndex + rowLength;
-        const topValue = interpolate(pixels[topIndex]!, pixels[topIndex + CHANNEL_COUNT]!, x - left);
-        const bottomValue = interpolate(pixels[bottomIndex]!, pixels[bottomIndex + CHANNEL_COUNT]!, x - left);
-        const value = interpolate(topValue, bottomValue, y - top);
-        data[channel * planeLength + row * width + column] = value / 127.5 - 1;
+        const top = frameOffset + channel;
+        const bottom = top + rowLength;
+        data[inputOffset + channel] = blendBytes(
+          blendBytes(pixels[top]!, pixels[top + CHANNEL_COUNT]!, column.weight),
+          blendBytes(pixels[bottom]!, pixels[bottom + CHANNEL_COUNT]!, column.weight),
+          row.weight,
+        );
       }
     }
   }
   return { width, height, data };
+}
+
+/** An input row or column that lies between the frame's rows or columns `frameIndex` and `frameIndex + 1`. */
+interface AxisSample {
+  inputIndex: number;
+  frameIndex: number;
+  /** The weight of `frameIndex + 1`. */
+  weight: number;
+}
+
+/** Omits the samples outside the frame. */
+function listAxisSamples(
+  originPx: number,
+  stepPx: number,
+  inputLength: number,
+  frameLength: number,
+): AxisSample[] {
+  const samples: AxisSample[] = [];
+  for (let inputIndex = 0; inputIndex < inputLength; inputIndex++) {
+    // Pixel centers lie at half-integer coordinates.
+    const position = originPx + (inputIndex + 0.5) * stepPx - 0.5;
+    if (position < 0 || position >= frameLength - 1) continue;
+    const frameIndex = Math.floor(position);
+    samples.push({ inputIndex, frameIndex, weight: Math.round((position - frameIndex) * WEIGHT_SCALE) });
+  }
+  return samples;
+}
+
+function blendBytes(start: number, end: number, endWeight: number): number {
+  return start + (((end - start) * endWeight + (WEIGHT_SCALE >> 1)) >> WEIGHT_BITS);
 }

@@ -8,6 +8,7 @@ import { getProxySize, runWithVideoProxy } from './video-proxy';
 
 /** Wider than the proxy. */
 const LARGE_SOURCE = 'testsrc2=size=800x80:rate=2:duration=3';
+const NO_PROXY_REASON = 'This system has no suitable temporary directory.';
 
 function readFrames(video, frameIndexes) {
   return Readable.from(decodeFrames(video, frameIndexes, getProxySize(video))).toArray();
@@ -27,6 +28,18 @@ describe('decodeFrames', () => {
 
     expect(frames).toEqual(oddIndexes.map((index) => ({ ...allFrames[index], timeMs: index * 100 })));
   });
+
+  it.runIf(process.platform === 'linux')(
+    'yields every frame of each pass if the disk of the proxy is full',
+    async () => {
+      const proxy = { path: '/dev/full', status: 'empty' };
+      const video = { ...(await probeVideo(await createLargeVideo())), proxy };
+
+      const frames = [...(await readFrames(video, [0, 5])), ...(await readFrames(video, [4]))];
+
+      expect(frames.map(({ timeMs }) => timeMs)).toEqual([0, 2500, 2000]);
+    },
+  );
 });
 
 describe('runWithVideoProxy', () => {
@@ -45,20 +58,33 @@ describe('runWithVideoProxy', () => {
     const video = await probeVideo(await createFile());
     const [expectedFrame] = await readFrames(video, [3]);
 
-    const [frame] = await runWithVideoProxy(video, {}, (proxiedVideo) => {
-      skip(!proxiedVideo.proxyPath, 'This system has no suitable temporary directory.');
-      return readFrames(proxiedVideo, [3]);
+    const frames = await runWithVideoProxy(video, async (proxiedVideo) => {
+      skip(!proxiedVideo.proxy, NO_PROXY_REASON);
+      const writingPassFrames = await readFrames(proxiedVideo, [3]);
+      return [...writingPassFrames, ...(await readFrames(proxiedVideo, [3]))];
     });
 
-    expect(Buffer.compare(frame.pixels, expectedFrame.pixels)).toBe(0);
+    expect(frames.map(({ pixels }) => Buffer.compare(pixels, expectedFrame.pixels))).toEqual([0, 0]);
+  });
+
+  it('does not read the original after the first pass', async ({ skip }) => {
+    const video = await probeVideo(await createLargeVideo());
+
+    const frames = await runWithVideoProxy(video, async (proxiedVideo) => {
+      skip(!proxiedVideo.proxy, NO_PROXY_REASON);
+      await readFrames(proxiedVideo, [0]);
+      return readFrames({ ...proxiedVideo, path: '/missing.mp4' }, [5]);
+    });
+
+    expect(frames.map(({ timeMs }) => timeMs)).toEqual([2500]);
   });
 
   it('keeps no directory entry that a killed process would leave', async ({ skip }) => {
     const video = await probeVideo(await createLargeVideo());
 
-    const linkTarget = await runWithVideoProxy(video, {}, async ({ proxyPath }) => {
-      skip(!proxyPath, 'This system has no suitable temporary directory.');
-      return readlinkSync(proxyPath);
+    const linkTarget = await runWithVideoProxy(video, async ({ proxy }) => {
+      skip(!proxy, NO_PROXY_REASON);
+      return readlinkSync(proxy.path);
     });
 
     expect(linkTarget).toMatch(/\(deleted\)$/);
@@ -68,6 +94,6 @@ describe('runWithVideoProxy', () => {
     const video = await probeVideo(await createLargeVideo());
     vi.stubEnv('TMPDIR', '/missing-directory');
 
-    expect(await runWithVideoProxy(video, {}, async (proxiedVideo) => proxiedVideo)).toEqual(video);
+    expect(await runWithVideoProxy(video, async (proxiedVideo) => proxiedVideo)).toEqual(video);
   });
 });

@@ -1,16 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type FileHandle, open, realpath, statfs, unlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
-import {
-  buildPictureFilters,
-  FfmpegError,
-  fitFrameSize,
-  type FrameSize,
-  streamFfmpeg,
-  type VideoInfo,
-} from '../media';
-import type { PassOptions } from './pass-options';
+import { fitFrameSize, type FrameSize, type VideoInfo } from '../media';
 
 const PROXY_LONG_SIDE_PX = 640;
 const YUV420_BYTES_PER_PIXEL = 1.5;
@@ -20,47 +11,39 @@ const MAX_PROXY_SIZE_BYTES = 1.3e9;
 const MAX_FREE_SPACE_FRACTION = 0.1;
 /** The `type` that statfs reports for tmpfs, whose files occupy memory. */
 const TMPFS_TYPE = 0x01021994;
+/** Many distributions mount /tmp as tmpfs and keep /var/tmp on disk. */
+const DEFAULT_DIRECTORIES = ['/tmp', '/var/tmp'];
+
+/** A file for an uncompressed copy of every frame, at the size from getProxySize. */
+export interface VideoProxy {
+  path: string;
+  /** Updated by decodeFrames. */
+  status: 'empty' | 'incomplete' | 'complete';
+}
 
 export interface ProxiedVideo extends VideoInfo {
-  /** An uncompressed copy of every frame, at the size from getProxySize. */
-  proxyPath?: string;
+  proxy?: VideoProxy;
 }
 
 export function getProxySize(video: VideoInfo): FrameSize {
   return fitFrameSize(video, { maxLongSidePx: PROXY_LONG_SIDE_PX });
 }
 
-export function buildProxyFilters(video: VideoInfo): string[] {
-  return buildPictureFilters(video, getProxySize(video), 'yuv420p');
-}
-
 /**
- * Decodes `video` once into a temporary file, from which each pass in `run` then reads its frames. The frames
- * are identical with and without a proxy, so none is written where it would not pay or fit.
+ * Attaches a proxy, which the first pass in `run` writes and the later passes read, so that `video` is decoded
+ * once. The frames are identical with and without a proxy, so there is none where it would not fit.
  */
 export async function runWithVideoProxy<Result>(
   video: VideoInfo,
-  options: PassOptions,
   run: (video: ProxiedVideo) => Promise<Result>,
 ): Promise<Result> {
   const file = await openProxyFile(video);
   if (!file) return run(video);
   try {
-    return await run(await attachProxy(video, file, options));
+    const proxyPath = `${await realpath('/proc/self')}/fd/${file.fd}`;
+    return await run({ ...video, proxy: { path: proxyPath, status: 'empty' } });
   } finally {
     await file.close();
-  }
-}
-
-async function attachProxy(video: VideoInfo, file: FileHandle, options: PassOptions): Promise<ProxiedVideo> {
-  const proxyPath = `${await realpath('/proc/self')}/fd/${file.fd}`;
-  try {
-    await writeProxy(video, proxyPath, options);
-    return { ...video, proxyPath };
-  } catch (error) {
-    // For example, the disk filled up. An undecodable video is an AnalysisError instead.
-    if (error instanceof FfmpegError) return video;
-    throw error;
   }
 }
 
@@ -68,39 +51,19 @@ async function attachProxy(video: VideoInfo, file: FileHandle, options: PassOpti
 async function openProxyFile(video: VideoInfo): Promise<FileHandle | undefined> {
   const { widthPx, heightPx } = getProxySize(video);
   const sizeBytes = video.frameTimesMs.length * widthPx * heightPx * YUV420_BYTES_PER_PIXEL;
-  if (process.platform !== 'linux' || widthPx === video.widthPx || sizeBytes > MAX_PROXY_SIZE_BYTES)
-    return undefined;
-  try {
-    const { type, bavail, bsize } = await statfs(tmpdir());
-    if (type === TMPFS_TYPE || sizeBytes > MAX_FREE_SPACE_FRACTION * bavail * bsize) return undefined;
-    const filePath = path.join(tmpdir(), `formcoach-proxy-${randomUUID()}`);
-    const file = await open(filePath, 'wx', 0o600);
-    await unlink(filePath);
-    return file;
-  } catch {
-    // The temporary directory is missing or read-only, as in a hardened container.
-    return undefined;
-  }
-}
+  if (process.platform !== 'linux' || sizeBytes > MAX_PROXY_SIZE_BYTES) return undefined;
 
-async function writeProxy(
-  video: VideoInfo,
-  proxyPath: string,
-  { signal, onProgress }: PassOptions,
-): Promise<void> {
-  const job = {
-    inputPath: video.path,
-    inputArgs: ['-threads', '2', '-filter_threads', '1', '-reinit_filter', '0', '-progress', 'pipe:1'],
-    outputArgs: [
-      ['-vf', buildProxyFilters(video).join(','), '-fps_mode', 'passthrough'],
-      ['-c:v', 'rawvideo', '-threads', '1', '-map_metadata', '-1'],
-      // ext4 flushes a truncated file to disk when it is closed.
-      ['-f', 'matroska', '-write_crc32', '0', '-truncate', '0', proxyPath],
-    ].flat(),
-    signal,
-  };
-  for await (const progressReport of streamFfmpeg(job)) {
-    const [, frameCount] = /^frame=(\d+)$/m.exec(progressReport.toString()) ?? [];
-    if (frameCount) onProgress?.(Math.min(1, Number(frameCount) / video.frameTimesMs.length));
+  for (const directory of process.env.TMPDIR ? [process.env.TMPDIR] : DEFAULT_DIRECTORIES) {
+    try {
+      const { type, bavail, bsize } = await statfs(directory);
+      if (type === TMPFS_TYPE || sizeBytes > MAX_FREE_SPACE_FRACTION * bavail * bsize) continue;
+      const filePath = path.join(directory, `formcoach-proxy-${randomUUID()}`);
+      const file = await open(filePath, 'wx', 0o600);
+      await unlink(filePath);
+      return file;
+    } catch {
+      // The directory is missing or read-only, as in a hardened container.
+    }
   }
+  return undefined;
 }

@@ -10,11 +10,15 @@ export const MAX_PIXEL_COUNT = 4096 * 4096;
 const MAX_DECODE_ERROR_RATE = 0.05;
 const DEFAULT_TIMEOUT_MS = 10 * 60_000;
 const PROBE_TIMEOUT_MS = 60_000;
+/** The capital V excludes cover art. */
+const VIDEO_STREAM = '0:V:0';
 
 export interface FfmpegJob {
   inputPath: string;
   /** Options that precede `-i`, such as `-ss` and the decoder's `-threads`. */
   inputArgs?: string[];
+  /** For several outputs: a graph that receives the video stream, and whose labels `outputArgs` maps. */
+  filterGraph?: string;
   /** Filters, encoder options and the output (`pipe:1` for stdout). The video stream is already mapped. */
   outputArgs: string[];
   signal?: AbortSignal;
@@ -57,14 +61,13 @@ function toJobError(failure: ProcessFailure): Error {
  * FfmpegError for any other failure.
  */
 export async function* streamFfmpeg(job: FfmpegJob): AsyncGenerator<Buffer> {
-  const { inputPath, inputArgs = [], outputArgs, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = job;
+  const { inputPath, inputArgs = [], filterGraph, outputArgs, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = job;
   signal?.throwIfAborted();
   const args = [
     ['-nostdin', '-y', '-loglevel', 'error', '-max_error_rate', String(MAX_DECODE_ERROR_RATE)],
     inputArgs,
     buildGuardedInputArgs(inputPath),
-    // The capital V excludes cover art.
-    ['-map', '0:V:0'],
+    filterGraph ? ['-filter_complex', `[${VIDEO_STREAM}]${filterGraph}`] : ['-map', VIDEO_STREAM],
     outputArgs,
   ].flat();
   const subprocess = execa('ffmpeg', args, {

@@ -29,9 +29,7 @@ beforeAll(async () => {
 afterAll(() => pool.close());
 
 function runTranslatedModel(modelName) {
-  const planes = [0, 1, 2].flatMap((channel) => [...pixels.filter((_, index) => index % 3 === channel)]);
-  const data = Float32Array.from(planes, (value) => value / 127.5 - 1);
-  return pool.runModel(modelName, { width: SIDE_PX, height: SIDE_PX, data });
+  return pool.runModel(modelName, { width: SIDE_PX, height: SIDE_PX, data: pixels.slice() });
 }
 
 /** Returns each keypoint's distance from that of the first person in the complete original graph's output. */

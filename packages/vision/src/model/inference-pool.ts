@@ -10,11 +10,11 @@ export const INPUT_ALIGNMENT_PX = 32;
 /** A queued second task keeps a worker busy while the main thread handles the first result. */
 const TASKS_PER_THREAD = 2;
 
-/** Planar RGB in [-1, 1]. */
+/** Interleaved RGB. */
 export interface InputImage {
   width: number;
   height: number;
-  data: Float32Array<ArrayBuffer>;
+  data: Uint8Array<ArrayBuffer>;
 }
 
 /** MoveNet's prediction heads, each as consecutive row-major planes. Vectors are (y, x) plane pairs, in cells. */
@@ -74,7 +74,7 @@ async function waitForWorkers(pool: InferencePool): Promise<void> {
   const [width, height] = [INPUT_ALIGNMENT_PX, INPUT_ALIGNMENT_PX];
   await Promise.all(
     Array.from({ length: pool.concurrency }, () =>
-      pool.runModel('movenet-thunder', { width, height, data: new Float32Array(3 * width * height) }),
+      pool.runModel('movenet-thunder', { width, height, data: new Uint8Array(3 * width * height) }),
     ),
   );
 }

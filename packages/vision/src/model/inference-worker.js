@@ -1,6 +1,6 @@
 // JavaScript, because a worker thread loads this file directly: no TypeScript loader or bundler applies.
 import { InferenceSession, Tensor } from 'onnxruntime-node';
-import { workerData } from 'piscina';
+import { move, transferableSymbol, valueSymbol, workerData } from 'piscina';
 
 const SESSION_OPTIONS = {
   // Single-threaded sessions scale better than one multi-threaded session, and their output does not
@@ -17,7 +17,11 @@ for (const [modelName, onnxModel] of Object.entries(workerData.onnxModels)) {
 }
 
 export default async function runModel({ modelName, image }) {
-  const input = new Tensor('float32', image.data, [1, 3, image.height, image.width]);
+  const input = new Tensor('uint8', image.data, [1, image.height, image.width, 3]);
   const outputs = await sessions[modelName].run({ image: input });
-  return Object.fromEntries(Object.entries(outputs).map(([name, tensor]) => [name, tensor.data]));
+  const heads = Object.fromEntries(Object.entries(outputs).map(([name, tensor]) => [name, tensor.data]));
+  return move({
+    [valueSymbol]: heads,
+    [transferableSymbol]: Object.values(heads).map(({ buffer }) => buffer),
+  });
 }

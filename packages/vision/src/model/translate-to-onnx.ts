@@ -2,7 +2,7 @@ import onnxProto, { type onnx } from 'onnx-proto';
 import { indexWeights, type TfjsModel, type TfjsNode, type TfjsWeight } from './tfjs-model';
 
 const { AttributeProto, ModelProto, TensorProto } = onnxProto.onnx;
-const { FLOAT, FLOAT16 } = TensorProto.DataType;
+const { FLOAT, FLOAT16, UINT8 } = TensorProto.DataType;
 
 /** The node that holds the image after normalization to [-1, 1]. */
 const TFJS_INPUT_NODE = 'StatefulPartitionedCall/sub_1';
@@ -16,14 +16,19 @@ const HEAD_NODE_PATTERNS = {
 };
 
 /**
- * Translates MoveNet's convolutional network to a serialized ONNX model. The input `image` is NCHW in
- * [-1, 1], with sides that are multiples of 32. Pre- and post-processing are not part of the result.
+ * Translates MoveNet's convolutional network to a serialized ONNX model. The input `image` is NHWC RGB bytes,
+ * with sides that are multiples of 32. The outputs are the prediction heads, which are not yet decoded.
  */
 export function translateToOnnx(model: TfjsModel): Uint8Array {
   const tfjsNodes = model.modelTopology.node;
   const tfjsNodesByName = new Map(tfjsNodes.map((node) => [node.name, node]));
   const weights = indexWeights(model);
-  const nodes = [createNode('Identity', ['image'], TFJS_INPUT_NODE)];
+  const nodes = [
+    createNode('Transpose', ['image'], 'image:planar', { perm: [0, 3, 1, 2] }),
+    createNode('Cast', ['image:planar'], 'image:float', { to: FLOAT }),
+    createNode('Mul', ['image:float', 'byteScale'], 'image:scaled'),
+    createNode('Sub', ['image:scaled', 'one'], TFJS_INPUT_NODE),
+  ];
   const visitedNames = new Set([TFJS_INPUT_NODE, ...weights.keys()]);
 
   function visitNode(name: string): void {
@@ -47,7 +52,7 @@ export function translateToOnnx(model: TfjsModel): Uint8Array {
   const weightTensors = [...weights]
     .filter(([name]) => usedNames.has(name))
     .map(([name, { shape, data }]) => ({ name, dataType: FLOAT16, dims: shape, rawData: data }));
-  const dim = [{ dimValue: 1 }, { dimValue: 3 }, { dimParam: 'height' }, { dimParam: 'width' }];
+  const dim = [{ dimValue: 1 }, { dimParam: 'height' }, { dimParam: 'width' }, { dimValue: 3 }];
   return ModelProto.encode({
     irVersion: 8,
     opsetImport: [{ version: 13 }],
@@ -57,10 +62,12 @@ export function translateToOnnx(model: TfjsModel): Uint8Array {
       initializer: [
         ...weightTensors,
         { name: 'zero', dataType: FLOAT, floatData: [0] },
+        { name: 'byteScale', dataType: FLOAT, floatData: [2 / 255] },
+        { name: 'one', dataType: FLOAT, floatData: [1] },
         { name: 'six', dataType: FLOAT, floatData: [6] },
         { name: 'upsampleScales', dataType: FLOAT, dims: [4], floatData: [1, 1, 2, 2] },
       ],
-      input: [{ name: 'image', type: { tensorType: { elemType: FLOAT, shape: { dim } } } }],
+      input: [{ name: 'image', type: { tensorType: { elemType: UINT8, shape: { dim } } } }],
       output: Object.keys(HEAD_NODE_PATTERNS).map((name) => ({
         name,
         type: { tensorType: { elemType: FLOAT } },

@@ -7,12 +7,12 @@ import { convertToNormalized, getMedianBodyLength } from '../keypoints';
 import type { FrameSize, VideoInfo } from '../media';
 import type { InferencePool } from '../model/inference-pool';
 import { roundPoseTrack } from '../round-pose-track';
+import { createAdaptiveDetector } from './adaptive-detector';
 import { detectPeople } from './detect-people';
 import { identifyPeople } from './identify-people';
 import { markOcclusions } from './mark-occlusions';
-import { DETECTION_RATE_HZ, type Tracklet } from './tracklet';
+import { DETECTION_RATE_HZ } from './tracklet';
 
-const COARSE_INPUT_PIXEL_COUNT = 256 * 160;
 const FINE_INPUT_PIXEL_COUNT = 512 * 320;
 /** Body length as a fraction of the frame's long side, below which the coarse input is unreliable. */
 const MIN_COARSE_BODY_FRACTION = 0.15;
@@ -22,7 +22,7 @@ const MAX_PERSON_COUNT = 12;
 export async function findPeople(
   pool: InferencePool,
   video: VideoInfo,
-  options: PassOptions,
+  { signal, onProgress }: PassOptions,
 ): Promise<PoseTrack[]> {
   const frameSize = getProxySize(video);
   const pass = {
@@ -30,18 +30,16 @@ export async function findPeople(
     frameSize,
     timesMs: getSampleTimes(video, DETECTION_RATE_HZ),
     concurrency: pool.concurrency,
+    signal,
   };
   const minBodyLengthPx = MIN_COARSE_BODY_FRACTION * Math.max(frameSize.widthPx, frameSize.heightPx);
 
-  async function scanVideo(inputPixelCount: number, passOptions: PassOptions): Promise<Tracklet[]> {
-    return identifyPeople(
-      await mapFrames({ ...pass, ...passOptions }, (frame) => detectPeople(pool, frame, inputPixelCount)),
-    );
-  }
-
-  let people = await scanVideo(COARSE_INPUT_PIXEL_COUNT, options);
+  const detectCoarsely = createAdaptiveDetector((frame, pixelCount) => detectPeople(pool, frame, pixelCount));
+  let people = identifyPeople(await mapFrames({ ...pass, onProgress }, detectCoarsely));
   if (people.every((person) => getMedianBodyLength(person) < minBodyLengthPx)) {
-    people = await scanVideo(FINE_INPUT_PIXEL_COUNT, { signal: options.signal });
+    people = identifyPeople(
+      await mapFrames(pass, (frame) => detectPeople(pool, frame, FINE_INPUT_PIXEL_COUNT)),
+    );
   }
   return people
     .slice(0, MAX_PERSON_COUNT)

@@ -1,1 +1,2 @@
+export type { TimeInterval } from './rep-clips';
 export { trackPlate } from './track-plate';

@@ -9,6 +9,8 @@ import { INPUT_ALIGNMENT_PX } from '../model/inference-pool';
 const INPUT_SIDE_PX = 256;
 /** Context around the keypoints, in input pixels. */
 const MARGIN_PX = 26;
+/** Alignment widens a trimmed side's margin by up to 16 px, so that its mean is MARGIN_PX. */
+const MIN_TRIMMED_MARGIN_PX = 18;
 /** A joint this close to the input's border has probably been cut off. */
 const BORDER_WIDTH_PX = 8;
 const MIN_BODY_LENGTH_PX = 110;
@@ -34,7 +36,7 @@ export function createTrimmedCrop(poses: Keypoint[][]): Crop {
   const crop = createSquareCrop(poses);
   const { width, height } = getBoundingBox(poses.flat());
   const getInputSide = (extentPx: number): number =>
-    INPUT_ALIGNMENT_PX * Math.ceil(Math.round(extentPx / crop.scale + 2 * MARGIN_PX) / INPUT_ALIGNMENT_PX);
+    INPUT_ALIGNMENT_PX * Math.ceil((extentPx / crop.scale + 2 * MIN_TRIMMED_MARGIN_PX) / INPUT_ALIGNMENT_PX);
   return { ...crop, inputWidth: getInputSide(width), inputHeight: getInputSide(height) };
 }
 
