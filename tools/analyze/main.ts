@@ -1,3 +1,0 @@
-import { runAnalyzeCommand } from './command';
-
-process.exitCode = await runAnalyzeCommand(process.argv.slice(2));
