@@ -9,7 +9,7 @@ import { SessionRow } from '../session-list/session-row';
 import { useRefreshControl } from '../session-list/use-refresh-control';
 import { FilterBar } from './filter-bar';
 import { getHistoryEntries } from './history-entries';
-import { filterSessions, NO_FILTERS, type HistoryFilters } from './history-filters';
+import { filterSessions, NO_FILTERS } from './history-filters';
 import { ProgressSection } from './progress-section';
 
 interface ProgressShortcutProps {
