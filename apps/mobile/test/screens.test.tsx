@@ -62,29 +62,39 @@ describe('paywall', () => {
   const price = { displayPrice: '59,99 €', price: 59.99 };
   const offer = { ...price, id: 'base', basePlanIdAndroid: 'base', offerTokenAndroid: 'offer' };
 
-  async function subscribe(storeError: object) {
+  async function subscribe() {
     Iap.fetchProducts.mockResolvedValue([
       { ...price, id: 'formcoach.yearly', type: 'subs', subscriptionOffers: [offer] },
     ]);
-    Iap.requestPurchase.mockRejectedValue(storeError);
     await renderApp(api, { initialUrl: '/paywall' });
     await pressButton('Subscribe');
   }
 
   test('a canceled purchase keeps the store’s price on screen without an error', async () => {
-    await subscribe({ code: Iap.ErrorCode.UserCancelled });
+    Iap.requestPurchase.mockRejectedValue({ code: Iap.ErrorCode.UserCancelled });
+    await subscribe();
     await screen.findByRole('button', { name: 'Subscribe', disabled: false });
     expect(screen.getByText(/charged 59,99 € now and every year/)).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('a deferred payment is reported as pending', async () => {
-    await subscribe({ code: Iap.ErrorCode.DeferredPayment });
+    Iap.requestPurchase.mockRejectedValue({ code: Iap.ErrorCode.DeferredPayment });
+    await subscribe();
     expect(await screen.findByText(/Your payment is pending/)).toBeOnTheScreen();
   });
 
+  test('a replayed transaction that grants no plan is not reported as a subscription', async () => {
+    Iap.requestPurchase.mockResolvedValue({ productId: 'formcoach.yearly', purchaseState: 'purchased' });
+    api.interceptRequest = (route) =>
+      route === 'POST /api/billing/purchases' ? { body: api.account } : undefined;
+    await subscribe();
+    expect(await screen.findByText(/didn’t start your plan/)).toBeOnTheScreen();
+  });
+
   test('a store failure is shown', async () => {
-    await subscribe({ code: Iap.ErrorCode.ServiceError });
+    Iap.requestPurchase.mockRejectedValue({ code: Iap.ErrorCode.ServiceError });
+    await subscribe();
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,6 @@
 import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
+import { ApiError, ConnectionError } from '../src/api/errors';
 import { storeBillingProvider as billing } from '../src/features/billing/store-billing-provider';
 import { buildAccount } from './support/builders';
 
@@ -12,7 +13,7 @@ const PURCHASE = {
   ...(!IS_IOS && { isAcknowledgedAndroid: false }),
 };
 const EXPECTED_BODY = { store: IS_IOS ? 'app_store' : 'play_store', purchaseToken: 'store-token' };
-const IOS_PRODUCT = { id: SKU, type: 'subs', currency: 'EUR', displayPrice: '9,99 €', price: 9.99 };
+const IOS_PRODUCT = { id: SKU, type: 'subs', displayPrice: '9,99 €', price: 9.99 };
 const ANDROID_PRODUCT = {
   ...IOS_PRODUCT,
   displayPrice: 'Free',
@@ -44,7 +45,7 @@ beforeEach(() => {
 
 test('lists a plan at the store’s recurring price', async () => {
   expect(await billing.getPlans(customer)).toEqual([
-    { plan: 'monthly', displayPrice: '9,99 €', price: 9.99, currency: 'EUR' },
+    { plan: 'monthly', displayPrice: '9,99 €', price: 9.99 },
   ]);
 });
 
@@ -73,6 +74,17 @@ test('leaves the transaction unfinished if verification fails', async () => {
   customer.httpClient.post.mockRejectedValueOnce(new Error('Network Error'));
   await expect(billing.purchase('monthly', customer)).rejects.toThrow();
   expect(Iap.finishTransaction).not.toHaveBeenCalled();
+});
+
+test('says that the payment went through if the server is unreachable', async () => {
+  customer.httpClient.post.mockRejectedValueOnce(new ConnectionError());
+  await expect(billing.purchase('monthly', customer)).rejects.toThrow('Your payment went through');
+});
+
+test('finishes an invalid transaction, so that StoreKit stops replaying it', async () => {
+  customer.httpClient.post.mockRejectedValueOnce(new ApiError(422, 'purchase_invalid'));
+  await expect(billing.purchase('monthly', customer)).rejects.toThrow(ApiError);
+  expect(Iap.finishTransaction).toHaveBeenCalledTimes(IS_IOS ? 1 : 0);
 });
 
 test.each([

@@ -36,18 +36,25 @@ export function useBillingActions(): BillingActions {
   const { api, cache } = useAccountScope();
   const customer = useBillingCustomer();
 
+  async function refreshIsSubscribed(): Promise<boolean> {
+    const account = await api.getAccount();
+    cache.saveAccount(account);
+    return account.entitlement.analysesRemaining === null;
+  }
+
   return {
     async purchase(plan) {
       const outcome = await billing.purchase(plan, customer);
-      if (outcome === 'purchased') cache.saveAccount(await api.getAccount());
+      // The store may have replayed an expired transaction, which grants nothing.
+      if (outcome === 'purchased' && !(await refreshIsSubscribed())) {
+        throw new UserFacingError('The store didn’t start your plan. Try again.');
+      }
       return outcome;
     },
 
     async restore() {
       await billing.restore(customer);
-      const account = await api.getAccount();
-      cache.saveAccount(account);
-      return account.entitlement.analysesRemaining === null ? 'restored' : 'nothing_to_restore';
+      return (await refreshIsSubscribed()) ? 'restored' : 'nothing_to_restore';
     },
 
     async manageSubscription() {

@@ -22,7 +22,6 @@ export interface StorePlan {
   /** Formatted by the store for the user's storefront. */
   displayPrice: string;
   price: number;
-  currency: string;
 }
 
 export interface BillingCustomer {

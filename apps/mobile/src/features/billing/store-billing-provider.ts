@@ -1,7 +1,7 @@
 import { paidPlanSchema, PRODUCT_IDS, type Purchase, type Store } from '@formcoach/contract';
 import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
-import { UserFacingError } from '../../api/errors';
+import { hasErrorCode, isServerUnavailable, UserFacingError } from '../../api/errors';
 import type { BillingCustomer, BillingProvider, PurchaseOutcome } from '../../services/services';
 
 const SKUS = Object.values(PRODUCT_IDS);
@@ -38,11 +38,23 @@ function toPurchaseBody({ purchaseToken }: Iap.Purchase): Purchase {
   return { store: getStore(), purchaseToken: purchaseToken ?? '' };
 }
 
-/** The transaction is finished only after the server has granted the plan; until then the store keeps it. */
-async function deliverPurchase(purchase: Iap.Purchase, { httpClient }: BillingCustomer): Promise<void> {
-  await httpClient.post('/api/billing/purchases', toPurchaseBody(purchase));
-  // On Android, finishing means acknowledging, which the server has done.
+/** On Android, finishing means acknowledging, which the server does. */
+async function finishTransaction(purchase: Iap.Purchase): Promise<void> {
   if (Platform.OS === 'ios') await Iap.finishTransaction({ purchase, isConsumable: false });
+}
+
+/** The transaction is finished only after the server has verified it; until then the store keeps it. */
+async function deliverPurchase(purchase: Iap.Purchase, { httpClient }: BillingCustomer): Promise<void> {
+  try {
+    await httpClient.post('/api/billing/purchases', toPurchaseBody(purchase));
+  } catch (error) {
+    // StoreKit can replay an unfinished transaction instead of making a new purchase.
+    if (hasErrorCode(error, 'purchase_invalid')) await finishTransaction(purchase);
+    if (!isServerUnavailable(error)) throw error;
+    const message = 'Your payment went through. Your plan starts once the app reaches our server.';
+    throw new UserFacingError(message, { cause: error });
+  }
+  await finishTransaction(purchase);
 }
 
 async function getUnfinishedPurchases(): Promise<Iap.Purchase[]> {
@@ -101,7 +113,7 @@ export const storeBillingProvider: BillingProvider = {
       const product = products.find(({ id }) => id === PRODUCT_IDS[plan]);
       if (!product) return [];
       const { displayPrice, price } = findBasePlanOffer(product) ?? product;
-      return { plan, displayPrice, price: price ?? 0, currency: product.currency };
+      return { plan, displayPrice, price: price ?? 0 };
     });
     if (plans.length === 0) throw new UserFacingError('The store has no plans to show right now.');
     return plans;
