@@ -2,8 +2,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import * as Audio from 'expo-audio';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { useKeepAwake } from 'expo-keep-awake';
+import { activateKeepAwakeAsync, deactivateKeepAwake, useKeepAwake } from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
+import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { AppState, Linking, Platform } from 'react-native';
 import { Video } from 'react-native-compressor';
@@ -105,6 +106,13 @@ describe('capture', () => {
     expect(visionCameraMock.Camera.mock.lastCall[0].device).toBe('front');
   });
 
+  test('the elapsed time does not render the camera again', async () => {
+    await startRecording();
+    visionCameraMock.Camera.mockClear();
+    await advanceTime(1000);
+    expect(visionCameraMock.Camera).not.toHaveBeenCalled();
+  });
+
   test('a recorded set is queued with its load', async () => {
     await recordSet();
     await typeText('Load (optional)', '102,5');
@@ -168,6 +176,14 @@ describe('capture', () => {
     expect(listStoredVideos()).toEqual([]);
   });
 
+  test('a preview that is dismissed under another screen leaves its recording on Home', async () => {
+    await recordSet();
+    await screen.findByRole('button', { name: 'Analyze' });
+    await act(async () => router.push('/catalog'));
+    await act(async () => router.dismissAll());
+    expect(await screen.findByText('Recorded, not analyzed')).toBeVisible();
+  });
+
   test('a denied camera permission links to the system settings', async () => {
     fakeCamera.hasPermission = false;
     await renderApp(api, { initialUrl: CAPTURE_URL });
@@ -180,13 +196,16 @@ describe('capture', () => {
     expect(await screen.findByText('Video must be 3–120 seconds.')).toBeVisible();
   });
 
-  test('an upload requests background time until it ends', async () => {
+  test.each([
+    ['requests background time', Video.activateBackgroundTask, Video.deactivateBackgroundTask],
+    ['keeps the screen awake', activateKeepAwakeAsync, deactivateKeepAwake],
+  ])('an upload %s until it ends', async (_description, activate, deactivate) => {
     api.interceptRequest = (route) => (route.startsWith('PATCH') ? 'network_error' : undefined);
     await importVideo(10_000);
     await pressButton('Analyze');
     await screen.findByRole('button', { name: 'Retry' });
-    expect(Video.activateBackgroundTask).toHaveBeenCalledTimes(1);
-    expect(Video.deactivateBackgroundTask).toHaveBeenCalledTimes(1);
+    expect(activate).toHaveBeenCalledTimes(1);
+    expect(deactivate).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -195,6 +214,19 @@ describe('notifications', () => {
     await renderApp(api);
     await waitFor(() => expect(Notifications.getPermissionsAsync).toHaveBeenCalled());
     expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('permission is not requested while the camera is open', async () => {
+    api.saveSession({ status: 'queued' });
+    await startRecording();
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('permission is requested before the first upload ends', async () => {
+    api.interceptRequest = (route) => (route.startsWith('PATCH') ? 'network_error' : undefined);
+    await importVideo(10_000);
+    await pressButton('Analyze');
+    await waitFor(() => expect(Notifications.requestPermissionsAsync).toHaveBeenCalled());
   });
 
   test('the push token is registered while a set is queued', async () => {
@@ -234,6 +266,21 @@ describe('notifications', () => {
     await act(authStore.signOut);
     expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
   });
+});
+
+test('a stale offline event is corrected without a further event', async () => {
+  await renderApp(api);
+  await screen.findByText(/No sessions yet/);
+  await act(async () => onlineManager.setOnline(false));
+  await waitFor(() => expect(onlineManager.isOnline()).toBe(true));
+});
+
+test('the system’s back action in the re-analysis exercise picker returns to the form', async () => {
+  const { id } = api.saveSession({ status: 'failed' });
+  await renderApp(api, { initialUrl: `/sets/${id}/reanalyze` });
+  await pressButton(/Change/);
+  await act(async () => router.back());
+  expect(await screen.findByText('Analyze again')).toBeVisible();
 });
 
 test.each([

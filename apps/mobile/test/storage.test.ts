@@ -43,6 +43,15 @@ describe('videoStorage', () => {
     expect((await videoStorage.open('set.mp4')).sizeBytes).toBe(500);
   });
 
+  test('leaves no truncated file after a failed copy', async () => {
+    jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async (targetFile) => {
+      targetFile.write(Uint8Array.of(1));
+      throw new Error('No space left on device');
+    });
+    await expect(videoStorage.save('set.mp4', createTemporaryVideo().uri)).rejects.toThrow('No space');
+    expect(await videoStorage.open('set.mp4')).toBeNull();
+  });
+
   test('saves to the gallery with write-only permission', async () => {
     await videoStorage.saveToGallery('set.mp4');
     expect(requestPermissionsAsync).toHaveBeenCalledWith(true);

@@ -124,6 +124,26 @@ test('a video that the server rejects is kept with the reason, and is not resume
   expect(queue.uploads.get()).toMatchObject([{ errorCode: 'upload_rejected', errorMessage: 'Too large.' }]);
 });
 
+test('an original that is too large is compressed again on resume if its compression was interrupted', async () => {
+  steps.compressVideo.mockImplementationOnce(async (_unsentSet, { onProgress }) => {
+    await onProgress(0.4);
+    throw new Error('Operation interrupted');
+  });
+  steps.uploadVideo.mockRejectedValueOnce(new ApiError(413, 'video_too_large'));
+  queue.add(OLDER_SET);
+  await jest.runAllTimersAsync();
+  queue.resumeAll();
+  await jest.runAllTimersAsync();
+  expect(steps.compressVideo).toHaveBeenCalledTimes(2);
+  expect(queue.uploads.get()).toEqual([]);
+});
+
+test('a confirmed set replaces its queued draft', () => {
+  queue.add({ ...OLDER_SET, isDraft: true });
+  queue.add(OLDER_SET);
+  expect(queue.uploads.get().map(({ unsentSet }) => unsentSet)).toEqual([OLDER_SET]);
+});
+
 test('a set that loses the race for the last analysis waits for quota', async () => {
   steps.uploadVideo.mockRejectedValue(new ApiError(402, 'quota_exhausted'));
   queue.add(OLDER_SET);

@@ -13,7 +13,7 @@ interface HttpClientOptions {
   onUnauthorized?: () => void;
 }
 
-export function createConnectionError(): ConnectionError {
+function createConnectionError(): ConnectionError {
   return new ConnectionError(
     onlineManager.isOnline()
       ? 'Can’t reach the server. Try again in a moment.'

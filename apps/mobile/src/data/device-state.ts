@@ -1,7 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+
+const OFFLINE_POLL_INTERVAL_MS = 5000;
 
 // `isInternetReachable` is not used: it is false on a local network whose API is reachable.
 function applyNetworkState({ isConnected }: NetworkState): void {
@@ -33,6 +35,16 @@ export function observeDeviceState(): void {
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+/** After a suspension, Android can deliver a stale `isConnected: false` and no later event to correct it. */
+export function useOfflineStatePolling(): void {
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (isOnline) return;
+    const timer = setInterval(refreshNetworkState, OFFLINE_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isOnline]);
 }
 
 export function useIsAppActive(): boolean {

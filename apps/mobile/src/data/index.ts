@@ -2,7 +2,7 @@ export { getErrorMessage, isQuotaExhausted } from '../api/errors';
 export type { PurchaseOutcome, StorePlan } from '../services/services';
 export { useIsAppActive, useIsOnline } from './device-state';
 export type { Resource } from './resource';
-export { isAwaitingAnalysis, type SessionView } from './session-list';
+export { isAwaitingAnalysis, isUploadingFromDevice, type SessionView } from './session-list';
 export { useAccount, useAccountActions, useEntitlement } from './use-account';
 export { useBillingActions, usePlans } from './use-billing';
 export { useCatalog, useExercise, useExerciseName } from './use-catalog';

@@ -11,6 +11,10 @@ export function isAwaitingAnalysis({ status }: Session): boolean {
   return status === 'queued' || status === 'analyzing';
 }
 
+export function isUploadingFromDevice({ isUnsent, status }: SessionView): boolean {
+  return isUnsent && status === 'uploading';
+}
+
 function createUnsentView({ unsentSet, status, errorCode, errorMessage }: QueuedUpload): SessionView {
   return {
     ...unsentSet.details,

@@ -22,7 +22,14 @@ function deleteIfExists(file: File): void {
 
 export const videoStorage: VideoStorage = {
   async save(fileName, sourceUri) {
-    await new File(sourceUri).copy(getVideoFile(fileName), { overwrite: true });
+    const file = getVideoFile(fileName);
+    try {
+      await new File(sourceUri).copy(file, { overwrite: true });
+    } catch (error) {
+      // A full disk leaves a truncated file, which a retry would take for the whole video.
+      deleteIfExists(file);
+      throw error;
+    }
   },
 
   async open(fileName) {

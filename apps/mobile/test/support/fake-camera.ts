@@ -31,7 +31,8 @@ async function requestPermission() {
 
 function Camera({ isActive, onStarted }) {
   useEffect(() => {
-    if (isActive) onStarted();
+    // The native session starts asynchronously.
+    if (isActive) void Promise.resolve().then(onStarted);
   }, [isActive, onStarted]);
   return null;
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-export async function pressButton(name: string) {
+export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name, disabled: false });
   await act(async () => fireEvent.press(button));
 }

@@ -1,6 +1,6 @@
 import { MAX_VIDEO_DURATION_SEC } from '@formcoach/contract';
 import { File } from 'expo-file-system';
-import { type ReactElement, useEffect, useImperativeHandle } from 'react';
+import { memo, type ReactElement, useEffect, useImperativeHandle } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import {
   Camera,
@@ -43,7 +43,8 @@ async function recordVideo(
   return file.uri;
 }
 
-export function CameraView({
+/** Memoized because each render of `Camera` sets the orientation of its outputs, also during a recording. */
+export const CameraView = memo(function CameraView({
   ref,
   facing,
   frameRate,
@@ -88,4 +89,4 @@ export function CameraView({
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});

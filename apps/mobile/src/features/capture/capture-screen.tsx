@@ -22,7 +22,7 @@ export function CaptureScreen(): ReactElement {
   );
 }
 
-/** A browser's Back button closes the preview without a prompt. The recording is then listed on Home. */
+/** Lists on Home a recording whose preview was closed without a prompt, as by a browser's Back button. */
 async function enqueueAbandonedDrafts({ userId, uploadQueue }: AccountScope): Promise<void> {
   const unsentSets = await readUnsentSets(userId);
   uploadQueue.add(...unsentSets.filter(({ id, isDraft }) => isDraft && !uploadQueue.find(id)));

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useNavigation } from 'expo-router';
+import { router, useIsFocused, useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -36,21 +36,27 @@ export function PreviewStep({ video, onRetake }: PreviewStepProps): ReactElement
   });
   const isSubmitting = submission.isPending || submission.isSuccess;
 
-  usePreventRemove(!submission.isSuccess, ({ data }) => {
+  // A preview under another screen must not block that screen's navigation. Its recording is kept as a draft.
+  usePreventRemove(useIsFocused() && !submission.isSuccess, ({ data }) => {
     if (!isSubmitting) setBlockedAction(data.action);
   });
   useEffect(() => {
     if (submission.isSuccess) openSubmittedSet(draft.id);
   }, [submission.isSuccess, draft.id]);
 
-  async function retakeVideo(): Promise<void> {
+  async function discardDraft(): Promise<void> {
+    uploadQueue.remove(draft.id);
     await deleteUnsentSet(draft);
+  }
+
+  async function retakeVideo(): Promise<void> {
+    await discardDraft();
     onRetake();
   }
 
   async function discardAndLeave(): Promise<void> {
     setBlockedAction(null);
-    await deleteUnsentSet(draft);
+    await discardDraft();
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 

@@ -6,7 +6,7 @@ import { getMeanScore, type ScoredSession } from '../session-list/scored-session
 import { groupByPeriod, type Period } from './group-by-period';
 
 /** More points than this are not distinguishable at a phone's width. */
-export const MAX_POINT_COUNT = 60;
+const MAX_POINT_COUNT = 60;
 
 export type ChartPoint = {
   index: number;

@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { isAwaitingAnalysis, useSessions } from '../../data';
+import { isAwaitingAnalysis, isUploadingFromDevice, useSessions } from '../../data';
 import { useAuthStore } from '../../data/auth-context';
 import { useSnackbar } from '../../ui';
 import { dismissSystemNotifications, useSystemNotifications } from './system-notifications';
@@ -15,9 +15,13 @@ export function useNotifications(): void {
   });
 
   // Permission is requested when its purpose is evident: while the user first waits for a report.
-  const hasRunningAnalysis = useSessions().some(isAwaitingAnalysis);
+  const isWaitingForReport = useSessions().some(
+    (session) => isUploadingFromDevice(session) || isAwaitingAnalysis(session),
+  );
+  // Android's prompt pauses the activity, which would stop a recording.
+  const isCapturing = pathname.startsWith('/capture/');
   const [shouldAskPermission, setShouldAskPermission] = useState(false);
-  if (hasRunningAnalysis && !shouldAskPermission) setShouldAskPermission(true);
+  if (isWaitingForReport && !isCapturing && !shouldAskPermission) setShouldAskPermission(true);
   useSystemNotifications(shouldAskPermission);
 
   // The next account on this device must not see this account's notifications.

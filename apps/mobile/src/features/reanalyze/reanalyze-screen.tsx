@@ -1,4 +1,5 @@
 import type { Exercise, Session, TimedPoint } from '@formcoach/contract';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExerciseName, useSession } from '../../data';
@@ -26,6 +27,9 @@ function ReanalyzeForm({ session }: { session: Session }): ReactElement {
   const [isPickingExercise, setIsPickingExercise] = useState(false);
   const exerciseName = useExerciseName(exerciseId);
   const reanalysis = useReanalysis(session, goBack);
+
+  // The picker is not a route, so the system's back action would otherwise discard the whole form.
+  usePreventRemove(isPickingExercise, () => setIsPickingExercise(false));
 
   function selectExercise(exercise: Exercise): void {
     setExerciseId(exercise.id);

@@ -12,7 +12,7 @@ import {
 import { hasHttpStatus, isQuotaExhausted, UserFacingError } from '../../api/errors';
 import type { UnsentSet } from './unsent-sets';
 
-export const RETRY_DELAYS_MS = [1000, 3000, 9000];
+const RETRY_DELAYS_MS = [1000, 3000, 9000];
 /** A step that reports no progress for this long is aborted. A dead connection may never raise an error. */
 export const STALL_TIMEOUT_MS = 60_000;
 /** No OS event reports that a server is back, or that a Wi-Fi network has regained internet access. */
@@ -74,6 +74,11 @@ function createReportingInput({
 /** A retry would fail again: the video is invalid, too large or missing, or its session was deleted. */
 function isPermanentFailure(error: unknown): boolean {
   return error instanceof MissingVideoError || hasHttpStatus(error, 400, 410, 413, 422);
+}
+
+/** iOS stops the encoder of a backgrounded app, so another compression may succeed. */
+function isTooLargeAfterInterruptedCompression({ error, compressedFraction }: UploadContext): boolean {
+  return hasHttpStatus(error, 413) && compressedFraction > 0 && compressedFraction < 1;
 }
 
 /** Takes one set from this device to the server's queue. Only `deletingLocalCopy` discards the video. */
@@ -208,7 +213,12 @@ export const uploadMachine = setup({
     },
     paused: { after: { [PAUSE_DURATION_MS]: 'waiting' }, on: { resume: 'waiting', retry: 'waiting' } },
     quotaExhausted: { on: { resume: 'waiting', retry: 'waiting' } },
-    rejected: { on: { retry: 'waiting' } },
+    rejected: {
+      on: {
+        retry: 'waiting',
+        resume: { guard: ({ context }) => isTooLargeAfterInterruptedCompression(context), target: 'waiting' },
+      },
+    },
     sent: { type: 'final' },
   },
 });

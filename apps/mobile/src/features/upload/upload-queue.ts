@@ -50,7 +50,9 @@ export class UploadQueue {
     return this.uploads.get().find(({ unsentSet }) => unsentSet.id === setId);
   }
 
+  /** Replaces a queued set that has the same id, such as its draft. */
   add(...unsentSets: UnsentSet[]): void {
+    unsentSets.forEach(({ id }) => this.remove(id));
     const addedUploads = unsentSets.map((unsentSet) => {
       const actor = createActor(uploadMachine, { input: { unsentSet, steps: this.options.steps } }).start();
       actor.subscribe((snapshot) => this.handleSnapshot(snapshot));
