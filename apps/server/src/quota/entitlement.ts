@@ -1,21 +1,31 @@
 import { TZDate } from '@date-fns/tz';
 import { FREE_ANALYSES_PER_MONTH, type Entitlement } from '@formcoach/contract';
-import { and, eq, sql } from 'drizzle-orm';
-import type { UserRow } from '../accounts/schema';
-import { findPaidAccess } from '../billing/paid-access';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { users, type UserRow } from '../accounts/schema';
+import { matchPaidAccess } from '../billing/paid-access';
+import { subscriptions } from '../billing/schema';
 import type { Executor } from '../database/database';
 import { definePreparedQuery } from '../database/prepared-query';
 import { quotaUsage } from './schema';
 
-const getUsageQuery = definePreparedQuery((executor) =>
-  executor
-    .select({ analysisCount: quotaUsage.analysisCount })
-    .from(quotaUsage)
-    .where(
-      and(eq(quotaUsage.userId, sql.placeholder('userId')), eq(quotaUsage.month, sql.placeholder('month'))),
+/** The first row has the longest-lasting subscription, if there is one. */
+const getEntitlementQuery = definePreparedQuery((executor) => {
+  const { plan, status, store, periodEnd } = subscriptions;
+  return executor
+    .select({ analysisCount: quotaUsage.analysisCount, subscription: { plan, status, store, periodEnd } })
+    .from(users)
+    .leftJoin(
+      quotaUsage,
+      and(eq(quotaUsage.userId, users.id), eq(quotaUsage.month, sql.placeholder('month'))),
     )
-    .prepare('find_quota_usage'),
-);
+    .leftJoin(
+      subscriptions,
+      and(eq(subscriptions.userId, users.id), matchPaidAccess(executor, sql.placeholder('now'))),
+    )
+    .where(eq(users.id, sql.placeholder('userId')))
+    .orderBy(desc(periodEnd))
+    .prepare('find_entitlement');
+});
 
 /** The calendar month of `now` in `timeZone`, and the instant at which it ends. */
 export function getQuotaPeriod(timeZone: string, now: Date): { month: string; resetsAt: Date } {
@@ -30,16 +40,15 @@ export function getQuotaPeriod(timeZone: string, now: Date): { month: string; re
 
 export async function getEntitlement(executor: Executor, user: UserRow, now: Date): Promise<Entitlement> {
   const { month, resetsAt } = getQuotaPeriod(user.timeZone, now);
-  const [usageRow] = await getUsageQuery(executor).execute({ userId: user.id, month });
+  const [row] = await getEntitlementQuery(executor).execute({ userId: user.id, month, now });
   const usage = {
     userId: user.id,
-    analysesThisMonth: usageRow?.analysisCount ?? 0,
+    analysesThisMonth: row?.analysisCount ?? 0,
     quotaResetsAt: resetsAt.toISOString(),
   };
 
-  const paidAccess = await findPaidAccess(executor, user.id, now);
-  if (paidAccess) {
-    const { plan, status, store, periodEnd } = paidAccess;
+  if (row?.subscription) {
+    const { plan, status, store, periodEnd } = row.subscription;
     return { ...usage, plan, status, store, periodEnd: periodEnd.toISOString(), analysesRemaining: null };
   }
   return {
