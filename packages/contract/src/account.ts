@@ -3,8 +3,14 @@ import { z } from 'zod';
 export const FREE_ANALYSES_PER_MONTH = 3;
 export const SIGN_IN_CODE_LENGTH = 8;
 
+/** Converts full-width characters, and removes the invisible marks that copied text can carry. */
+function normalizeTypedText(text: string): string {
+  return text.normalize('NFKC').replace(/\p{Cf}/gu, '');
+}
+
 export const emailSchema = z
   .string()
+  .overwrite(normalizeTypedText)
   .trim()
   .toLowerCase()
   .max(254)
@@ -13,7 +19,7 @@ export const emailSchema = z
 /** Accepts a code as it is pasted from an e-mail, with spaces or hyphens. */
 export const signInCodeSchema = z
   .string()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite((code) => normalizeTypedText(code).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), `Enter the ${SIGN_IN_CODE_LENGTH}-digit code.`);
 
 export const unitsSchema = z.enum(['kg', 'lb']);

@@ -14,6 +14,24 @@ test('athlete label keys ignore case, spacing and Unicode composition', () => {
 });
 
 test.each([
+  ['direction marks', '\u202aana@example.com\u202c'],
+  ['full-width characters', 'ａｎａ＠example.com'],
+])('an e-mail address may contain %s', (_, email) => {
+  expect(emailSchema.parse(email)).toBe('ana@example.com');
+});
+
+test('a sign-in code may contain full-width digits', () => {
+  expect(signInCodeSchema.parse('１２３４５６７８')).toBe('12345678');
+});
+
+test.each([
+  ['a typographic apostrophe', 'O’Brien'],
+  ['direction marks', "\u2068O'Brien\u2069"],
+])('athlete label keys ignore %s', (_, label) => {
+  expect(getAthleteLabelKey(label)).toBe("o'brien");
+});
+
+test.each([
   [2, false],
   [3, true],
   [120.6, true],
