@@ -67,6 +67,14 @@ describe('purchase', () => {
   });
 
   test.each([
+    ['purchase', postPurchase],
+    ['restore', postRestore],
+  ])('a %s that fails verification logs the reason', async (_, postRequest) => {
+    await postRequest(await server.createUser(), createSubscription({ bundleId: 'com.example.other' }));
+    expect(server.logLines.join()).toContain('INVALID_APP_IDENTIFIER');
+  });
+
+  test.each([
     { environment: 'Xcode' },
     { environment: 'LocalTesting' },
     { bundleId: 'com.example.other' },

@@ -103,6 +103,7 @@ export function createAppStoreGateway(options: AppStoreOptions): StoreGateway {
     decodePayload: (verifier: SignedDataVerifier) => Promise<Payload>,
     rejectionCode: BillingErrorCode,
   ): Promise<Payload> {
+    const statusNames: string[] = [];
     for (const verifier of verifiers) {
       try {
         return await decodePayload(verifier);
@@ -111,9 +112,10 @@ export function createAppStoreGateway(options: AppStoreOptions): StoreGateway {
         if (error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) {
           throw new BillingError('store_unavailable', 'OCSP request failed');
         }
+        statusNames.push(VerificationStatus[error.status]);
       }
     }
-    throw new BillingError(rejectionCode, 'JWS verification failed in every environment');
+    throw new BillingError(rejectionCode, `JWS verification failed: ${statusNames.join(', ')}`);
   }
 
   function verifyTransaction(

@@ -27,7 +27,9 @@ export async function restorePurchases(
     purchases.map((purchase) => claimPurchase(services, userId, purchase)),
   );
   for (const result of results) {
-    if (result.status === 'rejected' && !isUnconfirmedPurchaseError(result.reason)) throw result.reason;
+    if (result.status === 'fulfilled') continue;
+    if (!isUnconfirmedPurchaseError(result.reason)) throw result.reason;
+    services.logger.info({ err: result.reason, userId }, 'Restore skipped a purchase');
   }
 }
 
