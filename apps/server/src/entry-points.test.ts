@@ -37,7 +37,11 @@ function spawnEntryPoint(name, extraEnvironment = {}) {
 async function waitForOrigin(subprocess) {
   let output = '';
   subprocess.stdout.on('data', (chunk) => (output += chunk));
-  return waitUntil(() => /listening at (http[^"]+)/.exec(output)?.[1]);
+  subprocess.stderr.on('data', (chunk) => (output += chunk));
+  return waitUntil(() => {
+    expect(subprocess.exitCode, output).toBeNull();
+    return /listening at (http[^"]+)/.exec(output)?.[1];
+  });
 }
 
 test.concurrent.each([

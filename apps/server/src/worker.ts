@@ -1,7 +1,7 @@
 import type { Registry } from 'prom-client';
 import { createAnalysisHandler } from './analysis/analysis-job';
 import type { Analyzer } from './analysis/analyzer';
-import { refreshLapsedSubscriptions } from './billing/refresh-subscriptions';
+import { refreshDueSubscriptions } from './billing/refresh-subscriptions';
 import { deleteExpiredRows } from './database/expired-rows';
 import { createHttpServer } from './http/create-http-server';
 import { startJobConsumer } from './jobs/job-consumer';
@@ -28,8 +28,8 @@ const PERIODIC_TASKS: [name: string, intervalMs: number, task: (services: Servic
   ['retry-media-removals', RECOVERY_INTERVAL_MS, retryMediaRemovals],
   ['remove-expired-uploads', CLEANUP_INTERVAL_MS, removeExpiredUploads],
   ['delete-expired-rows', CLEANUP_INTERVAL_MS, deleteExpiredRows],
-  ['refresh-lapsed-subscriptions', CLEANUP_INTERVAL_MS, refreshLapsedSubscriptions],
-  ['drop-dead-push-tokens', CLEANUP_INTERVAL_MS, ({ notifier }) => notifier.dropDeadTokens()],
+  ['refresh-due-subscriptions', CLEANUP_INTERVAL_MS, refreshDueSubscriptions],
+  ['remove-unregistered-tokens', CLEANUP_INTERVAL_MS, ({ notifier }) => notifier.removeUnregisteredTokens()],
 ];
 
 async function startMonitoringServer(

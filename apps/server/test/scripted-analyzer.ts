@@ -36,5 +36,5 @@ export function createScriptedAnalyzer() {
     return { release, waitForRequest: () => waitUntil(() => blockedRequest) };
   }
 
-  return { analyzeVideo, blockNextAnalysis, close: async () => {} };
+  return { hasSpareCores: true, analyzeVideo, blockNextAnalysis, close: async () => {} };
 }

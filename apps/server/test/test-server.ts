@@ -51,7 +51,7 @@ export async function setUpTestServer(extraEnvironment = {}, serviceOverrides: P
   const clock = createTestClock();
   const logLines: string[] = [];
   const mailer = { sendMail: vi.fn(async () => {}) };
-  const notifier = { notifySetFinished: vi.fn(async () => {}), dropDeadTokens: async () => {} };
+  const notifier = { notifySetFinished: vi.fn(async () => {}), removeUnregisteredTokens: async () => {} };
   const analyzer = createScriptedAnalyzer();
   const services = {
     ...(await createServices(parseSettings(environment), clock)),

@@ -83,8 +83,7 @@ export function createAnalysisHandler(services: Services, analyzer: Analyzer): J
     },
     async onClaim(locked) {
       await updateSession(locked, { status: 'analyzing' });
-      // A transcode has low priority, so it runs mostly on the CPU time that the analysis leaves idle.
-      if (!locked.session.hasPlaybackCopy) await enqueueJob(locked, 'playback');
+      if (analyzer.hasSpareCores && !locked.session.hasPlaybackCopy) await enqueueJob(locked, 'playback');
     },
     onRequeue: (locked) => updateSession(locked, { status: 'queued', progress: 0 }),
     onRetriesExhausted: (locked) => saveAnalysisFailure(locked, RETRIES_EXHAUSTED_FAILURE),

@@ -13,7 +13,7 @@ import { updateSession, type LockedSession } from '../sessions/session-lock';
 async function endAnalysis(locked: LockedSession, changes: Partial<SessionRow>): Promise<void> {
   const { notifier, logger } = locked.services;
   const session = await updateSession(locked, { ...changes, pendingAnalysis: null });
-  // The playback job removes the original, which this analysis no longer reads.
+  // Also needed if the playback copy exists, since that job removes the original.
   if (session.uploadSizeBytes !== null) await enqueueJob(locked, 'playback');
 
   locked.runAfterCommit(() => {

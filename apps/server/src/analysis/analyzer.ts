@@ -1,9 +1,15 @@
 import { analyzeVideo, type AnalysisRequest, type AnalysisResult } from '@formcoach/analysis';
 import { createPoseEstimator } from '@formcoach/vision';
+import { availableParallelism } from 'node:os';
 import type { Settings } from '../settings';
 import { rethrowAsStartupError } from '../startup-error';
 
+/** Decoding and inference keep this many cores busy. */
+const ANALYSIS_CORE_COUNT = 2;
+
 export interface Analyzer {
+  /** Whether a transcode can run during an analysis without delaying its report. */
+  hasSpareCores: boolean;
   analyzeVideo(request: AnalysisRequest): Promise<AnalysisResult>;
   close(): Promise<void>;
 }
@@ -14,5 +20,9 @@ export async function createAnalyzer(settings: Settings): Promise<Analyzer> {
     threadCount: settings.ANALYSIS_THREAD_COUNT,
     modelDirectory: settings.MODEL_DIRECTORY,
   }).catch(rethrowAsStartupError('load the pose model', 'MODEL_DIRECTORY'));
-  return { analyzeVideo: (request) => analyzeVideo(request, estimator), close: () => estimator.close() };
+  return {
+    hasSpareCores: availableParallelism() > ANALYSIS_CORE_COUNT,
+    analyzeVideo: (request) => analyzeVideo(request, estimator),
+    close: () => estimator.close(),
+  };
 }

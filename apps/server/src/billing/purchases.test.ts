@@ -4,7 +4,7 @@ import { expectError } from '../../test/expect-error';
 import { getPlan, postPurchase, postRestore } from '../../test/stores/billing-requests';
 import { getExpiryAfterDays, setUpPlayTestServer } from '../../test/stores/play-test-server';
 import { waitUntil } from '../../test/wait-until';
-import { refreshLapsedSubscriptions } from './refresh-subscriptions';
+import { refreshDueSubscriptions } from './refresh-subscriptions';
 
 const { server, createSubscription, createSubscriber, updateAndNotify } = await setUpPlayTestServer();
 
@@ -92,10 +92,10 @@ test('a delayed store response does not replace a later state', async () => {
 describe('periodic refresh', () => {
   test('finds a renewal whose notification was lost', async () => {
     const { user, subscription } = await createSubscriber();
-    await refreshLapsedSubscriptions(server.services);
+    await refreshDueSubscriptions(server.services);
     subscription.update({ lineItem: getExpiryAfterDays(60) });
     server.clock.advanceTime({ days: 30 });
-    await refreshLapsedSubscriptions(server.services);
+    await refreshDueSubscriptions(server.services);
     expect(await getPlan(user)).toBe('monthly');
   });
 
@@ -106,7 +106,7 @@ describe('periodic refresh', () => {
       'monthly',
     );
     subscription.acknowledgeStatusCode = 204;
-    await refreshLapsedSubscriptions(server.services);
+    await refreshDueSubscriptions(server.services);
     expect(subscription.isAcknowledged()).toBe(true);
   });
 
@@ -115,11 +115,11 @@ describe('periodic refresh', () => {
     subscription.update({ lineItem: getExpiryAfterDays(60) });
     server.clock.advanceTime({ days: 30 });
     subscription.fetchStatusCode = 503;
-    await refreshLapsedSubscriptions(server.services);
+    await refreshDueSubscriptions(server.services);
 
     subscription.fetchStatusCode = 200;
     server.clock.advanceTime({ hours: 1 });
-    await refreshLapsedSubscriptions(server.services);
+    await refreshDueSubscriptions(server.services);
     expect(await getPlan(user)).toBe('monthly');
   });
 
@@ -128,7 +128,7 @@ describe('periodic refresh', () => {
     await updateAndNotify(subscription, { subscriptionState: 'SUBSCRIPTION_STATE_EXPIRED' });
     subscription.beforeResponse = vi.fn();
     server.clock.advanceTime({ days: 30 });
-    await refreshLapsedSubscriptions(server.services);
+    await refreshDueSubscriptions(server.services);
     expect(subscription.beforeResponse).not.toHaveBeenCalled();
   });
 });

@@ -37,7 +37,7 @@ async function refreshSubscription(services: Services, key: SubscriptionKey): Pr
 }
 
 /** Recovers from lost notifications and failed acknowledgements by querying the stores for due rows. */
-export async function refreshLapsedSubscriptions(services: Services): Promise<void> {
+export async function refreshDueSubscriptions(services: Services): Promise<void> {
   const keys = await claimDueSubscriptions(services);
   await Promise.all(keys.map((key) => refreshSubscription(services, key)));
 }

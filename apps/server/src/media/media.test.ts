@@ -101,7 +101,7 @@ test('a failed write of the playback copy is retried and does not affect the rep
   expect(await server.listMediaKeys()).toEqual([videoKey]);
 });
 
-describe('the playback copy is written during the first analysis', () => {
+describe('with spare cores, the playback copy is written during the first analysis', () => {
   async function blockAnalysisUntilCopyExists() {
     const user = await server.createUser();
     const analysis = server.analyzer.blockNextAnalysis();
@@ -137,6 +137,19 @@ describe('the playback copy is written during the first analysis', () => {
 
     expect(server.analyzer.analyzeVideo.mock.calls[1][0].videoPath).toMatch(/original$/);
   });
+});
+
+test('without spare cores, the playback copy waits for the analysis', async () => {
+  const user = await server.createUser();
+  const analysis = server.analyzer.blockNextAnalysis();
+  await server.startWorker({ analyzer: { ...server.analyzer, hasSpareCores: false } });
+  const id = await user.uploadSet();
+  await analysis.waitForRequest();
+  expect(await server.queryRows('select kind from jobs')).toEqual([{ kind: 'analysis' }]);
+
+  analysis.release();
+  await server.waitForEmptyQueue();
+  expect(await server.listMediaKeys()).toEqual([(await user.getSession(id)).videoKey]);
 });
 
 test('a set without reps gets a playback copy too', async () => {

@@ -76,14 +76,14 @@ test.each([
   pushService.receipt = receipt;
   await notifyNewUser();
   server.clock.advanceTime({ minutes: 15 });
-  await notifier.dropDeadTokens();
+  await notifier.removeUnregisteredTokens();
   expect(await listPushTokens()).toEqual(expectedTokens);
 });
 
 test('a ticket is kept until its receipt is due', async () => {
   await notifyNewUser();
   server.clock.advanceTime({ minutes: 14 });
-  await notifier.dropDeadTokens();
+  await notifier.removeUnregisteredTokens();
   expect(await server.queryRows('select id from push_tickets')).toHaveLength(1);
 });
 

@@ -7,7 +7,7 @@ import { authTokens } from '../accounts/schema';
 import type { Services } from '../services';
 import type { Notifier } from './notifier';
 import { pushTickets } from './schema';
-import { writeSetMessage } from './set-message';
+import { composeSetMessage } from './set-message';
 
 const REQUEST_TIMEOUT = { milliseconds: 10_000 };
 /** Expo recommends this delay between sending a notification and reading its receipt. */
@@ -41,7 +41,7 @@ export function createExpoNotifier(
   async function sendToDevice(session: Session, pushToken: string): Promise<void> {
     const message: ExpoPushMessage = {
       to: pushToken,
-      ...writeSetMessage(session),
+      ...composeSetMessage(session),
       data: { sessionId: session.id },
       sound: 'default',
       priority: 'high',
@@ -79,6 +79,6 @@ export function createExpoNotifier(
 
   return {
     notifySetFinished: (session) => sendToAllDevices(session).catch(logFailure),
-    dropDeadTokens: () => processReceipts().catch(logFailure),
+    removeUnregisteredTokens: () => processReceipts().catch(logFailure),
   };
 }

@@ -5,5 +5,5 @@ export interface Notifier {
   /** Notifies the owner's devices that an analysis ended. It failed if `session.errorCode` is set. */
   notifySetFinished(session: Session): Promise<void>;
   /** Removes the push tokens that delivery receipts report as unregistered. */
-  dropDeadTokens(): Promise<void>;
+  removeUnregisteredTokens(): Promise<void>;
 }

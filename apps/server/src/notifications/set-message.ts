@@ -15,7 +15,7 @@ function describeResult(summary: ReportSummary): string {
 }
 
 /** Returns the user-facing text of the notification for a finished analysis. */
-export function writeSetMessage(session: Session): { title: string; body: string } {
+export function composeSetMessage(session: Session): { title: string; body: string } {
   const exerciseName = findExercise(session.exerciseId)?.name ?? 'Your set';
   const subject = session.athleteLabel ? `${exerciseName} (${session.athleteLabel})` : exerciseName;
   // After a failed re-analysis, `summary` is that of the earlier report.
