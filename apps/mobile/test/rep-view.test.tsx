@@ -20,9 +20,11 @@ jest.mock('../src/data', () => ({
   useSessionActions: () => ({ saveRepEdits: mockSaveRepEdits }),
   getErrorMessage: (error) => error.message,
 }));
+jest.mock('../src/ui/snackbar', () => ({ useSnackbar: () => mockShowSnackbar }));
 
 const REPORT = buildReport();
 const mockSaveRepEdits = jest.fn();
+const mockShowSnackbar = jest.fn();
 const renewUrl = jest.fn();
 let player: FakeVideoPlayer;
 
@@ -101,13 +103,33 @@ test('a failed video is retried once with a new URL, then shows an error', async
   expect(screen.getByText('The video didn’t load')).toBeVisible();
 });
 
-test('a failed edit is reported, and the verdict returns to the saved one', async () => {
-  mockSaveRepEdits.mockRejectedValueOnce(new Error('No connection.'));
+describe('a failed edit', () => {
+  async function overruleVerdict() {
+    mockSaveRepEdits.mockRejectedValueOnce(new Error('No connection.'));
+    await renderFirstRep();
+    fireEvent.press(screen.getByRole('button', { name: /^Details/ }));
+    fireEvent.press(screen.getByRole('radio', { name: 'No-rep' }));
+  }
+
+  test('returns the verdict to the saved one', async () => {
+    await overruleVerdict();
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    expect(screen.getByRole('radio', { name: 'Valid' })).toBeChecked();
+  });
+
+  test('is reported even after the rep was closed', async () => {
+    await overruleVerdict();
+    screen.unmount();
+    await jest.advanceTimersByTimeAsync(100);
+    expect(mockShowSnackbar).toHaveBeenCalledWith('Your call wasn’t saved. No connection.');
+  });
+});
+
+test('a paused video emits no time updates', async () => {
   await renderFirstRep();
-  fireEvent.press(screen.getByRole('button', { name: /^Details/ }));
-  fireEvent.press(screen.getByRole('radio', { name: 'No-rep' }));
-  expect(await screen.findByText('Your call wasn’t saved. No connection.')).toBeVisible();
-  expect(screen.getByRole('radio', { name: 'Valid' })).toBeChecked();
+  expect(player.timeUpdateEventInterval).toBeGreaterThan(0);
+  fireEvent.press(screen.getByRole('button', { name: 'Pause' }));
+  expect(player.timeUpdateEventInterval).toBe(0);
 });
 
 test('the verdict stays readable offline', async () => {

@@ -50,11 +50,11 @@ export class LoopController {
       }),
       clip.player.addListener('playToEnd', () => this.handlePlayToEnd(clip)),
     ]);
-    for (const { player } of clips) player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
   }
 
   /** `timeMs` is the current position, which selects the clips that start now. */
   play(loop: Loop, timeMs: number): void {
+    for (const { player } of this.clips) player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
     this.loop = loop;
     this.updatePlayers(timeMs, loop.rate);
   }
@@ -62,7 +62,11 @@ export class LoopController {
   pause(): void {
     this.loop = null;
     this.playingClips = [];
-    for (const { player } of this.clips) player.pause();
+    for (const { player } of this.clips) {
+      player.pause();
+      // Android would keep emitting time updates, also in the background.
+      player.timeUpdateEventInterval = 0;
+    }
   }
 
   seek(timeMs: number): void {
@@ -84,7 +88,6 @@ export class LoopController {
   dispose(): void {
     this.pause();
     for (const subscription of this.subscriptions) subscription.remove();
-    for (const { player } of this.clips) player.timeUpdateEventInterval = 0;
   }
 
   private handleTimeUpdate(reportedMs: number): void {

@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { usePoseTrack } from '../../data';
-import { DARK_PALETTE, goBack, IconButton, Notice, PAGE_MARGIN, SPACING, Text } from '../../ui';
+import { DARK_PALETTE, goBack, IconButton, PAGE_MARGIN, SPACING, Text } from '../../ui';
 import { SIDE_PANEL_WIDTH, useIsLandscape } from '../playback/landscape-layout';
 import { PlaybackControls } from '../playback/playback-controls';
 import { RepVideo } from '../playback/rep-video';
@@ -96,9 +96,6 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
           onToggle={() => setIsExpanded(!isExpanded)}
           {...navigation}
         />
-        {editing.errorMessage !== null && (
-          <Notice tone="error" message={editing.errorMessage} style={styles.error} />
-        )}
         {isExpanded ? (
           <ScrollView style={styles.details} contentContainerStyle={styles.detailsContent}>
             <RepDetails rep={rep} selectedCheck={visibleCheck} onSelectCheck={showProof} />
@@ -129,6 +126,5 @@ const styles = StyleSheet.create({
   expandedPanel: { height: '62%' },
   details: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: DARK_PALETTE.rule },
   detailsContent: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.lg },
-  error: { marginHorizontal: PAGE_MARGIN, marginBottom: SPACING.sm },
   summary: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN },
 });
