@@ -17,9 +17,3 @@ export function findMaximum<Item>(items: readonly Item[], getScore: (item: Item)
   }
   return bestItem;
 }
-
-/** Returns at most `maxCount` items, at regular index intervals. */
-export function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
-  const count = Math.min(items.length, maxCount);
-  return Array.from({ length: count }, (_, index) => items[Math.floor((index * items.length) / count)]!);
-}

@@ -2,15 +2,13 @@ import type { Point } from '@formcoach/contract';
 import { median } from 'simple-statistics';
 import type { VideoFrame } from '../frames/decode-frames';
 import { getBoundingBox, getDistance } from '../geometry';
-import { findMaximum, interpolate, sampleEvenly } from '../math';
+import { findMaximum, interpolate } from '../math';
 import { findPeak, interpolatePeak } from './pixel-search';
 import { findNearestInTime, type TimedPosition } from './lifter';
 import type { RepClip } from './rep-clips';
 import { sampleTemplate, scoreTemplate, type Template } from './template';
 
 const GRID_SIZE = 8;
-/** Matching is the costliest step of the bar path, and more patches do not improve their median. */
-const MAX_PATCH_COUNT = 20;
 const PATCH_RADIUS_PX = 4;
 const PATCH_OFFSETS = [-4, -2, 0, 2, 4].flatMap((y) => [-4, -2, 0, 2, 4].map((x) => ({ x, y })));
 const PATCH_NOISE_LEVEL = 2;
@@ -73,7 +71,7 @@ function selectPatches(frame: VideoFrame, isBackground: (point: Point) => boolea
         patches.push(findMaximum(candidates, ({ selfSimilarity }) => -selfSimilarity));
     }
   }
-  return sampleEvenly(patches, MAX_PATCH_COUNT);
+  return patches;
 }
 
 /** Returns the displacement of each patch that is still visible near its predicted position. */
