@@ -22,8 +22,10 @@ function getSignal({ progress, positions: { start, end } }: RepSegment): Rep['si
     .filter((_, offset) => offset % DRAWING_STRIDE === 0 || start + offset === end);
 }
 
-function getBarPath(segment: RepSegment, aspectRatio: number): TimedPoint[] | null {
-  const repBodies = getRepBodies([segment]);
+/** The path ends with the last phase, because the rep of an Olympic lift goes on while the bar is dropped. */
+function getBarPath(segment: RepSegment, phases: Rep['phases'], aspectRatio: number): TimedPoint[] | null {
+  const endMs = phases.at(-1)?.endMs ?? Infinity;
+  const repBodies = getRepBodies([segment]).filter(({ timeMs }) => timeMs <= endMs);
   const points = repBodies.flatMap(({ plate, timeMs }) =>
     plate ? [{ ms: timeMs, ...convertToPoint(plate, aspectRatio) }] : [],
   );
@@ -95,7 +97,7 @@ export function judgeReps(set: SetContext, movement: Movement): Rep[] {
       cues: getRepCues(outcomes, judgement.verdict),
       parts,
       signal: getSignal(segment),
-      barPath: getBarPath(segment, set.aspectRatio),
+      barPath: getBarPath(segment, timing.phases, set.aspectRatio),
       relativeSpeed: speed > 0 ? Number((speed / fastestSpeed).toFixed(2)) : null,
       edit: null,
     };

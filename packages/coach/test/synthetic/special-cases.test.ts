@@ -54,3 +54,8 @@ it('a snatch dropped from the catch turns before it ends', () => {
   const [{ turnMs, endMs }] = analyzeScripts([[good, attempt]]).reps;
   expect(turnMs).toBeLessThan(endMs);
 });
+
+it('the bar path of a snatch ends with the recovery, before the bar comes down', () => {
+  const [{ barPath, phases }] = analyzeScripts([[findCases('Snatch').good]]).reps;
+  expect(phases.at(-1)).toMatchObject({ name: 'recovery', endMs: barPath.at(-1).ms });
+});
