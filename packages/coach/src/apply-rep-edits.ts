@@ -14,15 +14,27 @@ function applyEdit(rep: Rep, edit: RepEdit | undefined): Rep {
   };
 }
 
+/** Makes `relativeSpeed` relative to the fastest rep that is not struck. */
+function rescaleSpeeds(reps: Rep[]): Rep[] {
+  const countedSpeeds = reps.map(({ edit, relativeSpeed }) => (edit?.struck ? 0 : (relativeSpeed ?? 0)));
+  const fastestSpeed = Math.max(...countedSpeeds);
+  return reps.map((rep) =>
+    rep.edit?.struck || !rep.relativeSpeed
+      ? rep
+      : { ...rep, relativeSpeed: Number((rep.relativeSpeed / fastestSpeed).toFixed(2)) },
+  );
+}
+
 /** `analysis` must be unedited. Where several edits fall in one rep, the last applies. */
 export function applyRepEdits(analysis: Analysis, repEdits: RepEdit[], exercise: Exercise): Analysis {
   if (repEdits.length === 0) return analysis;
-  const reps = analysis.reps.map((rep) =>
+  const editedReps = analysis.reps.map((rep) =>
     applyEdit(
       rep,
       repEdits.findLast((edit) => isEditOfRep(edit, rep)),
     ),
   );
+  const reps = rescaleSpeeds(editedReps);
   return {
     ...analysis,
     ...summarizeReps({ exercise: exercise.name, movement: resolveMovement(exercise), reps }),

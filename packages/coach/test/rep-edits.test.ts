@@ -33,6 +33,13 @@ test('a struck rep counts nowhere', () => {
   });
 });
 
+test('striking the fastest rep makes speeds relative to the next fastest', () => {
+  const reps = analysis.reps.map((rep, index) => ({ ...rep, relativeSpeed: [0.5, 1, 0.4][index] }));
+  const edits = [{ turnMs: reps[1].turnMs, verdict: 'struck' }];
+  const [first, , third] = applyRepEdits({ ...analysis, reps }, edits, AIR_SQUAT).reps;
+  expect([first.relativeSpeed, third.relativeSpeed]).toEqual([1, 0.8]);
+});
+
 test('an edit still applies when a re-analysis shifts the turn', () => {
   expect(editShallowRep('valid', 300).validCount).toBe(3);
 });
