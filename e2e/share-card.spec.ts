@@ -35,6 +35,18 @@ test(
   },
 );
 
+test('the card draws characters that the bundled fonts lack', async ({ page, account }) => {
+  const { id } = await account.analyzeSet();
+  async function renderCardPng(athleteLabel: string) {
+    await account.sendRequest('PATCH', `/api/sessions/${id}`, { athleteLabel });
+    await page.goto(`/sets/${id}/share`);
+    return page.getByRole('img', { name: athleteLabel }).locator('img').getAttribute('src');
+  }
+
+  // Without a fallback font, both labels are drawn as the same missing-glyph box.
+  expect(await renderCardPng('א')).not.toBe(await renderCardPng('ב'));
+});
+
 test('the card follows an overruled verdict', async ({ page, account }) => {
   const session = await account.analyzeSet();
   const { reps } = await fetchReport(account, session);

@@ -30,7 +30,7 @@ export interface Box {
   height: number;
 }
 
-interface TextOptions {
+export interface TextOptions {
   font: keyof typeof FONT_FAMILIES;
   fontSize: number;
   color?: ColorToken;
@@ -64,6 +64,13 @@ export class CardPainter {
     } else {
       paragraph.paint(this.canvas, box.x, box.y + freeHeight / 2);
     }
+  }
+
+  drawPng(pngBase64: string, { x, y }: Box): void {
+    const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(pngBase64));
+    if (!image) throw new Error('pngBase64 is not a valid PNG.');
+    this.canvas.drawImage(image, x, y);
+    image.dispose();
   }
 
   drawVerdictIcon(verdict: Verdict, centerX: number, centerY: number, size: number): void {

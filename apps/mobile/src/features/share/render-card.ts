@@ -2,6 +2,7 @@ import { Skia, type SkImage, type SkTypefaceFontProvider } from '@shopify/react-
 import { VERDICT_STYLES } from '../../ui';
 import type { CardContent } from './card-content';
 import { CardPainter, type Box } from './card-painter';
+import { drawUserText } from './draw-user-text';
 
 export const CARD_WIDTH_PX = 1080;
 export const CARD_HEIGHT_PX = 1350;
@@ -26,7 +27,8 @@ function drawHeader(painter: CardPainter, { exerciseName, date, details }: CardC
     { ...COLUMN, y: 152, height: details ? 140 : 190 },
     { font: 'slab', fontSize: 92 },
   );
-  painter.drawText(
+  drawUserText(
+    painter,
     details,
     { ...COLUMN, y: 284, height: 60 },
     { font: 'regular', fontSize: 42, color: 'fadedInk' },
