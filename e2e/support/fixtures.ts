@@ -6,8 +6,6 @@ const ALWAYS_ALLOWED_ERRORS = [
   // Chromium logs every failed request as an error, also those that are part of normal operation.
   /net::ERR_INTERNET_DISCONNECTED/,
   /status of 409 .*\/playback-url/,
-  // expo-video discards the promise of `play()`, which rejects if the video is paused while it still seeks.
-  /The play\(\) request was interrupted/,
 ];
 
 interface Options {
