@@ -3,8 +3,9 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProp
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { goBack } from './go-back';
+import { SnackbarAnchor } from './snackbar';
 import { Text } from './text';
-import { COLUMN_STYLE, PAGE_MARGIN, SPACING, usePalette } from './theme';
+import { COLUMN_STYLE, PAGE_MARGIN, SPACING, TAB_BAR_HEIGHT, usePalette } from './theme';
 
 const HEADER_HEIGHT = 56;
 
@@ -85,6 +86,8 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomBarsHeight = (footer ? footerHeight : 0) + (kind === 'tab' ? TAB_BAR_HEIGHT : 0);
   const frameStyle = {
     backgroundColor: palette.paper,
     paddingTop: insets.top,
@@ -105,8 +108,16 @@ export function Screen({
         ) : (
           <View style={[styles.fill, layout === 'fixed' && COLUMN_STYLE]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View
+            style={styles.footer}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
+      {bottomBarsHeight > 0 && <SnackbarAnchor bottomOffset={bottomBarsHeight} />}
     </View>
   );
 }
@@ -118,6 +129,7 @@ const styles = StyleSheet.create({
     minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },
   largeHeader: { paddingLeft: PAGE_MARGIN, paddingTop: SPACING.md },

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import {
   createContext,
   useCallback,
@@ -8,11 +9,12 @@ import {
 } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { LIGHT_PALETTE } from './palette';
 import { COLUMN_STYLE, PAGE_MARGIN } from './theme';
 
 const DURATION_MS = 5000;
-/** Clears the tab bar and Home's footer. */
-const BOTTOM_OFFSET = 176;
+/** Clears the camera and playback controls. */
+const DEFAULT_BOTTOM_OFFSET = 176;
 
 interface SnackbarAction {
   label: string;
@@ -21,8 +23,10 @@ interface SnackbarAction {
 type ShowSnackbar = (message: string, action?: SnackbarAction) => void;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
+const SetBottomOffsetContext = createContext<((bottomOffset: number) => void) | null>(null);
 
 export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
+  const [bottomOffset, setBottomOffset] = useState(DEFAULT_BOTTOM_OFFSET);
   const [snackbar, setSnackbar] = useState<{ key: number; message: string; action?: SnackbarAction }>();
   const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
     // A new key remounts Snackbar, which restarts its timer.
@@ -33,7 +37,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
 
   return (
     <SnackbarContext value={showSnackbar}>
-      {children}
+      <SetBottomOffsetContext value={setBottomOffset}>{children}</SetBottomOffsetContext>
       {snackbar && (
         <Snackbar
           key={snackbar.key}
@@ -42,7 +46,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
           duration={DURATION_MS}
           action={snackbar.action}
           onDismiss={() => setSnackbar(undefined)}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[COLUMN_STYLE, { bottom: bottomOffset }]}
           style={styles.snackbar}
         >
           {snackbar.message}
@@ -52,6 +56,18 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
   );
 }
 
+/** While its screen is focused, keeps the snackbar `bottomOffset` above the bottom safe-area inset. */
+export function SnackbarAnchor({ bottomOffset }: { bottomOffset: number }): null {
+  const setBottomOffset = useContext(SetBottomOffsetContext);
+  useFocusEffect(
+    useCallback(() => {
+      setBottomOffset?.(bottomOffset);
+      return () => setBottomOffset?.(DEFAULT_BOTTOM_OFFSET);
+    }, [bottomOffset, setBottomOffset]),
+  );
+  return null;
+}
+
 export function useSnackbar(): ShowSnackbar {
   const showSnackbar = useContext(SnackbarContext);
   if (!showSnackbar) throw new Error('useSnackbar requires an AppThemeProvider ancestor.');
@@ -59,6 +75,6 @@ export function useSnackbar(): ShowSnackbar {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { ...COLUMN_STYLE, bottom: BOTTOM_OFFSET },
-  snackbar: { marginHorizontal: PAGE_MARGIN },
+  // The border separates the light theme's dark snackbar from a screen that is always dark.
+  snackbar: { marginHorizontal: PAGE_MARGIN, borderWidth: 1, borderColor: LIGHT_PALETTE.fadedInk },
 });

@@ -10,6 +10,7 @@ export const PAGE_MARGIN = 20;
 export const BORDER_RADIUS = 4;
 export const MIN_TARGET_SIZE = 48;
 export const MAX_COLUMN_WIDTH = 560;
+export const TAB_BAR_HEIGHT = 62;
 
 /** Centres content on a wide window. */
 export const COLUMN_STYLE = {

@@ -2,9 +2,15 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FONT_FAMILIES, Icon, MAX_COLUMN_WIDTH, SPACING, TEXT_STYLES, usePalette } from '../../ui';
-
-const TAB_BAR_HEIGHT = 62;
+import {
+  FONT_FAMILIES,
+  Icon,
+  MAX_COLUMN_WIDTH,
+  SPACING,
+  TAB_BAR_HEIGHT,
+  TEXT_STYLES,
+  usePalette,
+} from '../../ui';
 
 const TABS = [
   { name: 'index', title: 'Home', icon: 'home-variant' },
