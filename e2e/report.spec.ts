@@ -31,6 +31,22 @@ test('a report that failed to load can be tried again', async ({ page, account, 
   await expect(getRepButtons(page)).toHaveCount(2);
 });
 
+test('a double tap opens a rep once', async ({ page, account }) => {
+  const session = await account.analyzeSet();
+  await page.goto(`/sets/${session.id}`);
+
+  // Both taps arrive before the next screen covers the button, as on a busy phone.
+  await getRepButtons(page)
+    .first()
+    .evaluate((button: HTMLElement) => {
+      button.click();
+      button.click();
+    });
+  await getButton(page, 'Close').click();
+
+  await expect(getButton(page, 'Next set')).toBeVisible();
+});
+
 test('the load can be edited on the report', async ({ page, account }) => {
   const session = await account.analyzeSet();
   await page.goto(`/sets/${session.id}`);

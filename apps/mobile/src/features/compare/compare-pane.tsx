@@ -1,4 +1,4 @@
-import type { PoseTrack, Rep, Report, Session } from '@formcoach/contract';
+import type { Point, PoseTrack, Rep, Report, Session } from '@formcoach/contract';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { clamp, useDerivedValue } from 'react-native-reanimated';
@@ -38,6 +38,7 @@ export interface ComparedVideo extends ComparedRep {
 
 interface ComparePaneProps extends ComparedVideo {
   poseTrack: PoseTrack;
+  focusPoints: Point[] | undefined;
   playback: Playback;
 }
 
@@ -49,6 +50,7 @@ export function ComparePane({
   onSelectRep,
   video,
   poseTrack,
+  focusPoints,
   playback: { timeMs },
 }: ComparePaneProps): ReactElement {
   const [isPickingRep, setIsPickingRep] = useState(false);
@@ -58,7 +60,14 @@ export function ComparePane({
 
   return (
     <View style={styles.fill}>
-      <RepVideo player={video.player} poseTrack={poseTrack} rep={rep} timeMs={videoTimeMs} isDrawingVisible />
+      <RepVideo
+        player={video.player}
+        poseTrack={poseTrack}
+        rep={rep}
+        timeMs={videoTimeMs}
+        focusPoints={focusPoints}
+        isDrawingVisible
+      />
       <Pressable
         role="button"
         aria-label={joinDetails(label, describeRep(rep))}

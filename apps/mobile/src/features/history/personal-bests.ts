@@ -17,7 +17,7 @@ const REP_METRIC: Metric = { label: 'Most valid reps', getValue: ({ summary }) =
 const HOLD_METRIC: Metric = {
   label: 'Longest',
   unit: 's',
-  getValue: ({ summary }) => Math.round(summary.holdSec ?? 0),
+  getValue: ({ summary }) => Number((summary.holdSec ?? 0).toFixed(1)),
 };
 
 /** Of equal values the oldest wins, because that set established the record. */

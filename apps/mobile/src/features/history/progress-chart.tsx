@@ -1,12 +1,14 @@
 import type { Units } from '@formcoach/contract';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatShortDate, lazySkiaComponent, SPACING, Text, usePalette } from '../../ui';
+import { formatShortDate, lazySkiaComponent, LoadingState, SPACING, Text, usePalette } from '../../ui';
 import { describeChartSeries, type ChartSeries } from './progress-series';
 
 const PLOT_HEIGHT = 170;
 
-const ProgressPlot = memo(lazySkiaComponent(() => import('./progress-plot')));
+const ProgressPlot = memo(
+  lazySkiaComponent(() => import('./progress-plot'), <LoadingState label="Drawing the chart" />),
+);
 
 export function ProgressChart({ series, units }: { series: ChartSeries; units: Units }): ReactElement {
   const palette = usePalette();

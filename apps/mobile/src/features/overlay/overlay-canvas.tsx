@@ -1,5 +1,5 @@
 import type { Measurement, TimedPoint } from '@formcoach/contract';
-import { Canvas } from '@shopify/react-native-skia';
+import { Canvas, Group } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
@@ -19,9 +19,11 @@ interface OverlayCanvasProps {
 export default function OverlayCanvas({ frame, motion, check }: OverlayCanvasProps): ReactElement {
   return (
     <Canvas style={StyleSheet.absoluteFill}>
-      {motion && <Skeleton jointTracks={motion.jointTracks} timeMs={motion.timeMs} frame={frame} />}
-      {motion?.barPath && <BarPath barPath={motion.barPath} timeMs={motion.timeMs} frame={frame} />}
-      {check && <ProofDrawing check={check} frame={frame} />}
+      <Group clip={frame}>
+        {motion && <Skeleton jointTracks={motion.jointTracks} timeMs={motion.timeMs} frame={frame} />}
+        {motion?.barPath && <BarPath barPath={motion.barPath} timeMs={motion.timeMs} frame={frame} />}
+        {check && <ProofDrawing check={check} frame={frame} />}
+      </Group>
     </Canvas>
   );
 }

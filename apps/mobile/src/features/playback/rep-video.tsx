@@ -1,4 +1,4 @@
-import type { Measurement, PoseTrack, Rep } from '@formcoach/contract';
+import type { Measurement, Point, PoseTrack, Rep } from '@formcoach/contract';
 import { VideoView, type VideoPlayer } from 'expo-video';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,6 +14,8 @@ interface RepVideoProps {
   rep: Rep;
   /** In the video's own time. */
   timeMs: DerivedValue<number>;
+  /** Kept in view together with the athlete. Defaults to the rep's bar path. */
+  focusPoints?: Point[];
   isDrawingVisible: boolean;
   /** The check whose proof replaces the skeleton and bar path. */
   check?: Measurement;
@@ -25,10 +27,11 @@ export function RepVideo({
   poseTrack,
   rep,
   timeMs,
+  focusPoints,
   isDrawingVisible,
   check,
 }: RepVideoProps): ReactElement {
-  const { jointTracks, framing } = useAthleteFraming(poseTrack, rep, rep.barPath);
+  const { jointTracks, framing } = useAthleteFraming(poseTrack, rep, focusPoints ?? rep.barPath);
   const hasProof = check !== undefined && check.proof.length > 0;
   const motion = hasProof ? undefined : { jointTracks, barPath: rep.barPath, timeMs };
 

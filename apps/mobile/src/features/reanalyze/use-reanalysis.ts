@@ -20,7 +20,7 @@ export function useReanalysis(session: Session, onQueued?: () => void): Reanalys
   });
 
   function handleError(cause: Error): void {
-    if (isQuotaExhausted(cause)) router.push('/paywall');
+    if (isQuotaExhausted(cause)) router.navigate('/paywall');
   }
 
   return {

@@ -1,7 +1,15 @@
 import { buildRep } from '../../../test/support/report-builders';
-import { replaceRepEdit } from './rep-edits';
+import { getEffectiveVerdict, replaceRepEdit } from './rep-edits';
 
 const REP = buildRep({ startMs: 3000, turnMs: 4000, endMs: 5000, verdict: 'no_rep' });
+
+test('the last edit applies when a re-analysis merges two edited reps', () => {
+  const repEdits = [
+    { turnMs: 3500, verdict: 'struck' },
+    { turnMs: 4500, verdict: 'valid' },
+  ];
+  expect(getEffectiveVerdict(repEdits, REP)).toBe('valid');
+});
 
 test('keeps the edits of other reps', () => {
   const otherEdit = { turnMs: 7000, verdict: 'struck' };

@@ -30,7 +30,8 @@ interface RepViewerProps {
 
 export function RepViewer({ session, report, rep, initialCheckId }: RepViewerProps): ReactElement {
   const isLandscape = useIsLandscape();
-  const [isExpanded, setIsExpanded] = useState(isLandscape);
+  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean>();
+  const isExpanded = isExpandedByUser ?? isLandscape;
   const [isDrawingVisible, setIsDrawingVisible] = useState(true);
   const [checkId, setCheckId] = useState(initialCheckId);
   const editing = useRepEditing(session, rep);
@@ -93,7 +94,7 @@ export function RepViewer({ session, report, rep, initialCheckId }: RepViewerPro
           rep={rep}
           repCount={report.reps.length}
           isExpanded={isExpanded}
-          onToggle={() => setIsExpanded(!isExpanded)}
+          onToggle={() => setIsExpandedByUser(!isExpanded)}
           {...navigation}
         />
         {isExpanded ? (

@@ -1,6 +1,6 @@
 import type { Measurement, PoseTrack, Report, ReportItem } from '@formcoach/contract';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePoseTrack } from '../../data';
 import { BORDER_RADIUS, Icon, SPACING, Text, usePalette } from '../../ui';
 import { formatMargin } from '../overlay/format-measurement';
@@ -28,18 +28,17 @@ export function EvidenceFrame({ report, evidence, check }: EvidenceFrameProps): 
   // The improvement's text is complete without its picture.
   if (hasFailed) return null;
 
+  const isLoaded = loadState.status === 'ready';
   return (
     <View style={styles.figure}>
       <View style={[styles.frame, { backgroundColor: palette.tint }]}>
         {poseTrack.data && (
-          <ProofPicture
-            poseTrack={poseTrack.data}
-            timeMs={evidence.atMs}
-            check={check}
-            isLoaded={loadState.status === 'ready'}
-          >
+          <ProofPicture poseTrack={poseTrack.data} timeMs={evidence.atMs} check={check} isLoaded={isLoaded}>
             {image}
           </ProofPicture>
+        )}
+        {!isLoaded && (
+          <ActivityIndicator aria-hidden color={palette.accent} style={StyleSheet.absoluteFill} />
         )}
       </View>
       <View style={styles.caption}>

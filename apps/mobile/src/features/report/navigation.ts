@@ -3,16 +3,16 @@ import { router } from 'expo-router';
 
 /** With `checkId`, the rep opens frozen on that check's deciding frame. */
 export function openRep({ sessionId, version }: Report, repIndex: number, checkId?: string): void {
-  router.push({
+  router.navigate({
     pathname: '/sets/[id]/reps/[index]',
     params: { id: sessionId, index: repIndex, version, ...(checkId && { check: checkId }) },
   });
 }
 
 export function openCompare({ sessionId, version }: Report): void {
-  router.push({ pathname: '/sets/[id]/compare', params: { id: sessionId, version } });
+  router.navigate({ pathname: '/sets/[id]/compare', params: { id: sessionId, version } });
 }
 
 export function openShareCard({ sessionId, version }: Report): void {
-  router.push({ pathname: '/sets/[id]/share', params: { id: sessionId, version } });
+  router.navigate({ pathname: '/sets/[id]/share', params: { id: sessionId, version } });
 }

@@ -19,7 +19,7 @@ function SessionReport({ session }: { session: SessionView }): ReactElement {
   const exerciseName = useExerciseName(report?.exerciseId ?? session.exerciseId);
 
   function openNextSet(): void {
-    router.push({
+    router.navigate({
       pathname: '/capture/[exerciseId]',
       params: { exerciseId: session.exerciseId, previousSessionId: session.id },
     });

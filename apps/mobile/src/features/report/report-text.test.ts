@@ -28,6 +28,6 @@ test('the speed summary ignores struck and untimed reps', () => {
     buildRep({ index: 4, relativeSpeed: null }),
   ];
   expect(describeSpeed(getTimedReps(reps))).toBe(
-    'Rep 1 was the fastest. Rep 2 was the slowest, at 80% of its speed.',
+    'Rep 1 was the fastest. Rep 2 was the slowest, at 80% of that speed.',
   );
 });

@@ -41,7 +41,7 @@ export function SetActions({
         leading={<Icon name="swap-horizontal" />}
         trailing={<Icon name="chevron-right" color="fadedInk" />}
         disabled={isAwaitingAnalysis(session)}
-        onPress={() => router.push({ pathname: '/sets/[id]/reanalyze', params: { id: session.id } })}
+        onPress={() => router.navigate({ pathname: '/sets/[id]/reanalyze', params: { id: session.id } })}
       />
       {session.analysisVersion > 1 && (
         <Row

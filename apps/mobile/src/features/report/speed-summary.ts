@@ -17,7 +17,7 @@ export function describeSpeed(timedReps: TimedRep[]): string {
   const fastest = timedReps.reduce((a, b) => (b.relativeSpeed > a.relativeSpeed ? b : a));
   return formatSpeed(slowest) === formatSpeed(fastest)
     ? 'Every rep moved at the same speed.'
-    : `Rep ${fastest.index} was the fastest. Rep ${slowest.index} was the slowest, at ${formatSpeed(slowest)} of its speed.`;
+    : `Rep ${fastest.index} was the fastest. Rep ${slowest.index} was the slowest, at ${formatSpeed(slowest)} of that speed.`;
 }
 
 export function describeFormFade({ formFadeRepIndex }: Pick<Analysis, 'formFadeRepIndex'>): string {

@@ -9,6 +9,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useExerciseName } from '../../data';
 import { Icon, joinDetails, Row, ScoreNumeral, SPACING, Text, VerdictBadge, type IconName } from '../../ui';
+import { formatSeconds } from '../overlay/format-measurement';
 import { openSession } from './open-session';
 
 interface StatusStyle {
@@ -55,7 +56,7 @@ export const SessionRow = memo(function SessionRow({ session, units, formatRecor
     subtitle: joinDetails(
       formatRecordedAt(session.recordedAt),
       loadKg !== null && formatLoad(loadKg, units),
-      summary?.holdSec ? `${Math.round(summary.holdSec)} s` : null,
+      summary?.holdSec ? `${formatSeconds(summary.holdSec)} held` : null,
       session.athleteLabel,
     ),
     onPress: () => openSession(session.id),

@@ -20,7 +20,7 @@ export function ProgressActions({ session, stage }: { session: Session; stage: S
   const retry = useMutation({
     mutationFn: () => retrySession(session.id),
     onError: (error) =>
-      isQuotaExhausted(error) ? router.push('/paywall') : showSnackbar(getErrorMessage(error)),
+      isQuotaExhausted(error) ? router.navigate('/paywall') : showSnackbar(getErrorMessage(error)),
   });
   const retryLabel = RETRY_LABELS[stage];
   const needsPlan = stage === 'quota_exhausted';
@@ -43,10 +43,10 @@ export function ProgressActions({ session, stage }: { session: Session; stage: S
         variant={isRetryPrimary || needsPlan ? 'secondary' : 'primary'}
         icon="video-outline"
         label="Film another set"
-        onPress={() => router.push(`/capture/${session.exerciseId}?previousSessionId=${session.id}`)}
+        onPress={() => router.navigate(`/capture/${session.exerciseId}?previousSessionId=${session.id}`)}
       />
       {isRetryPrimary && retryButton}
-      {needsPlan && <Button label="See plans" onPress={() => router.push('/paywall')} />}
+      {needsPlan && <Button label="See plans" onPress={() => router.navigate('/paywall')} />}
     </>
   );
 }

@@ -31,7 +31,7 @@ function usePaywallAfterSubmission(stage: SetStage): void {
   useEffect(() => {
     if (!shouldOpen || hasOpened.current) return;
     hasOpened.current = true;
-    router.push('/paywall');
+    router.navigate('/paywall');
   }, [shouldOpen]);
 }
 

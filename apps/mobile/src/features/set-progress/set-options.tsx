@@ -31,7 +31,8 @@ export function SetOptions({ session, unsentSet }: SetOptionsProps): ReactElemen
           title="Wrong exercise or person?"
           subtitle="Analyze the same video another way"
           leading={<Icon name="swap-horizontal" />}
-          onPress={() => router.push(`/sets/${session.id}/reanalyze`)}
+          trailing={<Icon name="chevron-right" color="fadedInk" />}
+          onPress={() => router.navigate(`/sets/${session.id}/reanalyze`)}
         />
       )}
       {unsentSet && (

@@ -8,6 +8,7 @@ import {
 } from '@formcoach/contract';
 import { format } from 'date-fns/format';
 import { formatDate, formatScore, formatVerdictCount, joinDetails } from '../../ui';
+import { formatSeconds } from '../overlay/format-measurement';
 import { getNextSetItem } from '../report/next-set-item';
 import { isStruck } from '../report/reps';
 
@@ -40,7 +41,7 @@ export function getCardContent(
     date: formatDate(session.recordedAt),
     details: joinDetails(
       session.loadKg !== null && formatLoad(session.loadKg, units),
-      report.holdSec !== null && `${Math.round(report.holdSec)} s`,
+      report.holdSec !== null && `${formatSeconds(report.holdSec)} held`,
       report.cadencePerMin !== null && `${Math.round(report.cadencePerMin)} per min`,
       session.athleteLabel,
     ),
