@@ -1,5 +1,5 @@
 // JavaScript, because it replaces the TypeScript loader: esbuild bundles the command's several hundred modules in
-// a third of the time that tsx takes to load them.
+// half the time that tsx takes to load them.
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';

@@ -3,7 +3,7 @@ import type { InputImage } from '../model/inference-pool';
 import type { VideoFrame } from './decode-frames';
 
 const CHANNEL_COUNT = 3;
-/** Interpolation weights are integers in [0, WEIGHT_SCALE], which is twice as fast as floating point. */
+/** Interpolation weights are integers in [0, WEIGHT_SCALE], so that the inner loop needs no floating point. */
 const WEIGHT_BITS = 8;
 const WEIGHT_SCALE = 1 << WEIGHT_BITS;
 
