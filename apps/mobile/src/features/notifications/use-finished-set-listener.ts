@@ -22,10 +22,12 @@ export function useFinishedSetListener(listener: (finishedSet: FinishedSet) => v
     let previousIds = getUnfinishedIds();
     return sessionList.subscribe(() => {
       const currentIds = getUnfinishedIds();
-      for (const { id, exerciseId, errorCode } of sessionList.get()) {
+      for (const { id, exerciseId, errorMessage } of sessionList.get()) {
         if (!previousIds.has(id) || currentIds.has(id)) continue;
         const name = cache.catalog.get()?.find((exercise) => exercise.id === exerciseId)?.name ?? 'Your set';
-        const message = errorCode ? `${name} couldn’t be analyzed.` : `${name}: your report is ready.`;
+        const message = errorMessage
+          ? `${name} couldn’t be analyzed. ${errorMessage}`
+          : `${name}: your report is ready.`;
         notifyListener({ url: `/sets/${id}`, message });
       }
       previousIds = currentIds;

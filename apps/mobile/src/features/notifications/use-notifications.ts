@@ -11,7 +11,8 @@ export function useNotifications(): void {
   const pathname = usePathname();
   const showSnackbar = useSnackbar();
   useFinishedSetListener(({ url, message }) => {
-    if (!pathname.startsWith(url)) showSnackbar(message, { label: 'Open', onPress: () => router.push(url) });
+    if (!pathname.startsWith(url))
+      showSnackbar(message, { label: 'Open', onPress: () => router.navigate(url) });
   });
 
   // Permission is requested when its purpose is evident: while the user first waits for a report.
