@@ -124,3 +124,12 @@ test('a press is not refused when the hands are hidden at lockout', () => {
   );
   expect(getVerdicts(track, findExercise('overhead press'))).toEqual(['valid']);
 });
+
+test('a deadlift whose bar stalls at the knees is an attempt', () => {
+  const track = createTrack(['no_rep'], { exercise: 'deadlift' });
+  const kneeY = track.frames[0].keypoints[KEYPOINT_INDEX.leftKnee].y;
+  const stalledTrack = mapKeypoints(track, ({ y }, name) =>
+    name.endsWith('Wrist') ? { y: Math.max(y, kneeY) } : {},
+  );
+  expect(getVerdicts(stalledTrack, DEADLIFT)).toEqual(['attempt']);
+});

@@ -56,6 +56,8 @@ export const DEADLIFT = defineMovement({
   posture: [{ measure: LOWER_WRIST_OVER_SHOULDER, max: -30 }],
   // Setting the hips moves the trunk while the hands stay on a bar that does not.
   requirements: [{ metric: createMetric('rise', WRIST_OVER_ANKLE, ['start', 'departure']), min: 20 }],
+  // A bar that stalls at the knees is a failed lift, however far a rounded back opens the hip angle.
+  completion: [{ metric: createMetric('max', WRIST_OVER_KNEE, AROUND_TURN), min: 15 }],
   unreturnedCycle: 'rep_if_similar',
   range: createRangeToStandard(LOCKOUT, 60),
   phases: createConcentricFirstPhases('pull', 'lowering'),

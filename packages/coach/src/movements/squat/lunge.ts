@@ -29,7 +29,7 @@ const LUNGE_DEPTH: Standard = {
   category: 'range',
   severity: 5,
   criteria: [
-    requireAtMost(18, createMetric('min', REAR_KNEE_HEIGHT, AROUND_TURN), {
+    requireAtMost(15, createMetric('min', REAR_KNEE_HEIGHT, AROUND_TURN), {
       tolerance: 10,
       allowanceFromBest: 14,
     }),
