@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // The default leaves one core idle, which halves the speed on two.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         test: {
