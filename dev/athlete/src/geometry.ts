@@ -7,10 +7,6 @@ export interface Vector {
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 const BISECTION_STEP_COUNT = 30;
 
-export function interpolate(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
-}
-
 export function addVectors(first: Vector, second: Vector): Vector {
   return { x: first.x + second.x, y: first.y + second.y };
 }

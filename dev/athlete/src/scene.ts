@@ -1,6 +1,5 @@
-import type { Verdict } from '@formcoach/contract';
+import { interpolateValue, type Verdict } from '@formcoach/contract';
 import type { Pose } from './body';
-import { interpolate } from './geometry';
 import { MOTIONS } from './motions';
 import type { Motion } from './motions/motion';
 import type { ResolvedScript } from './script';
@@ -87,7 +86,7 @@ export function getPoseAt({ motion, reps }: Figure, timeMs: number): Pose {
   if (!rep) return motion.getPose(motion.startDeg);
   const cycleFraction = (timeMs - rep.startMs) / (rep.endMs - rep.startMs);
   const progress = (1 - Math.cos(2 * Math.PI * cycleFraction)) / 2;
-  return motion.getPose(interpolate(motion.startDeg, motion.turnDeg[rep.verdict], progress));
+  return motion.getPose(interpolateValue(motion.startDeg, motion.turnDeg[rep.verdict], progress));
 }
 
 export function getFrameTimesMs({ durationSec, frameRate }: ResolvedScript): number[] {

@@ -4,6 +4,7 @@ export * from './api-error';
 export * from './athlete-label';
 export * from './exercise';
 export * from './load';
+export * from './math';
 export * from './pose';
 export * from './report';
 export * from './session';

@@ -1,11 +1,3 @@
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
-export function interpolate(start: number, end: number, fraction: number): number {
-  return start + (end - start) * fraction;
-}
-
 /** Returns the first item with the highest score. */
 export function findMaximum<Item>(items: readonly Item[], getScore: (item: Item) => number): Item {
   let bestItem = items[0];

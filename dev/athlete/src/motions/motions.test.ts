@@ -1,6 +1,7 @@
+import { interpolateValue } from '@formcoach/contract';
 import { describe, expect, it } from 'vitest';
 import { getCenterOfMassX, LENGTHS_M, MID_FOOT_X_M } from '../body';
-import { getDirectionDeg, getDistance, interpolate } from '../geometry';
+import { getDirectionDeg, getDistance } from '../geometry';
 import { MOTIONS } from '.';
 import { FULL_PLATE_RADIUS_M } from './motion';
 
@@ -8,7 +9,9 @@ const EXERCISES = Object.keys(MOTIONS);
 
 function sampleValidRep(exercise) {
   const { startDeg, turnDeg, getPose } = MOTIONS[exercise];
-  return Array.from({ length: 21 }, (_, step) => getPose(interpolate(startDeg, turnDeg.valid, step / 20)));
+  return Array.from({ length: 21 }, (_, step) =>
+    getPose(interpolateValue(startDeg, turnDeg.valid, step / 20)),
+  );
 }
 
 describe('motions', () => {

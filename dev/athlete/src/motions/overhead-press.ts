@@ -1,5 +1,6 @@
+import { interpolateValue } from '@formcoach/contract';
 import { getBarReach, getGrippingArm, getStandingLeg, LENGTHS_M, MID_FOOT_X_M, type Pose } from '../body';
-import { interpolate, movePoint } from '../geometry';
+import { movePoint } from '../geometry';
 import type { Motion } from './motion';
 
 const RACK_ELBOW_DEG = 28;
@@ -8,7 +9,7 @@ const LOCKOUT_ELBOW_DEG = 178;
 function getOverheadPressPose(elbowDeg: number): Pose {
   const progress = (elbowDeg - RACK_ELBOW_DEG) / (LOCKOUT_ELBOW_DEG - RACK_ELBOW_DEG);
   // The trunk leans back until the bar has passed the face, so that the bar travels vertically.
-  const leanDeg = interpolate(-9, 1, progress ** 2);
+  const leanDeg = interpolateValue(-9, 1, progress ** 2);
   const leg = getStandingLeg(1, -1);
   const shoulder = movePoint(leg.hip, LENGTHS_M.trunk, leanDeg);
   const heightAboveShoulderM = Math.sqrt(getBarReach(elbowDeg) ** 2 - (MID_FOOT_X_M - shoulder.x) ** 2);

@@ -1,3 +1,4 @@
+import { interpolateValue } from '@formcoach/contract';
 import {
   getCenterOfMassX,
   getFreeArm,
@@ -8,7 +9,7 @@ import {
   type Leg,
   type Pose,
 } from '../body';
-import { findRoot, interpolate, movePoint } from '../geometry';
+import { findRoot, movePoint } from '../geometry';
 import { FULL_PLATE_RADIUS_M, type Motion } from './motion';
 
 /** The key angle is the thigh's, from vertical. */
@@ -29,15 +30,15 @@ function getBalancedPose(
   getPoseForLean: (leg: Leg, leanDeg: number) => Pose,
 ): Pose {
   const depth = getEasedFraction(thighDeg, 100);
-  const leg = getStandingLeg(interpolate(2, 36, depth), thighDeg);
-  const balanceX = interpolate(STANDING_BALANCE_X_M, MID_FOOT_X_M, depth);
+  const leg = getStandingLeg(interpolateValue(2, 36, depth), thighDeg);
+  const balanceX = interpolateValue(STANDING_BALANCE_X_M, MID_FOOT_X_M, depth);
   const getImbalance = (leanDeg: number): number =>
     getCenterOfMassX(getPoseForLean(leg, leanDeg), barbellMassFraction) - balanceX;
   return getPoseForLean(leg, findRoot(getImbalance, -10, 80));
 }
 
 function getAirSquatPose(thighDeg: number): Pose {
-  const armDeg = interpolate(184, 92, getEasedFraction(thighDeg, 80));
+  const armDeg = interpolateValue(184, 92, getEasedFraction(thighDeg, 80));
   return getBalancedPose(thighDeg, 0, (leg, leanDeg) => {
     const shoulder = movePoint(leg.hip, LENGTHS_M.trunk, leanDeg);
     return { ...leg, shoulder, ...getFreeArm(shoulder, armDeg, armDeg - 12), headDeg: 0.3 * leanDeg };

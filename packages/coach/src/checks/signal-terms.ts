@@ -1,5 +1,4 @@
-import type { CameraView } from '@formcoach/contract';
-import { interpolateValue } from '../math/geometry';
+import { interpolateValue, type CameraView } from '@formcoach/contract';
 import type { Measure } from '../measures/measure';
 import type { SignalTerm } from '../movement';
 

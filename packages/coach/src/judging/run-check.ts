@@ -1,6 +1,11 @@
-import type { CameraView, CheckResult, Measurement, ProofShape } from '@formcoach/contract';
+import {
+  clampValue,
+  type CameraView,
+  type CheckResult,
+  type Measurement,
+  type ProofShape,
+} from '@formcoach/contract';
 import { formatFinding } from '../feedback/format';
-import { clampValue } from '../math/geometry';
 import { getItem, getQuantile } from '../math/series';
 import { getMeasureShapes, type Shape } from '../measures/measure';
 import { convertToPoint } from '../motion/body';

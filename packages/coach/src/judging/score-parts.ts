@@ -1,6 +1,11 @@
-import type { CueCategory, ScoreParts, Verdict } from '@formcoach/contract';
+import {
+  clampValue,
+  interpolateValue,
+  type CueCategory,
+  type ScoreParts,
+  type Verdict,
+} from '@formcoach/contract';
 import { sum } from 'simple-statistics';
-import { clampValue, interpolateValue } from '../math/geometry';
 import { getInterdecileRange, getItem, getMedian, getRisesFromMinimum } from '../math/series';
 import { APPARENT_TRUNK_TILT } from '../measures';
 import type { Metric, Movement } from '../movement';

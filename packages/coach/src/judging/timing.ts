@@ -1,6 +1,5 @@
-import type { Rep } from '@formcoach/contract';
+import { clampValue, type Rep } from '@formcoach/contract';
 import { sum } from 'simple-statistics';
-import { clampValue } from '../math/geometry';
 import { getItem } from '../math/series';
 import { SAMPLE_RATE_HZ, getSampleTimeMs } from '../motion/resample';
 import type { Movement, PhaseRule } from '../movement';

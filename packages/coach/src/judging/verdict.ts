@@ -1,5 +1,4 @@
-import type { CheckResult, StandardCheck, Verdict } from '@formcoach/contract';
-import { clampValue } from '../math/geometry';
+import { clampValue, type CheckResult, type StandardCheck, type Verdict } from '@formcoach/contract';
 import { getItem } from '../math/series';
 import { getMeasureValue } from '../measures/measure';
 import type { Movement, RangeRule } from '../movement';

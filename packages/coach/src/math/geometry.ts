@@ -1,17 +1,11 @@
+import { clampValue, interpolateValue } from '@formcoach/contract';
+
 export interface Vector {
   x: number;
   y: number;
 }
 
 const DEGREES_PER_RADIAN = 180 / Math.PI;
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
-export function interpolateValue(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
-}
 
 export function interpolateVector(from: Vector, to: Vector, fraction: number): Vector {
   return { x: interpolateValue(from.x, to.x, fraction), y: interpolateValue(from.y, to.y, fraction) };

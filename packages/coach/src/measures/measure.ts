@@ -1,5 +1,5 @@
-import type { MeasurementUnit } from '@formcoach/contract';
-import { interpolateValue, type Vector } from '../math/geometry';
+import { interpolateValue, type MeasurementUnit } from '@formcoach/contract';
+import { type Vector } from '../math/geometry';
 import { getRightWeight, type Body, type JointName, type JointSet, type Side } from '../motion/body';
 import type { ViewContext } from '../motion/context';
 

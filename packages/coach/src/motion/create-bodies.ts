@@ -1,5 +1,5 @@
-import type { PoseTrack, TimedPoint } from '@formcoach/contract';
-import { interpolateValue, interpolateVector, type Vector } from '../math/geometry';
+import { interpolateValue, type PoseTrack, type TimedPoint } from '@formcoach/contract';
+import { interpolateVector, type Vector } from '../math/geometry';
 import { getItem } from '../math/series';
 import {
   JOINT_NAMES,

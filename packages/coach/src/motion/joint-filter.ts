@@ -1,4 +1,5 @@
-import { getDistance, interpolateValue, interpolateVector } from '../math/geometry';
+import { interpolateValue } from '@formcoach/contract';
+import { getDistance, interpolateVector } from '../math/geometry';
 import { getItem, smoothSeries } from '../math/series';
 import { MIN_CONFIDENCE, type Joint } from './body';
 import { findBrackets } from './resample';

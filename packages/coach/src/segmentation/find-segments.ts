@@ -1,4 +1,4 @@
-import { clampValue } from '../math/geometry';
+import { clampValue } from '@formcoach/contract';
 import { getItem } from '../math/series';
 import type { Body } from '../motion/body';
 import { createViewContext, detectView, type ViewContext } from '../motion/context';

@@ -1,4 +1,4 @@
-import { interpolateValue } from '../math/geometry';
+import { interpolateValue } from '@formcoach/contract';
 import { getItem, scanToIndex, type IndexRange } from '../math/series';
 import { getSampleCount } from '../motion/resample';
 import type { PositionRule } from '../movement';

@@ -1,5 +1,4 @@
-import type { CameraView } from '@formcoach/contract';
-import { clampValue, interpolateValue } from '../math/geometry';
+import { clampValue, interpolateValue, type CameraView } from '@formcoach/contract';
 import { findRuns, getItem, smoothSeries, type IndexRange } from '../math/series';
 import { getMeasureConfidence, getMeasureValue, type WorkingSide } from '../measures/measure';
 import { MIN_CONFIDENCE, type Body } from '../motion/body';

@@ -1,5 +1,4 @@
-import type { KeypointName } from '@formcoach/contract';
-import { interpolateValue } from '../../src/math/geometry';
+import { interpolateValue, type KeypointName } from '@formcoach/contract';
 
 /** In trunk lengths: forward, up, and to the athlete's left. */
 export type Vector3 = [x: number, y: number, z: number];

@@ -1,6 +1,6 @@
-import { type Keypoint, KEYPOINT_NAMES, type Point } from '@formcoach/contract';
+import { clampValue, type Keypoint, KEYPOINT_NAMES, type Point } from '@formcoach/contract';
 import { getDistance } from '../geometry';
-import { clamp, findMaximum } from '../math';
+import { findMaximum } from '../math';
 import { type ModelOutput, OUTPUT_STRIDE } from './inference-pool';
 
 /** MoveNet divides each heatmap value by its distance in cells from the expected position, plus this. */
@@ -77,8 +77,8 @@ function findWeightedMaximum(
 
 /** A `position` outside the grid counts as the nearest cell, so the result is never empty. */
 function listCellsAround({ gridWidth, gridHeight }: ModelOutput, position: Point, radius: number): Cell[] {
-  const centerX = clamp(Math.round(position.x), 0, gridWidth - 1);
-  const centerY = clamp(Math.round(position.y), 0, gridHeight - 1);
+  const centerX = clampValue(Math.round(position.x), 0, gridWidth - 1);
+  const centerY = clampValue(Math.round(position.y), 0, gridHeight - 1);
   const cells: Cell[] = [];
   for (let y = Math.max(0, centerY - radius); y <= Math.min(gridHeight - 1, centerY + radius); y++) {
     for (let x = Math.max(0, centerX - radius); x <= Math.min(gridWidth - 1, centerX + radius); x++) {

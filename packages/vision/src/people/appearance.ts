@@ -1,8 +1,13 @@
-import type { Keypoint, KeypointName, Point } from '@formcoach/contract';
+import {
+  clampValue,
+  interpolateValue,
+  type Keypoint,
+  type KeypointName,
+  type Point,
+} from '@formcoach/contract';
 import { mean, median } from 'simple-statistics';
 import type { VideoFrame } from '../frames/decode-frames';
 import { getKeypoint } from '../keypoints';
-import { clamp, interpolate } from '../math';
 
 type Segment = [KeypointName, KeypointName];
 
@@ -43,13 +48,13 @@ export function getAppearanceDistance(a: Appearance, b: Appearance): number {
 
 function sampleSegment(start: Point, end: Point): Point[] {
   return SAMPLE_FRACTIONS.map((fraction) => ({
-    x: interpolate(start.x, end.x, fraction),
-    y: interpolate(start.y, end.y, fraction),
+    x: interpolateValue(start.x, end.x, fraction),
+    y: interpolateValue(start.y, end.y, fraction),
   }));
 }
 
 function readChannel({ widthPx, heightPx, pixels }: VideoFrame, point: Point, channel: number): number {
-  const x = clamp(Math.floor(point.x), 0, widthPx - 1);
-  const y = clamp(Math.floor(point.y), 0, heightPx - 1);
+  const x = clampValue(Math.floor(point.x), 0, widthPx - 1);
+  const y = clampValue(Math.floor(point.y), 0, heightPx - 1);
   return pixels[(y * widthPx + x) * CHANNELS.length + channel]! / 255;
 }

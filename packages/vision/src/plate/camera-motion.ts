@@ -1,8 +1,8 @@
-import type { Point } from '@formcoach/contract';
+import { interpolateValue, type Point } from '@formcoach/contract';
 import { median } from 'simple-statistics';
 import type { VideoFrame } from '../frames/decode-frames';
 import { getBoundingBox, getDistance } from '../geometry';
-import { findMaximum, interpolate } from '../math';
+import { findMaximum } from '../math';
 import { findPeak, interpolatePeak } from './pixel-search';
 import { findNearestInTime, type TimedPosition } from './lifter';
 import type { RepClip } from './rep-clips';
@@ -81,7 +81,7 @@ function matchPatches(frame: VideoFrame, patches: BackgroundPatch[], predictedSh
     const prediction = { x: origin.x + predictedShift.x, y: origin.y + predictedShift.y };
     const getSlidePenalty = (y: number): number => VERTICAL_SLIDE_PENALTY * Math.abs(y - prediction.y);
     const peak = findPeak((x, y) => getScore(x, y) - getSlidePenalty(y), prediction, SEARCH_RANGE_PX);
-    if (getScore(peak.x, peak.y) < interpolate(selfSimilarity, 1, MIN_MATCH_MARGIN)) return [];
+    if (getScore(peak.x, peak.y) < interpolateValue(selfSimilarity, 1, MIN_MATCH_MARGIN)) return [];
     const { x, y } = interpolatePeak(getScore, peak);
     return [{ x: x - origin.x, y: y - origin.y }];
   });

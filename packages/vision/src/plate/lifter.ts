@@ -1,8 +1,8 @@
-import type { Keypoint, Point, PoseFrame } from '@formcoach/contract';
+import { interpolateValue, type Keypoint, type Point, type PoseFrame } from '@formcoach/contract';
 import { median, quantile } from 'simple-statistics';
 import { getDistance } from '../geometry';
 import { getKeypoint, getMidpoint } from '../keypoints';
-import { findMaximum, interpolate } from '../math';
+import { findMaximum } from '../math';
 
 /** Below this median confidence, the wrists are guesses. */
 const MIN_HAND_CONFIDENCE = 0.35;
@@ -25,8 +25,8 @@ export interface LifterPose extends PoseFrame {
 function mergeSides(left: Keypoint, right: Keypoint): Keypoint {
   const rightWeight = right.confidence / (left.confidence + right.confidence || 1);
   return {
-    x: interpolate(left.x, right.x, rightWeight),
-    y: interpolate(left.y, right.y, rightWeight),
+    x: interpolateValue(left.x, right.x, rightWeight),
+    y: interpolateValue(left.y, right.y, rightWeight),
     confidence: Math.max(left.confidence, right.confidence),
   };
 }

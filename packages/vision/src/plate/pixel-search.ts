@@ -1,5 +1,4 @@
-import type { Point } from '@formcoach/contract';
-import { clamp } from '../math';
+import { clampValue, type Point } from '@formcoach/contract';
 import type { FrameSize } from '../media';
 
 export type PixelScorer = (x: number, y: number) => number;
@@ -36,7 +35,7 @@ export function interpolatePeak(getScore: PixelScorer, { x, y }: Point): Point {
   const peakScore = getScore(x, y);
   const getVertexOffset = (before: number, after: number): number => {
     const curvature = before - 2 * peakScore + after;
-    return curvature < 0 ? clamp((before - after) / (2 * curvature), -0.5, 0.5) : 0;
+    return curvature < 0 ? clampValue((before - after) / (2 * curvature), -0.5, 0.5) : 0;
   };
   return {
     x: x + getVertexOffset(getScore(x - 1, y), getScore(x + 1, y)),

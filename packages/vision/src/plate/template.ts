@@ -1,6 +1,5 @@
-import type { Point } from '@formcoach/contract';
+import { interpolateValue, type Point } from '@formcoach/contract';
 import type { VideoFrame } from '../frames/decode-frames';
-import { interpolate } from '../math';
 import { isInFrame } from './pixel-search';
 
 interface TemplateSample {
@@ -55,7 +54,7 @@ export function updateTemplate(
   fraction: number,
 ): Template {
   const blendChannel = (previous: number, current: number): number =>
-    Math.round(interpolate(previous, current, fraction));
+    Math.round(interpolateValue(previous, current, fraction));
   return createTemplate(
     template.samples.map((sample) => {
       if (!isInFrame(frame, center.x + sample.dx, center.y + sample.dy)) return sample;

@@ -1,7 +1,6 @@
-import { type Keypoint, KEYPOINT_NAMES, type KeypointName } from '@formcoach/contract';
+import { interpolateValue, type Keypoint, KEYPOINT_NAMES, type KeypointName } from '@formcoach/contract';
 import { getDistance } from '../geometry';
 import { getKeypoint } from '../keypoints';
-import { interpolate } from '../math';
 
 /**
  * Averages two estimates of one pose, weighted by squared confidence. Left and right follow `pose`, because
@@ -13,9 +12,9 @@ export function averagePoses(pose: Keypoint[], otherPose: Keypoint[]): Keypoint[
     const match = findMatchingKeypoint(pose, otherPose, name);
     const matchWeight = match.confidence ** 2 / (keypoint.confidence ** 2 + match.confidence ** 2);
     return {
-      x: interpolate(keypoint.x, match.x, matchWeight),
-      y: interpolate(keypoint.y, match.y, matchWeight),
-      confidence: interpolate(keypoint.confidence, match.confidence, matchWeight),
+      x: interpolateValue(keypoint.x, match.x, matchWeight),
+      y: interpolateValue(keypoint.y, match.y, matchWeight),
+      confidence: interpolateValue(keypoint.confidence, match.confidence, matchWeight),
     };
   });
 }

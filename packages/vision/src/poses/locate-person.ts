@@ -1,7 +1,6 @@
-import type { Keypoint, Point, PoseFrame } from '@formcoach/contract';
+import { interpolateValue, type Keypoint, type Point, type PoseFrame } from '@formcoach/contract';
 import { getCentroid, getDistance } from '../geometry';
 import { getBodyLength } from '../keypoints';
-import { interpolate } from '../math';
 import { MAX_DETECTION_INTERVAL_MS } from '../people/tracklet';
 
 /**
@@ -38,7 +37,10 @@ export function locatePerson(detections: PoseFrame[], timeMs: number): PersonLoc
     isStationary(nearest.keypoints, keypoints),
   );
   return {
-    expectedCenter: { x: interpolate(start.x, end.x, fraction), y: interpolate(start.y, end.y, fraction) },
+    expectedCenter: {
+      x: interpolateValue(start.x, end.x, fraction),
+      y: interpolateValue(start.y, end.y, fraction),
+    },
     referencePoses: [...new Set([previous, next, ...stationaryDetections])].map(({ keypoints }) => keypoints),
     isInDetectionGap:
       previous === next
