@@ -71,3 +71,8 @@ test('the next set starts from the cue, and its report says whether it worked', 
 
   await expect(page.getByText('Depth: 1 of 2 missed last set, none now.')).toBeVisible();
 });
+
+test('a link with a malformed set id says so in plain words', async ({ page }) => {
+  await page.goto('/sets/not-an-id');
+  await expect(page.getByText('This link does not lead to a set.')).toBeVisible();
+});

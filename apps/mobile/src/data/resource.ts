@@ -8,7 +8,7 @@ export type Resource<T> =
   | { status: 'error'; message: string; retry: () => void; data?: undefined };
 
 /** Available `data` is `ready` whatever the state of the `query` that refreshes it. */
-export function toResource<T>(data: T | undefined, query: UseQueryResult<unknown>): Resource<T> {
+export function createResource<T>(data: T | undefined, query: UseQueryResult<unknown>): Resource<T> {
   if (data !== undefined) return { status: 'ready', data };
   if (query.isFetching || !query.error) return { status: 'loading' };
 

@@ -5,7 +5,7 @@ import { UserFacingError } from '../api/errors';
 import type { BillingCustomer, PurchaseOutcome, StorePlan } from '../services/services';
 import { useServices } from '../services/services-context';
 import { useAccountScope } from './auth-context';
-import { type Resource, toResource } from './resource';
+import { type Resource, createResource } from './resource';
 import { useAccount } from './use-account';
 
 const SUBSCRIPTION_MANAGEMENT_URLS: Record<Store, string> = {
@@ -28,7 +28,7 @@ export function usePlans(): Resource<StorePlan[]> {
   const { billing } = useServices();
   const customer = useBillingCustomer();
   const query = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(customer) });
-  return toResource(query.data, query);
+  return createResource(query.data, query);
 }
 
 export function useBillingActions(): BillingActions {

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccountScope } from './auth-context';
 import { useObservable } from './observable';
-import { type Resource, toResource } from './resource';
+import { type Resource, createResource } from './resource';
 
 const CATALOG_STALE_TIME_MS = 60 * 60 * 1000;
 
@@ -17,7 +17,7 @@ export function useCatalog(): Resource<Exercise[]> {
     },
     staleTime: CATALOG_STALE_TIME_MS,
   });
-  return toResource(useObservable(cache.catalog), query);
+  return createResource(useObservable(cache.catalog), query);
 }
 
 export function useExercise(exerciseId: string | undefined): Exercise | undefined {

@@ -1,7 +1,7 @@
 import { type QueryKey, useQuery, useQueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from '../api/errors';
 import { useAccountScope } from './auth-context';
-import { type Resource, toResource } from './resource';
+import { type Resource, createResource } from './resource';
 
 /** Signed URLs last 15 minutes. Their age is used instead of `expiresAt`, since the device clock may be wrong. */
 const RENEWAL_AGE_MS = 12 * 60_000;
@@ -27,7 +27,7 @@ function useSignedUrl(queryKey: QueryKey, createUrl: () => Promise<string>): Med
         ? state.dataUpdatedAt + RENEWAL_AGE_MS - Date.now()
         : MIN_RENEWAL_INTERVAL_MS,
   });
-  return { ...toResource(query.data, query), renew: () => void queryClient.resetQueries({ queryKey }) };
+  return { ...createResource(query.data, query), renew: () => void queryClient.resetQueries({ queryKey }) };
 }
 
 export function usePlaybackUrl(sessionId: string): MediaUrl {

@@ -2,7 +2,7 @@ import { decodePoseTrack, type PoseTrack, type Report } from '@formcoach/contrac
 import { useQuery } from '@tanstack/react-query';
 import { useAccountScope } from './auth-context';
 import { loadDocument } from './document-cache';
-import { type Resource, toResource } from './resource';
+import { type Resource, createResource } from './resource';
 import { useCachedSession, useSession } from './use-sessions';
 
 /** `requestedVersion` defaults to the latest. The previous data stays `ready` while an edit refreshes it. */
@@ -29,7 +29,7 @@ export function useReport(sessionId: string, requestedVersion?: number): Resourc
     placeholderData: (report) =>
       report?.sessionId === sessionId && report.version === version ? report : undefined,
   });
-  return session.status === 'ready' ? toResource(query.data, query) : session;
+  return session.status === 'ready' ? createResource(query.data, query) : session;
 }
 
 /** `requestedVersion` defaults to the latest. */
@@ -55,5 +55,5 @@ export function usePoseTrack(sessionId: string, requestedVersion?: number): Reso
     enabled: session.status === 'ready',
     staleTime: Infinity,
   });
-  return session.status === 'ready' ? toResource(query.data, query) : session;
+  return session.status === 'ready' ? createResource(query.data, query) : session;
 }

@@ -1,10 +1,10 @@
-import { getAthleteLabelKey } from '@formcoach/contract';
+import { getAthleteLabelKey, sessionSchema } from '@formcoach/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 import { isNotFound, UserFacingError } from '../api/errors';
 import { useAccountScope } from './auth-context';
 import { useObservable } from './observable';
-import { type Resource, toResource } from './resource';
+import { type Resource, createResource } from './resource';
 import { isAwaitingAnalysis, type SessionView } from './session-list';
 
 const SESSION_POLL_INTERVAL_MS = 400;
@@ -14,7 +14,7 @@ export function useSessions(): SessionView[] {
   return useObservable(useAccountScope().sessionList);
 }
 
-/** Reads only the cache, and renders again only when this session changes. */
+/** Reads only the cache, and renders again only when the selected row changes. */
 export function useCachedSession(sessionId: string | null | undefined): SessionView | undefined {
   const { sessionList } = useAccountScope();
   return useSyncExternalStore(sessionList.subscribe, () =>
@@ -31,6 +31,8 @@ export function useSession(sessionId: string): Resource<SessionView> {
   const query = useQuery({
     queryKey: ['session', sessionId],
     async queryFn() {
+      if (!sessionSchema.shape.id.safeParse(sessionId).success)
+        throw new UserFacingError('This link does not lead to a set.');
       if (cache.isSessionDeleted(sessionId)) throw new UserFacingError('This set was deleted.');
       try {
         const session = await api.getSession(sessionId);
@@ -53,7 +55,7 @@ export function useSession(sessionId: string): Resource<SessionView> {
         : cachedSession,
     [cachedSession, polled],
   );
-  return toResource(session, query);
+  return createResource(session, query);
 }
 
 /** Distinct athlete labels, most recently used first, each in its latest spelling. */

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-
 import { useEffect } from 'react';
 import type { AccountScope } from './account-scope';
 import { useAccountScope } from './auth-context';
-import { type Resource, toResource } from './resource';
+import { type Resource, createResource } from './resource';
 import { isAwaitingAnalysis } from './session-list';
 import { useCatalog } from './use-catalog';
 import { useSessions } from './use-sessions';
@@ -37,7 +37,7 @@ export function useSessionSync(): Resource<null> & { refresh: () => Promise<void
     await Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY })]);
   }
 
-  return { ...toResource(query.data, query), refresh };
+  return { ...createResource(query.data, query), refresh };
 }
 
 /** Keeps the cached account, catalog and sessions current. Mounted once while an account is signed in. */
