@@ -62,7 +62,7 @@ describe('paywall', () => {
   const price = { displayPrice: '59,99 €', price: 59.99 };
   const offer = { ...price, id: 'base', basePlanIdAndroid: 'base', offerTokenAndroid: 'offer' };
 
-  async function subscribe() {
+  async function buyPlan() {
     Iap.fetchProducts.mockResolvedValue([
       { ...price, id: 'formcoach.yearly', type: 'subs', subscriptionOffers: [offer] },
     ]);
@@ -72,7 +72,7 @@ describe('paywall', () => {
 
   test('a canceled purchase keeps the store’s price on screen without an error', async () => {
     Iap.requestPurchase.mockRejectedValue({ code: Iap.ErrorCode.UserCancelled });
-    await subscribe();
+    await buyPlan();
     await screen.findByRole('button', { name: 'Subscribe', disabled: false });
     expect(screen.getByText(/charged 59,99 € now and every year/)).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).toBeNull();
@@ -80,7 +80,7 @@ describe('paywall', () => {
 
   test('a deferred payment is reported as pending', async () => {
     Iap.requestPurchase.mockRejectedValue({ code: Iap.ErrorCode.DeferredPayment });
-    await subscribe();
+    await buyPlan();
     expect(await screen.findByText(/Your payment is pending/)).toBeOnTheScreen();
   });
 
@@ -88,13 +88,13 @@ describe('paywall', () => {
     Iap.requestPurchase.mockResolvedValue({ productId: 'formcoach.yearly', purchaseState: 'purchased' });
     api.interceptRequest = (route) =>
       route === 'POST /api/billing/purchases' ? { body: api.account } : undefined;
-    await subscribe();
+    await buyPlan();
     expect(await screen.findByText(/didn’t start your plan/)).toBeOnTheScreen();
   });
 
   test('a store failure is shown', async () => {
     Iap.requestPurchase.mockRejectedValue({ code: Iap.ErrorCode.ServiceError });
-    await subscribe();
+    await buyPlan();
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
   });
 });

@@ -49,6 +49,6 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
-export function capitalize(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -5,7 +5,7 @@ import { importAfterSkiaLoads, type ComponentModule } from './skia-loader';
  * Loads a module that imports Skia when its default export first renders. Only such modules may import
  * Skia, because a browser must fetch CanvasKit before it evaluates them.
  */
-export function lazySkiaComponent<Props extends object>(
+export function createLazySkiaComponent<Props extends object>(
   importComponent: () => Promise<ComponentModule<Props>>,
   fallback?: ReactNode,
 ): ComponentType<Props> {

@@ -1,6 +1,6 @@
 import type { Units } from '@formcoach/contract';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { timestamptz } from '../database/columns';
+import { createTimestampColumn } from '../database/columns';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
@@ -11,7 +11,7 @@ export const users = pgTable('users', {
   timeZone: text().notNull(),
   /** The last revision assigned to a change of this user's sessions. */
   sessionRevision: integer().notNull().default(0),
-  createdAt: timestamptz().notNull(),
+  createdAt: createTimestampColumn().notNull(),
 });
 export type UserRow = typeof users.$inferSelect;
 
@@ -24,7 +24,7 @@ export const authTokens = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     pushToken: text(),
-    expiresAt: timestamptz().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [
     index('auth_tokens_user_index').on(table.userId),
@@ -36,5 +36,5 @@ export const signInCodes = pgTable('sign_in_codes', {
   email: text().primaryKey(),
   codeHash: text().notNull(),
   attemptCount: integer().notNull(),
-  expiresAt: timestamptz().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
 });

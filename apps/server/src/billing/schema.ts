@@ -1,7 +1,7 @@
 import type { Entitlement, PaidPlan, Store } from '@formcoach/contract';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
-import { timestamptz } from '../database/columns';
+import { createTimestampColumn } from '../database/columns';
 
 /** The last known state of each store subscription. The primary key gives a purchase one holder. */
 export const subscriptions = pgTable(
@@ -15,12 +15,12 @@ export const subscriptions = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     plan: text().$type<PaidPlan>().notNull(),
     status: text().$type<Entitlement['status']>().notNull(),
-    periodEnd: timestamptz().notNull(),
+    periodEnd: createTimestampColumn().notNull(),
     orderId: text(),
     /** Start of the store request that returned this state. */
-    fetchedAt: timestamptz().notNull(),
+    fetchedAt: createTimestampColumn().notNull(),
     /** Time of the next store request if no notification arrives; null once the subscription has ended. */
-    refreshAt: timestamptz(),
+    refreshAt: createTimestampColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.store, table.id] }),

@@ -1,6 +1,6 @@
 import { timestamp, type PgTimestampBuilderInitial } from 'drizzle-orm/pg-core';
 
 /** A column with the precision of `Date`, so that a value compares equal after a round trip. */
-export function timestamptz(): PgTimestampBuilderInitial<''> {
+export function createTimestampColumn(): PgTimestampBuilderInitial<''> {
   return timestamp({ withTimezone: true, precision: 3, mode: 'date' });
 }

@@ -1,5 +1,5 @@
 import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { timestamptz } from '../database/columns';
+import { createTimestampColumn } from '../database/columns';
 import { sessions } from '../sessions/schema';
 
 export const JOB_KINDS = ['analysis', 'playback'] as const;
@@ -23,7 +23,7 @@ export const jobs = pgTable(
     round: integer().notNull(),
     failureCount: integer().notNull(),
     /** On the database's clock, which all machines share. Null until a worker claims the job. */
-    leaseExpiresAt: timestamptz(),
+    leaseExpiresAt: createTimestampColumn(),
   },
   (table) => [
     unique('jobs_session_unique').on(table.sessionId, table.kind),

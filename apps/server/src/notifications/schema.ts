@@ -1,6 +1,6 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
-import { timestamptz } from '../database/columns';
+import { createTimestampColumn } from '../database/columns';
 
 /** Notifications that Expo accepted and whose delivery receipts have not been read. */
 export const pushTickets = pgTable(
@@ -11,7 +11,7 @@ export const pushTickets = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     pushToken: text().notNull(),
-    sentAt: timestamptz().notNull(),
+    sentAt: createTimestampColumn().notNull(),
   },
   (table) => [index('push_tickets_user_index').on(table.userId)],
 );

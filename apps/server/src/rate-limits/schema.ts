@@ -1,8 +1,8 @@
 import { integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { timestamptz } from '../database/columns';
+import { createTimestampColumn } from '../database/columns';
 
 export const rateLimitWindows = pgTable('rate_limit_windows', {
   key: text().primaryKey(),
   eventCount: integer().notNull(),
-  expiresAt: timestamptz().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
 });

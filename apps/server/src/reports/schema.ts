@@ -1,7 +1,7 @@
 import type { StoredTracks } from '@formcoach/analysis';
 import type { Analysis } from '@formcoach/contract';
 import { integer, json, pgTable, unique, uuid } from 'drizzle-orm/pg-core';
-import { timestamptz } from '../database/columns';
+import { createTimestampColumn } from '../database/columns';
 import { sessions } from '../sessions/schema';
 
 /** Immutable analyzer output. A session's rep edits are applied when a report is read. */
@@ -13,7 +13,7 @@ export const reports = pgTable(
       .notNull()
       .references(() => sessions.id, { onDelete: 'cascade' }),
     version: integer().notNull(),
-    createdAt: timestamptz().notNull(),
+    createdAt: createTimestampColumn().notNull(),
     analysis: json().$type<Analysis>().notNull(),
     tracks: json().$type<StoredTracks>().notNull(),
   },

@@ -2,7 +2,7 @@ import type { RepEdit, ReportSummary, SessionStatus, TimedPoint } from '@formcoa
 import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, doublePrecision, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
-import { timestamptz } from '../database/columns';
+import { createTimestampColumn } from '../database/columns';
 
 /** The exercise and person to analyze. A null `athletePoint` selects the person automatically. */
 export interface AnalysisTarget {
@@ -29,7 +29,7 @@ export const sessions = pgTable(
     athletePoint: json().$type<TimedPoint>(),
     athleteLabel: text(),
     athleteLabelKey: text(),
-    recordedAt: timestamptz().notNull(),
+    recordedAt: createTimestampColumn().notNull(),
     loadKg: doublePrecision(),
     durationSec: doublePrecision().notNull(),
     /** Not a foreign key: an offline device may send the previous set later, or never. */
@@ -45,7 +45,7 @@ export const sessions = pgTable(
     /** Declared size of the original video. Non-null while all or part of it is stored. */
     uploadSizeBytes: integer(),
     /** Time after which the original is removed. Null while an analysis or a report depends on it. */
-    uploadExpiresAt: timestamptz(),
+    uploadExpiresAt: createTimestampColumn(),
     hasPlaybackCopy: boolean().notNull().default(false),
 
     analysisVersion: integer().notNull().default(0),

@@ -28,7 +28,7 @@ export interface FfmpegJob {
 }
 
 /** The protocol prefix keeps a name such as `-a.mp4` or `concat:a.mp4` from being interpreted. */
-export function toFileUrl(path: string): string {
+export function createFileUrl(path: string): string {
   return `file:${resolve(path)}`;
 }
 
@@ -38,7 +38,7 @@ function buildGuardedInputArgs(inputPath: string): string[] {
     // Playlist demuxers, which are not listed, would open other files.
     ['-format_whitelist', 'mov,matroska,avi'],
     ['-max_pixels', String(MAX_PIXEL_COUNT)],
-    ['-i', toFileUrl(inputPath)],
+    ['-i', createFileUrl(inputPath)],
   ].flat();
 }
 
@@ -50,7 +50,7 @@ function lowerPriority(pid: number): void {
   }
 }
 
-function toJobError(failure: ProcessFailure): Error {
+function createJobError(failure: ProcessFailure): Error {
   const error = new FfmpegError('ffmpeg', failure);
   return error.isCausedByInput ? new AnalysisError('video_damaged') : error;
 }
@@ -84,7 +84,7 @@ export async function* streamFfmpeg(job: FfmpegJob): AsyncGenerator<Buffer> {
     yield* subprocess.stdout;
     const result = await subprocess;
     signal?.throwIfAborted();
-    if (result.failed) throw toJobError(result);
+    if (result.failed) throw createJobError(result);
   } finally {
     subprocess.kill();
     await subprocess;

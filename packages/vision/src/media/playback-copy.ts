@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { open, rename, rm } from 'node:fs/promises';
-import { runFfmpeg, toFileUrl } from './ffmpeg';
+import { runFfmpeg, createFileUrl } from './ffmpeg';
 import { buildPictureFilters, fitFrameSize } from './filters';
 import { MAX_PLAYBACK_FRAME_RATE, MAX_PLAYBACK_SHORT_SIDE_PX } from './playback-format';
 import type { VideoInfo } from './video-info';
@@ -49,7 +49,7 @@ export async function writePlaybackCopy(
   const outputArgs = [
     video.canRemux ? REMUX_ARGS : buildTranscodeArgs(video),
     ['-map_metadata', '-1', '-map_chapters', '-1'],
-    ['-movflags', '+faststart', '-f', 'mp4', toFileUrl(temporaryPath)],
+    ['-movflags', '+faststart', '-f', 'mp4', createFileUrl(temporaryPath)],
   ].flat();
   try {
     await runFfmpeg({

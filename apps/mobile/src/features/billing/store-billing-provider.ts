@@ -34,7 +34,7 @@ function isPaidSubscription({ productId, purchaseState }: Iap.Purchase): boolean
   return purchaseState === 'purchased' && SKUS.includes(productId);
 }
 
-function toPurchaseBody({ purchaseToken }: Iap.Purchase): Purchase {
+function createPurchaseBody({ purchaseToken }: Iap.Purchase): Purchase {
   return { store: getStore(), purchaseToken: purchaseToken ?? '' };
 }
 
@@ -46,7 +46,7 @@ async function finishTransaction(purchase: Iap.Purchase): Promise<void> {
 /** The transaction is finished only after the server has verified it; until then the store keeps it. */
 async function deliverPurchase(purchase: Iap.Purchase, { httpClient }: BillingCustomer): Promise<void> {
   try {
-    await httpClient.post('/api/billing/purchases', toPurchaseBody(purchase));
+    await httpClient.post('/api/billing/purchases', createPurchaseBody(purchase));
   } catch (error) {
     // StoreKit can replay an unfinished transaction instead of making a new purchase.
     if (hasErrorCode(error, 'purchase_invalid')) await finishTransaction(purchase);
@@ -137,7 +137,7 @@ export const storeBillingProvider: BillingProvider = {
     await connectToStore(customer);
     await Iap.restorePurchases();
     const purchases = (await Iap.getAvailablePurchases()).filter(isPaidSubscription);
-    await customer.httpClient.post('/api/billing/restore', { purchases: purchases.map(toPurchaseBody) });
+    await customer.httpClient.post('/api/billing/restore', { purchases: purchases.map(createPurchaseBody) });
   },
 
   async completeUnfinishedPurchases(customer) {

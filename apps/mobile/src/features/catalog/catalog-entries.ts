@@ -5,7 +5,7 @@ import {
   type Session,
 } from '@formcoach/contract';
 import type { ListEntry } from '../../ui';
-import { capitalize, formatCount } from '../../ui/format';
+import { capitalizeText, formatCount } from '../../ui/format';
 
 const MAX_RECENT_EXERCISE_COUNT = 5;
 
@@ -64,6 +64,6 @@ export function getBrowseEntries(
   return [
     ...createSection('Recent', filterByCategory(recentExercises, category)),
     ...createSection('Essentials', filterByCategory(mainExercises, category)),
-    ...categories.flatMap((name) => createSection(capitalize(name), filterByCategory(exercises, name))),
+    ...categories.flatMap((name) => createSection(capitalizeText(name), filterByCategory(exercises, name))),
   ];
 }

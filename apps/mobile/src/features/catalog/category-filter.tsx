@@ -1,7 +1,7 @@
 import { exerciseCategorySchema, type ExerciseCategory } from '@formcoach/contract';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { capitalize, Chip, SPACING } from '../../ui';
+import { capitalizeText, Chip, SPACING } from '../../ui';
 
 const MIN_CHIP_WIDTH = 100;
 const OPTIONS = [null, ...exerciseCategorySchema.options];
@@ -19,7 +19,7 @@ export const CategoryFilter = memo(function CategoryFilter({ value, onChange }: 
       {OPTIONS.map((category) => (
         <Chip
           key={category ?? 'all'}
-          label={category ? capitalize(category) : 'All'}
+          label={category ? capitalizeText(category) : 'All'}
           role="radio"
           aria-checked={category === value}
           selected={category === value}

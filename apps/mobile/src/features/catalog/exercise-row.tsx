@@ -1,7 +1,7 @@
 import type { Exercise } from '@formcoach/contract';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { capitalize, Icon, joinDetails, MIN_TARGET_SIZE, Row, SPACING, usePalette } from '../../ui';
+import { capitalizeText, Icon, joinDetails, MIN_TARGET_SIZE, Row, SPACING, usePalette } from '../../ui';
 import { CAMERA_VIEW_TEXT } from './camera-view-text';
 
 interface ExerciseRowProps {
@@ -18,7 +18,7 @@ export const ExerciseRow = memo(function ExerciseRow({
   const palette = usePalette();
   const { name, equipment, bestView } = exercise;
   const subtitle = joinDetails(
-    equipment !== 'other' && capitalize(equipment),
+    equipment !== 'other' && capitalizeText(equipment),
     CAMERA_VIEW_TEXT[bestView].name,
   );
   return (

@@ -1,13 +1,13 @@
 import type { Units } from '@formcoach/contract';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatShortDate, lazySkiaComponent, LoadingState, SPACING, Text, usePalette } from '../../ui';
+import { formatShortDate, createLazySkiaComponent, LoadingState, SPACING, Text, usePalette } from '../../ui';
 import { describeChartSeries, type ChartSeries } from './progress-series';
 
 const PLOT_HEIGHT = 170;
 
 const ProgressPlot = memo(
-  lazySkiaComponent(() => import('./progress-plot'), <LoadingState label="Drawing the chart" />),
+  createLazySkiaComponent(() => import('./progress-plot'), <LoadingState label="Drawing the chart" />),
 );
 
 export function ProgressChart({ series, units }: { series: ChartSeries; units: Units }): ReactElement {

@@ -2,7 +2,7 @@ import type { TimedPoint } from '@formcoach/contract';
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { buildPath } from './build-path';
-import { getBounds, toViewportPoint, type Rect } from './framing';
+import { getBounds, convertToViewportPoint, type Rect } from './framing';
 import { interpolatePoint } from './interpolate-point';
 import { OutlinedPath } from './outlined-path';
 
@@ -18,7 +18,7 @@ interface BarPathProps {
 /** Draws the bar's path, emphasized up to `timeMs`, against the vertical through its starting point. */
 export function BarPath({ barPath, timeMs, frame }: BarPathProps): ReactElement {
   const { points, wholePath, referencePath } = useMemo(() => {
-    const points = barPath.map((point) => ({ ms: point.ms, ...toViewportPoint(point, frame) }));
+    const points = barPath.map((point) => ({ ms: point.ms, ...convertToViewportPoint(point, frame) }));
     const { y, height } = getBounds(points);
     const referenceLines = points.slice(0, 1).map(({ x }) => [
       { x, y: y - REFERENCE_EXTENSION },

@@ -81,7 +81,7 @@ function getFrameOffset(frameLength: number, viewportLength: number, focusCenter
   return clamp(viewportLength / 2 - focusCenter * frameLength, freeLength, 0);
 }
 
-export function toViewportPoint(normalizedPoint: Point, frame: Rect): Point {
+export function convertToViewportPoint(normalizedPoint: Point, frame: Rect): Point {
   'worklet';
   return { x: frame.x + normalizedPoint.x * frame.width, y: frame.y + normalizedPoint.y * frame.height };
 }

@@ -1,3 +1,3 @@
-import { lazySkiaComponent } from '../../ui';
+import { createLazySkiaComponent } from '../../ui';
 
-export const OverlayCanvas = lazySkiaComponent(() => import('./overlay-canvas'));
+export const OverlayCanvas = createLazySkiaComponent(() => import('./overlay-canvas'));

@@ -1,5 +1,5 @@
 import type { Point, ProofShape } from '@formcoach/contract';
-import { toViewportPoint, type Rect } from './framing';
+import { convertToViewportPoint, type Rect } from './framing';
 
 const MAX_ARC_RADIUS = 36;
 /** The arc's radius as a fraction of the angle's shorter arm. */
@@ -16,10 +16,10 @@ export interface ProofGeometry {
 export function getProofGeometry(proof: ProofShape[], frame: Rect): ProofGeometry {
   const geometry: ProofGeometry = { measuredLines: [], referenceLines: [], arcs: [] };
   for (const shape of proof) {
-    const from = toViewportPoint(shape.from, frame);
-    const to = toViewportPoint(shape.to, frame);
+    const from = convertToViewportPoint(shape.from, frame);
+    const to = convertToViewportPoint(shape.to, frame);
     if (shape.kind === 'angle') {
-      const vertex = toViewportPoint(shape.vertex, frame);
+      const vertex = convertToViewportPoint(shape.vertex, frame);
       geometry.measuredLines.push([from, vertex, to]);
       geometry.arcs.push(getArcPoints(from, vertex, to));
     } else if (shape.role === 'measured') {

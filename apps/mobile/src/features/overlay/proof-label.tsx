@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BORDER_RADIUS, DARK_PALETTE, Icon, SPACING, Text } from '../../ui';
 import { CHECK_RESULT_STYLES } from './check-result-styles';
 import { formatMargin } from './format-measurement';
-import { toViewportPoint, type Rect, type Size } from './framing';
+import { convertToViewportPoint, type Rect, type Size } from './framing';
 import { getLabelPosition } from './label-position';
 import { getProofPoints } from './proof-geometry';
 import { useLayoutSize } from './use-layout-size';
@@ -19,7 +19,7 @@ interface ProofLabelProps {
 export function ProofLabel({ check, frame, viewport }: ProofLabelProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const { icon, color } = CHECK_RESULT_STYLES[check.result];
-  const points = getProofPoints(check.proof).map((point) => toViewportPoint(point, frame));
+  const points = getProofPoints(check.proof).map((point) => convertToViewportPoint(point, frame));
   const position = size && getLabelPosition(points, size, viewport);
   const positionStyle = position
     ? { transform: [{ translateX: position.x }, { translateY: position.y }] }

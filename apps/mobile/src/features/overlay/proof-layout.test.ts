@@ -1,6 +1,6 @@
 import { buildCheck } from '../../../test/support/report-builders';
 import { formatMargin } from './format-measurement';
-import { cropToSquare, fitFrame, getFraming, toViewportPoint } from './framing';
+import { cropToSquare, fitFrame, getFraming, convertToViewportPoint } from './framing';
 import { getLabelPosition } from './label-position';
 import { getProofGeometry } from './proof-geometry';
 
@@ -25,7 +25,7 @@ describe('framing', () => {
   });
 
   test('centers an athlete in a landscape video', () => {
-    expect(toViewportPoint({ x: 0.3, y: 0.5 }, fitStandingAthlete(0.3)).x).toBeCloseTo(180);
+    expect(convertToViewportPoint({ x: 0.3, y: 0.5 }, fitStandingAthlete(0.3)).x).toBeCloseTo(180);
   });
 
   test('fills a square with the part of a portrait video that holds the proof', () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { getBones } from './bones';
 import { buildPath } from './build-path';
-import { toViewportPoint, type Rect } from './framing';
+import { convertToViewportPoint, type Rect } from './framing';
 import type { JointTracks } from './joint-tracks';
 import { OutlinedPath } from './outlined-path';
 
@@ -15,7 +15,7 @@ interface SkeletonProps {
 export function Skeleton({ jointTracks, timeMs, frame }: SkeletonProps): ReactElement {
   const path = useDerivedValue(() => {
     const bones = getBones(jointTracks, timeMs.get()).map((bone) =>
-      bone.map((joint) => toViewportPoint(joint, frame)),
+      bone.map((joint) => convertToViewportPoint(joint, frame)),
     );
     return buildPath(bones, bones.flat());
   });

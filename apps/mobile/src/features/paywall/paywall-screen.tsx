@@ -46,7 +46,7 @@ export function PaywallScreen(): ReactElement {
   const storePlans = plans.data ?? [];
   const selectedPlan = storePlans.find(({ plan }) => plan === preferredPlan) ?? storePlans[0];
 
-  function subscribe(plan: PaidPlan): void {
+  function buyPlan(plan: PaidPlan): void {
     purchase.mutate(plan, {
       onSuccess: (result) => {
         if (result !== 'purchased') return;
@@ -78,7 +78,7 @@ export function PaywallScreen(): ReactElement {
         label="Subscribe"
         loading={purchase.isPending}
         disabled={isRestoring}
-        onPress={() => subscribe(selectedPlan.plan)}
+        onPress={() => buyPlan(selectedPlan.plan)}
       />
     </>
   );

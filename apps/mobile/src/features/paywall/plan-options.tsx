@@ -2,7 +2,7 @@ import type { PaidPlan } from '@formcoach/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StorePlan } from '../../data';
-import { capitalize, Icon, Row, SectionHeading, SPACING, Text, usePalette } from '../../ui';
+import { capitalizeText, Icon, Row, SectionHeading, SPACING, Text, usePalette } from '../../ui';
 import { BILLING_PERIODS, describeRenewalTerms, getYearlySavingPercent } from './plan-pricing';
 
 interface PlanOptionsProps {
@@ -33,7 +33,7 @@ export function PlanOptions({ storePlans, selectedPlan, onSelect }: PlanOptionsP
                   <Icon name="radiobox-blank" color="fadedInk" />
                 )
               }
-              title={capitalize(plan)}
+              title={capitalizeText(plan)}
               trailing={
                 <View style={styles.price}>
                   <Text variant="heading">{displayPrice}</Text>

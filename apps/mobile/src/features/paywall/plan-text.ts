@@ -1,7 +1,7 @@
 import type { Entitlement, Store } from '@formcoach/contract';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
-import { capitalize, formatCount, formatDate } from '../../ui/format';
+import { capitalizeText, formatCount, formatDate } from '../../ui/format';
 
 export const STALE_PLAN_MESSAGE = 'Connect to check your plan.';
 
@@ -35,5 +35,5 @@ export function describePlan(entitlement: Entitlement): { name: string; detail: 
     canceled: `Canceled. Unlimited analyses until ${endDate}.`,
     past_due: `Your last payment failed. Update it by ${endDate} to keep unlimited analyses.`,
   };
-  return { name: `${capitalize(plan)} plan`, detail: detailsByStatus[status] };
+  return { name: `${capitalizeText(plan)} plan`, detail: detailsByStatus[status] };
 }

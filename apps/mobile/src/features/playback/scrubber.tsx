@@ -3,12 +3,12 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { capitalize, DARK_PALETTE, lazySkiaComponent, SPACING, Text } from '../../ui';
+import { capitalizeText, DARK_PALETTE, createLazySkiaComponent, SPACING, Text } from '../../ui';
 import { useLayoutSize } from '../overlay/use-layout-size';
 import type { SignalSeries } from './signal-chart';
 import type { Playback } from './use-playback';
 
-const SignalChart = lazySkiaComponent(() => import('./signal-chart'));
+const SignalChart = createLazySkiaComponent(() => import('./signal-chart'));
 
 const LABEL_HEIGHT = 18;
 const CHART_HEIGHT = 40;
@@ -91,7 +91,7 @@ export function Scrubber({ playback, series, isDescending, phases }: ScrubberPro
                   allowFontScaling={false}
                   style={[styles.label, { left: Math.min(left, width - labelWidth) }]}
                 >
-                  {capitalize(phase.name)}
+                  {capitalizeText(phase.name)}
                 </Text>
               )}
             </Fragment>

@@ -1,7 +1,7 @@
 import type { CheckResult, Measurement, Rep, ScoreParts } from '@formcoach/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { capitalize, CueNote, joinDetails, ProgressBar, SectionHeading, SPACING, Text } from '../../ui';
+import { capitalizeText, CueNote, joinDetails, ProgressBar, SectionHeading, SPACING, Text } from '../../ui';
 import { formatSeconds } from '../overlay/format-measurement';
 import { CheckRow } from './check-row';
 
@@ -83,7 +83,7 @@ function TempoSection({ rep }: { rep: Rep }): ReactElement {
       <SectionHeading title="Tempo" />
       {rep.phases.map(({ name, startMs, endMs }) => (
         <View key={`${name}-${startMs}`} accessible style={styles.valueRow}>
-          <Text style={styles.name}>{capitalize(name)}</Text>
+          <Text style={styles.name}>{capitalizeText(name)}</Text>
           <Text variant="strong">{formatSeconds((endMs - startMs) / 1000)}</Text>
         </View>
       ))}

@@ -2,10 +2,10 @@ import type { Report, Session } from '@formcoach/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useAccount, useExerciseName, useReport, useSession } from '../../data';
-import { lazySkiaComponent, LoadingState, ResourceStatus, Screen } from '../../ui';
+import { createLazySkiaComponent, LoadingState, ResourceStatus, Screen } from '../../ui';
 import { getCardContent } from './card-content';
 
-const CardPreview = lazySkiaComponent(
+const CardPreview = createLazySkiaComponent(
   () => import('./card-preview'),
   <LoadingState label="Drawing your card" />,
 );
