@@ -1,3 +1,4 @@
+// Metro's cache key includes this file's text. Keep it identical in the product and the dev app, to share the cache.
 module.exports = {
   presets: ['babel-preset-expo'],
   // Jest cannot evaluate `import()`.
