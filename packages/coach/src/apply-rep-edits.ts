@@ -1,4 +1,4 @@
-import { isEditOfRep, type Analysis, type Exercise, type Rep, type RepEdit } from '@formcoach/contract';
+import { findRepEdit, type Analysis, type Exercise, type Rep, type RepEdit } from '@formcoach/contract';
 import { summarizeReps } from './feedback/summarize-reps';
 import { calculateScore } from './judging/score';
 import { resolveMovement } from './resolve-movement';
@@ -25,15 +25,10 @@ function rescaleSpeeds(reps: Rep[]): Rep[] {
   );
 }
 
-/** `analysis` must be unedited. Where several edits fall in one rep, the last applies. */
+/** `analysis` must be unedited. */
 export function applyRepEdits(analysis: Analysis, repEdits: RepEdit[], exercise: Exercise): Analysis {
   if (repEdits.length === 0) return analysis;
-  const editedReps = analysis.reps.map((rep) =>
-    applyEdit(
-      rep,
-      repEdits.findLast((edit) => isEditOfRep(edit, rep)),
-    ),
-  );
+  const editedReps = analysis.reps.map((rep) => applyEdit(rep, findRepEdit(repEdits, rep)));
   const reps = rescaleSpeeds(editedReps);
   return {
     ...analysis,

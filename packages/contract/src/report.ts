@@ -52,7 +52,6 @@ export type StandardCheck = z.infer<typeof standardCheckSchema>;
 
 /** A fault's measurement: `missed` means that the fault is present. Faults affect only score and cues. */
 export const faultCheckSchema = measurementSchema.extend({ fault: z.string() });
-export type FaultCheck = z.infer<typeof faultCheckSchema>;
 
 export const phaseSchema = z.object({ name: z.string(), startMs: z.int(), endMs: z.int() });
 export type Phase = z.infer<typeof phaseSchema>;
@@ -104,6 +103,11 @@ export type RepEdit = z.infer<typeof repEditSchema>;
 
 export function isEditOfRep({ turnMs }: RepEdit, rep: Pick<Rep, 'startMs' | 'endMs'>): boolean {
   return rep.startMs <= turnMs && turnMs < rep.endMs;
+}
+
+/** A re-analysis can merge two edited reps into one; the later edit then applies. */
+export function findRepEdit(repEdits: RepEdit[], rep: Pick<Rep, 'startMs' | 'endMs'>): RepEdit | undefined {
+  return repEdits.findLast((edit) => isEditOfRep(edit, rep));
 }
 
 export const reportItemSchema = z.object({

@@ -1,4 +1,4 @@
-import { isEditOfRep, type Rep, type RepEdit, type Verdict } from '@formcoach/contract';
+import { findRepEdit, isEditOfRep, type Rep, type RepEdit, type Verdict } from '@formcoach/contract';
 
 export function getMachineVerdict(rep: Rep): Verdict {
   return rep.edit?.machineVerdict ?? rep.verdict;
@@ -6,7 +6,7 @@ export function getMachineVerdict(rep: Rep): Verdict {
 
 /** Returns the user's verdict on `rep`, or the machine's if there is none. */
 export function getEffectiveVerdict(repEdits: RepEdit[], rep: Rep): RepEdit['verdict'] {
-  return repEdits.findLast((edit) => isEditOfRep(edit, rep))?.verdict ?? getMachineVerdict(rep);
+  return findRepEdit(repEdits, rep)?.verdict ?? getMachineVerdict(rep);
 }
 
 /** Returns the session's edits after `rep` is given `verdict`. The machine's own verdict removes the edit. */
