@@ -47,7 +47,7 @@ export function planRefinementTimes(track: PoseTrack, exercise: Exercise): numbe
   return timesMs.slice(track.frames.length).sort((first, second) => first - second);
 }
 
-/** The reps whose bar path can be drawn: a barbell lift, not filmed from the front. */
+/** The reps whose bar path can be drawn: a barbell lift seen from the side. */
 export function planPlateIntervals(track: PoseTrack, exercise: Exercise): TimeInterval[] {
   if (exercise.equipment !== 'barbell') return [];
   return findSegments(createBodies(track), resolveMovement(exercise))

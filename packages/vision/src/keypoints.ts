@@ -18,10 +18,6 @@ export function isConfident({ confidence }: Keypoint): boolean {
   return confidence >= MIN_KEYPOINT_CONFIDENCE;
 }
 
-export function getMeanConfidence(keypoints: Keypoint[]): number {
-  return mean(keypoints.map(({ confidence }) => confidence));
-}
-
 /** Omits the five face keypoints. */
 export function getJoints(keypoints: Keypoint[]): Keypoint[] {
   return keypoints.slice(KEYPOINT_INDEX.leftShoulder);
